@@ -1,0 +1,28 @@
+import { jest } from '@jest/globals';
+import '@shopify/flash-list/jestSetup';
+import 'react-native-gesture-handler/jestSetup';
+import { setUpTests } from 'react-native-reanimated';
+
+jest.mock('@gorhom/bottom-sheet', () =>
+  jest.requireActual('@gorhom/bottom-sheet/mock'),
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual(
+    '@react-native-async-storage/async-storage/jest/async-storage-mock',
+  ),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () =>
+    jest.requireActual<{ default: object }>(
+      'react-native-safe-area-context/jest/mock',
+    ).default,
+);
+
+setUpTests();
