@@ -9,8 +9,8 @@ function getBrandLookupKey(name: string): string {
 }
 
 const BRAND_KEYS = new Map(
-  brands.flatMap(({ label, aliases = [], ambiguousNames = [] }) =>
-    [label, ...aliases, ...ambiguousNames].map(
+  brands.flatMap(({ label, aliases = [], ambiguousNames = [], hints = [] }) =>
+    [label, ...aliases, ...ambiguousNames, ...hints].map(
       name => [getBrandLookupKey(name), createBrandKey(label)] as const,
     ),
   ),

@@ -3,8 +3,10 @@ import categories from './data/categories.json' with { type: 'json' };
 import colours from './data/colours.json' with { type: 'json' };
 import departments from './data/departments.json' with { type: 'json' };
 import descriptors from './data/descriptors.json' with { type: 'json' };
+import idioms from './data/idioms.json' with { type: 'json' };
 import itemTypes from './data/itemTypes.json' with { type: 'json' };
 import materials from './data/materials.json' with { type: 'json' };
+import patterns from './data/patterns.json' with { type: 'json' };
 import styles from './data/styles.json' with { type: 'json' };
 import { getStems, type Token } from './tokens.ts';
 import { createBrandKey } from './vocabulary.ts';
@@ -17,13 +19,18 @@ export type PhraseKind =
   | 'material'
   | 'style'
   | 'department'
-  | 'descriptor';
+  | 'pattern'
+  | 'descriptor'
+  | 'idiom';
 
 /**
- * How a phrase relates to its value: `synonym` has the same meaning, `variant`
- * is narrower, and `hint` implies the value only in a suitable context.
+ * How a phrase relates to its value:
+ * - `synonym` has the same meaning: "sweater" for jumper.
+ * - `variant` is narrower: "chinos" for trousers.
+ * - `ambiguous` is a synonym with other meanings too: "mac", "Next".
+ * - `hint` only implies the value: "air max" for trainers, "only" for Only.
  */
-export type PhraseRelation = 'synonym' | 'variant' | 'hint';
+export type PhraseRelation = 'synonym' | 'variant' | 'ambiguous' | 'hint';
 
 export interface Phrase {
   text: string;
@@ -45,60 +52,57 @@ interface VocabularyEntry {
   label: string;
   aliases?: string[];
   variants?: string[];
+  ambiguousNames?: string[];
   hints?: string[];
 }
 
-function createPhrases(kind: PhraseKind, entries: VocabularyEntry[]): Phrase[] {
-  return entries.flatMap(entry => {
-    const {
-      label,
-      value = label,
-      aliases = [],
-      variants = [],
-      hints = [],
-    } = entry;
-    const createPhrase = (text: string, relation: PhraseRelation): Phrase => ({
-      text,
-      kind,
-      value,
-      label,
-      relation,
-    });
-    const isLabelHint = hints.some(
-      hint => createBrandKey(hint) === createBrandKey(label),
-    );
+function createEntryPhrases(
+  kind: PhraseKind,
+  entry: VocabularyEntry,
+): Phrase[] {
+  const {
+    label,
+    value = label,
+    aliases = [],
+    variants = [],
+    ambiguousNames = [],
+    hints = [],
+  } = entry;
+  const isLabelAmbiguous = [...ambiguousNames, ...hints].some(
+    text => createBrandKey(text) === createBrandKey(label),
+  );
 
-    return [
-      ...(isLabelHint ? aliases : [label, ...aliases]).map(text =>
-        createPhrase(text, 'synonym'),
-      ),
-      ...variants.map(text => createPhrase(text, 'variant')),
-      ...hints.map(text => createPhrase(text, 'hint')),
-    ];
-  });
+  const textsByRelation: [PhraseRelation, string[]][] = [
+    ['synonym', isLabelAmbiguous ? aliases : [label, ...aliases]],
+    ['variant', variants],
+    ['ambiguous', ambiguousNames],
+    ['hint', hints],
+  ];
+  return textsByRelation.flatMap(([relation, texts]) =>
+    texts.map(text => ({ text, kind, value, label, relation })),
+  );
 }
 
-export const PHRASES: Phrase[] = [
-  ...createPhrases('itemType', itemTypes),
-  ...createPhrases(
-    'category',
-    categories.map(entry => ({ ...entry, label: entry.value })),
-  ),
-  ...createPhrases(
+// A text with several meanings takes the first that fits its context.
+const ENTRIES_BY_KIND: [PhraseKind, VocabularyEntry[]][] = [
+  ['idiom', idioms.map(label => ({ label }))],
+  ['itemType', itemTypes],
+  ['category', categories.map(entry => ({ ...entry, label: entry.value }))],
+  [
     'brand',
-    brands.map(({ label, aliases, ambiguousNames }) => ({
-      value: createBrandKey(label),
-      label,
-      aliases,
-      hints: ambiguousNames,
-    })),
-  ),
-  ...createPhrases('colour', colours),
-  ...createPhrases('material', materials),
-  ...createPhrases('style', styles),
-  ...createPhrases('department', departments),
-  ...createPhrases('descriptor', descriptors),
+    brands.map(brand => ({ ...brand, value: createBrandKey(brand.label) })),
+  ],
+  ['colour', colours],
+  ['material', materials],
+  ['style', styles],
+  ['department', departments],
+  ['pattern', patterns],
+  ['descriptor', descriptors],
 ];
+
+export const PHRASES: Phrase[] = ENTRIES_BY_KIND.flatMap(([kind, entries]) =>
+  entries.flatMap(entry => createEntryPhrases(kind, entry)),
+);
 
 const PHRASES_BY_STEMS = new Map<string, Phrase[]>();
 const PHRASE_PREFIXES = new Set<string>();

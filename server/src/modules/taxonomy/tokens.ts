@@ -30,7 +30,9 @@ const PLURAL_ONLY_WORDS = new Set(
   `shorts tights flats heels glasses cords slacks sweats trunks briefs shades
    bottoms courts platforms flares cargos khakis oxfords frames hoops studs
    overalls thermals slides docs vans toms dms news churchs peacocks yours
-   runners boxers`.split(/\s+/),
+   runners boxers crocs skims whistles kickers brooks kicks pumps spurs rangers`.split(
+    /\s+/,
+  ),
 );
 
 const IRREGULAR_PLURALS = new Map([
@@ -50,8 +52,8 @@ export function normalizeWord(source: string): string {
 }
 
 /** Maps a singular and its plural to one string, which need not be a word. */
-export function getStem(word: string): string {
-  if (word.length <= 3 || PLURAL_ONLY_WORDS.has(word)) return word;
+export function removePluralEnding(word: string): string {
+  if (word.length <= 3) return word;
 
   return (
     IRREGULAR_PLURALS.get(word) ??
@@ -60,6 +62,10 @@ export function getStem(word: string): string {
       .replace(/(ss|sh|ch|x)es$/, '$1')
       .replace(/(?<!s)s$/, '')
   );
+}
+
+export function getStem(word: string): string {
+  return PLURAL_ONLY_WORDS.has(word) ? word : removePluralEnding(word);
 }
 
 export function tokenizeText(text: string): Token[] {

@@ -1,0 +1,207 @@
+import { getSizeKey } from './keys.ts';
+import type { Mention } from './mentions.ts';
+import { isProduct } from './products.ts';
+import type { Token } from './tokens.ts';
+import type { Category } from './vocabulary.ts';
+
+export interface SizeExtraction {
+  sizeKeys: string[];
+  /** The text with a clause separator in place of each size expression. */
+  remainingText: string;
+}
+
+const NUMBER = String.raw`\d{1,2}(?:\.5|½| 1/2)?(?![\d%]|\.\d|\s*(?:quid|pounds?|gbp|£(?!\s*\d)))`;
+const LETTERS = String.raw`(?:[2-6]xl?|x{0,4}[sl]|m|(?:extra[ -]|x{1,2}[ -]?)?(?:small|large)|medium|med)(?![\w'’&])`;
+const VALUE = `(?:${NUMBER}|${LETTERS})`;
+const SEPARATOR = String.raw`(?:\s*(?:/|or(?: an?)?|to|and|,(?=\s*${VALUE}\s*(?:,|or\b)))\s*|[-–])`;
+const LIST = String.raw`${VALUE}(?:${SEPARATOR}(?:(?:size|uk) ?)?${VALUE})*`;
+const SIZE_WORD = String.raw`(?:sizes?|sized|sz)[\s:.]*(?:is |an? )?`;
+const LEG_LENGTH = String.raw`(?:[\s/,x]*(?:(?:l|leg) ?[23]\d|[23]\d ?(?:l|leg))\b)?`;
+const AGE = String.raw`\d{1,2}(?: ?[-–/] ?\d{1,2})?`;
+
+function createPattern(source: string): RegExp {
+  return new RegExp(String.raw`(?<![\w£.'’])(?:${source})`, 'gi');
+}
+
+/** Expands "10-14" to 10, 12 and 14, and "5 to 6" to 5, 5.5 and 6. */
+function parseSizeList(list: string): string[] {
+  const keys = [...list.matchAll(createPattern(VALUE))].map(([value]) =>
+    getSizeKey(value),
+  );
+  const [minimum = NaN, maximum = NaN] = keys.map(Number);
+  const isRange =
+    keys.length === 2 &&
+    /to|[-–]/i.test(list) &&
+    minimum < maximum &&
+    maximum - minimum <= 8;
+  if (!isRange) return keys;
+
+  const step = minimum % 2 === 0 && maximum % 2 === 0 && maximum >= 8 ? 2 : 0.5;
+  return Array.from({ length: (maximum - minimum) / step + 1 }, (_, index) =>
+    String(minimum + index * step),
+  );
+}
+
+/** The first capture group of each pattern is the argument of its parser. */
+const SIZE_RULES: [RegExp, (value: string) => string[]][] = [
+  [
+    createPattern(
+      String.raw`(?:${SIZE_WORD})?(?:w|waist(?: size)?) ?([2-5]\d)(?!\d)"?${LEG_LENGTH}`,
+    ),
+    waist => [`W${waist}`],
+  ],
+  [
+    createPattern(
+      String.raw`(?:${SIZE_WORD})?([2-5]\d)(?:"|”| ?in(?:ch)?)? ?(?:w|waist)(?![a-z/])${LEG_LENGTH}`,
+    ),
+    waist => [`W${waist}`],
+  ],
+  [
+    createPattern(
+      String.raw`(?:${SIZE_WORD})?([2-4]\d) ?x ?(?:2[6-9]|3[0-8])\b`,
+    ),
+    waist => [`W${waist}`],
+  ],
+  [
+    createPattern(
+      String.raw`(?:${SIZE_WORD})?(aged? ${AGE}(?: ?(?:years?|yrs?))?|\d{1,2} ?[-–/] ?\d{1,2} ?(?:years?|yrs?|y|months?|mths?|m))\b(?![ -]old)`,
+    ),
+    age => [getSizeKey(age.replace(/^aged/i, 'age'))],
+  ],
+  [
+    createPattern(
+      String.raw`(?:${SIZE_WORD})?([2-4]\d(?:aa|dd|ff|gg|[a-h]))\b`,
+    ),
+    bra => [getSizeKey(bra)],
+  ],
+  [
+    createPattern(String.raw`(one[ -]size)(?: fits \w+)?\b`),
+    () => ['ONE_SIZE'],
+  ],
+  [
+    createPattern(String.raw`(?:${SIZE_WORD})?uk ?(?:${SIZE_WORD})?(${LIST})`),
+    parseSizeList,
+  ],
+  [
+    createPattern(String.raw`(?:${SIZE_WORD})?(${NUMBER}) ?uk\b`),
+    parseSizeList,
+  ],
+  [
+    createPattern(
+      String.raw`(?:${SIZE_WORD})?((?:eur?|us) ?(?:size )?${NUMBER}|${NUMBER} ?eur?\b)`,
+    ),
+    size => [getSizeKey(size)],
+  ],
+  [createPattern(`${SIZE_WORD}(${LIST})s?`), parseSizeList],
+];
+
+/** Extracts the sizes that say what they are: "size 10", "UK 6", "W32 L34". */
+export function extractExplicitSizes(text: string): SizeExtraction {
+  const sizeKeys: string[] = [];
+  let remainingText = text;
+
+  for (const [pattern, parseSizes] of SIZE_RULES) {
+    remainingText = remainingText.replace(pattern, (_, value: string) => {
+      sizeKeys.push(...parseSizes(value));
+      return ' ; ';
+    });
+  }
+
+  return { sizeKeys, remainingText };
+}
+
+const LETTER_SIZE_PATTERN = /^(?:[2-6]xl|x{0,4}[sl]|m|small|medium|large)$/;
+const SIZE_FOLLOWERS = new Set(
+  'or and to in for from with but not that please pls thanks only ideally'.split(
+    ' ',
+  ),
+);
+const SIZE_PREFIXES = new Set([
+  'a',
+  'an',
+  'in',
+  'or',
+  'to',
+  'im',
+  'am',
+  'extra',
+]);
+
+function isPlausibleNumber(
+  size: number,
+  category: Category | undefined,
+): boolean {
+  if (category === 'shoes')
+    return (
+      size % 0.5 === 0 &&
+      ((size >= 1 && size <= 15) || (size >= 35 && size <= 48))
+    );
+  return (
+    size % 2 === 0 && size >= 4 && size <= (category === 'clothing' ? 40 : 24)
+  );
+}
+
+/** Finds sizes that only their position identifies: "trainers 5.5", "jumper, medium". */
+export function findImplicitSizes(
+  tokens: Token[],
+  mentions: Mention[],
+  category: Category | undefined,
+): string[] {
+  if (category === 'bags' || category === 'accessories') return [];
+
+  const sizeKeys: string[] = [];
+  let previousSizeIndex = -2;
+
+  tokens.forEach((token, index) => {
+    if (mentions.some(({ start, end }) => index >= start && index < end))
+      return;
+
+    const previousWord = tokens[index - 1]?.word ?? '';
+    const previousMention = mentions.find(mention => mention.end === index);
+    const nextToken = tokens[index + 1];
+    const endsExpression =
+      nextToken === undefined ||
+      nextToken.startsClause ||
+      SIZE_FOLLOWERS.has(nextToken.word) ||
+      /^[\d_]+$/.test(nextToken.word) ||
+      LETTER_SIZE_PATTERN.test(nextToken.word) ||
+      mentions.some(
+        mention => mention.start === index + 1 && mention.kind !== 'pattern',
+      );
+
+    // A number straight after a brand or a product line is a model: "Jordan 5".
+    const followsLabel =
+      previousMention !== undefined &&
+      previousMention.relation !== 'hint' &&
+      (previousMention.kind !== 'brand' ||
+        mentions.some(other => isProduct(other) && other.start < index));
+    const isNumericSize =
+      isPlausibleNumber(Number(token.source), category) &&
+      (followsLabel ||
+        token.startsClause ||
+        previousSizeIndex === index - 1 ||
+        SIZE_PREFIXES.has(previousWord));
+    const isLetterSize =
+      category !== 'shoes' && LETTER_SIZE_PATTERN.test(token.word);
+    const isUnambiguous = isLetterSize && token.word.includes('x');
+
+    if (isUnambiguous || (endsExpression && (isNumericSize || isLetterSize))) {
+      const prefix =
+        previousWord === 'extra' || previousWord === 'x' ? 'extra ' : '';
+      sizeKeys.push(getSizeKey(prefix + token.source));
+      previousSizeIndex = index;
+    }
+  });
+
+  return sizeKeys;
+}
+
+/** A shoe size from 35 up is European. */
+export function qualifySizeKey(
+  sizeKey: string,
+  category: Category | undefined,
+): string {
+  return category === 'shoes' && Number(sizeKey) >= 35
+    ? `EU${sizeKey}`
+    : sizeKey;
+}
