@@ -1,0 +1,148 @@
+import { BACKDROP_COLORS } from '../../illustrations/backdrops.ts';
+import type { DemoListing } from './demoListing.ts';
+
+export const BAGS: DemoListing[] = [
+  {
+    title: 'Burgundy saddle bag',
+    description:
+      'Leather crossbody with an adjustable strap. Clean inside, with its dust bag.',
+    category: 'bags',
+    brand: 'Radley',
+    condition: 'like_new',
+    priceMinor: 4200,
+    parcelSize: 'medium',
+    illustration: {
+      item: 'crossbodyBag',
+      fabric: 'leather',
+      color: '#862637',
+      accentColor: '#6c1c2b',
+      backdrop: 'plinth',
+      backdropColor: BACKDROP_COLORS.peach,
+    },
+  },
+  {
+    title: 'Tan leather tote',
+    description:
+      'Fits a 14 inch laptop and lunch. The leather has softened nicely.',
+    category: 'bags',
+    brand: 'Fossil',
+    condition: 'good',
+    priceMinor: 4600,
+    parcelSize: 'medium',
+    illustration: {
+      item: 'tote',
+      fabric: 'leather',
+      color: '#b8743c',
+      accentColor: '#7d4526',
+      backdrop: 'plinth',
+      backdropColor: BACKDROP_COLORS.mist,
+    },
+  },
+  {
+    title: 'Green canvas backpack',
+    description:
+      'Padded laptop sleeve and leather straps. All zips and buckles work.',
+    category: 'bags',
+    brand: 'Herschel',
+    condition: 'good',
+    priceMinor: 2300,
+    parcelSize: 'medium',
+    illustration: {
+      item: 'backpack',
+      fabric: 'cotton',
+      color: '#4b6a4f',
+      accentColor: '#9a5f33',
+      backdrop: 'plinth',
+      backdropColor: BACKDROP_COLORS.butter,
+    },
+  },
+  {
+    title: 'Striped beach tote',
+    description:
+      'Sturdy canvas with navy stripes and a wipe-clean base. Holds two towels.',
+    category: 'bags',
+    brand: 'Seasalt',
+    condition: 'new_with_tags',
+    priceMinor: 1400,
+    parcelSize: 'small',
+    illustration: {
+      item: 'tote',
+      fabric: 'breton',
+      color: '#f4eddd',
+      accentColor: '#2b4a80',
+      backdrop: 'plinth',
+      backdropColor: BACKDROP_COLORS.clay,
+    },
+  },
+  {
+    title: 'Black crossbody bag',
+    description:
+      'Pebbled leather with brass hardware. Slight wear to the strap edges.',
+    category: 'bags',
+    brand: 'Coach',
+    condition: 'good',
+    priceMinor: 6800,
+    parcelSize: 'medium',
+    illustration: {
+      item: 'crossbodyBag',
+      fabric: 'leather',
+      color: '#2a282c',
+      accentColor: '#2a282c',
+      backdrop: 'plinth',
+      backdropColor: BACKDROP_COLORS.sage,
+    },
+  },
+  {
+    title: 'Mustard backpack',
+    description:
+      'Waxed canvas rucksack with side pockets. One faint pen mark inside.',
+    category: 'bags',
+    brand: 'Fjällräven',
+    condition: 'good',
+    priceMinor: 3300,
+    parcelSize: 'medium',
+    illustration: {
+      item: 'backpack',
+      fabric: 'cotton',
+      color: '#d69d2e',
+      accentColor: '#6b4226',
+      backdrop: 'plinth',
+      backdropColor: BACKDROP_COLORS.sky,
+    },
+  },
+  {
+    title: 'Leopard print tote',
+    description: 'Roomy shopper with brown handles and an inside zip pocket.',
+    category: 'bags',
+    brand: 'Oliver Bonas',
+    condition: 'like_new',
+    priceMinor: 1800,
+    parcelSize: 'medium',
+    illustration: {
+      item: 'tote',
+      fabric: 'leopard',
+      color: '#d9b47e',
+      accentColor: '#7d4a24',
+      backdrop: 'plinth',
+      backdropColor: BACKDROP_COLORS.blush,
+    },
+  },
+  {
+    title: 'Blue saddle bag',
+    description:
+      'Pale blue leather crossbody with a tan tab. Fits a phone, purse and keys.',
+    category: 'bags',
+    brand: 'Cambridge Satchel',
+    condition: 'like_new',
+    priceMinor: 5800,
+    parcelSize: 'medium',
+    illustration: {
+      item: 'crossbodyBag',
+      fabric: 'leather',
+      color: '#7fa6c4',
+      accentColor: '#a9713f',
+      backdrop: 'plinth',
+      backdropColor: BACKDROP_COLORS.chalk,
+    },
+  },
+];
