@@ -1,0 +1,8 @@
+import SystemClipboard from '@react-native-clipboard/clipboard';
+import type { Clipboard } from '../Clipboard';
+
+export const clipboard: Clipboard = {
+  copyText(text: string): void {
+    SystemClipboard.setString(text);
+  },
+};
