@@ -1,0 +1,6 @@
+module.exports = {
+  project: {
+    android: { sourceDir: 'android', packageName: 'uk.rehang.app' },
+    ios: { sourceDir: 'ios' },
+  },
+};
