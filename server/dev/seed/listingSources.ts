@@ -1,0 +1,57 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { ListingBody } from '../../src/modules/items/schemas.ts';
+import { deriveAttributes } from '../../src/modules/taxonomy/attributes.ts';
+import { CONDITIONS } from '../../src/modules/taxonomy/vocabulary.ts';
+import { renderIllustration } from '../illustrations/renderIllustration.ts';
+import { DEMO_LISTINGS } from './catalogue/index.ts';
+
+export interface ListingSource {
+  listing: Omit<ListingBody, 'photoUrls'>;
+  loadPhotos(): Promise<Buffer[]>;
+}
+
+interface PhotoIndexEntry extends Pick<ListingBody, 'title' | 'category'> {
+  file: string;
+}
+
+const SIZES_BY_CATEGORY = {
+  clothing: ['UK 10', 'M', 'UK 12', 'S', 'UK 14'],
+  shoes: ['UK 6', 'UK 5', 'UK 6', 'UK 8'],
+  bags: [],
+  accessories: [],
+};
+
+export function getIllustratedSources(): ListingSource[] {
+  return DEMO_LISTINGS.map(({ illustration, ...listing }) => ({
+    listing,
+    loadPhotos: () =>
+      Promise.all([
+        renderIllustration(illustration, 'front'),
+        renderIllustration(illustration, 'detail'),
+      ]),
+  }));
+}
+
+/** `index.json` in `photoDirectory` lists `{ file, title, category }` for each photo. */
+export async function readPhotoSources(
+  photoDirectory: string,
+): Promise<ListingSource[]> {
+  const indexText = await readFile(join(photoDirectory, 'index.json'), 'utf8');
+  const entries = JSON.parse(indexText) as PhotoIndexEntry[];
+
+  return entries.map(({ file, title, category }, index) => ({
+    listing: {
+      title,
+      category,
+      description: 'Worn a handful of times and well looked after.',
+      size: SIZES_BY_CATEGORY[category][
+        index % SIZES_BY_CATEGORY[category].length
+      ],
+      condition: CONDITIONS[index % CONDITIONS.length],
+      priceMinor: (6 + ((index * 7) % 32)) * 100,
+      parcelSize: deriveAttributes(title).parcelSize ?? 'small',
+    },
+    loadPhotos: async () => [await readFile(join(photoDirectory, file))],
+  }));
+}

@@ -1,0 +1,64 @@
+import { runDueJobs } from '../../src/jobs/jobRunner.ts';
+import { MODULES } from '../../src/modules/index.ts';
+import type { DevApp } from '../buildDevApp.ts';
+import { TRUNCATE_ALL_TABLES } from '../databaseSetup.ts';
+import { loadDevState, updateDevState } from '../devState.ts';
+import { getIllustratedSources, readPhotoSources } from './listingSources.ts';
+import { seedChats } from './seedChats.ts';
+import { setHoursAgo } from './seedContext.ts';
+import { seedDiscovery } from './seedDiscovery.ts';
+import { seedListings } from './seedListings.ts';
+import { seedMembers } from './seedMembers.ts';
+import { seedModeration } from './seedModeration.ts';
+import { seedOrders } from './seedOrders.ts';
+import { seedShows } from './seedShows.ts';
+import { seedWallets } from './seedWallets.ts';
+
+const SEED_STEPS = [
+  seedDiscovery,
+  seedOrders,
+  seedWallets,
+  seedChats,
+  seedShows,
+  seedModeration,
+];
+
+async function seedDemoData(
+  devApp: DevApp,
+  photoDirectory: string | undefined,
+): Promise<void> {
+  const sources = photoDirectory
+    ? await readPhotoSources(photoDirectory)
+    : getIllustratedSources();
+  const members = await seedMembers(devApp);
+  const items = await seedListings(devApp, members, sources);
+
+  for (const runStep of SEED_STEPS) {
+    await runStep({ ...devApp, members, items });
+    setHoursAgo(devApp, 0);
+  }
+
+  await runDueJobs(devApp.context, MODULES);
+}
+
+/** Seeds an empty database. An interrupted seed starts again. */
+export async function seedDemoDataOnce(
+  devApp: DevApp,
+  photoDirectory: string | undefined,
+): Promise<void> {
+  const { pool } = devApp.context;
+  const { seedStatus } = await loadDevState(pool);
+  const { rowCount: userCount } = await pool.query('SELECT FROM users LIMIT 1');
+
+  if (userCount !== 0 && seedStatus !== 'started') {
+    return;
+  }
+
+  console.log(
+    'Creating the demo data, which takes a moment on the first start…',
+  );
+  await updateDevState(pool, { seedStatus: 'started' });
+  await pool.query(TRUNCATE_ALL_TABLES);
+  await seedDemoData(devApp, photoDirectory);
+  await updateDevState(pool, { seedStatus: 'finished', clockOffsetMs: 0 });
+}

@@ -1,0 +1,3 @@
+import type { SeedContext } from './seedContext.ts';
+
+export async function seedWallets(_seed: SeedContext): Promise<void> {}

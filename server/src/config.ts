@@ -1,0 +1,30 @@
+import { envSchema } from 'env-schema';
+import { type Static, Type } from 'typebox';
+
+const EnvironmentSchema = Type.Object({
+  DATABASE_URL: Type.String({ minLength: 1 }),
+  DATABASE_POOL_SIZE: Type.Integer({ minimum: 4, default: 16 }),
+  HOST: Type.String({ default: '127.0.0.1' }),
+  PORT: Type.Integer({ default: 4000 }),
+  PUBLIC_URL: Type.String({ pattern: '^https?://.*[^/]$' }),
+  TRUSTED_PROXIES: Type.Optional(Type.String()),
+  LOG_LEVEL: Type.String({ default: 'info' }),
+  URL_SIGNING_SECRET: Type.String({ minLength: 32 }),
+  MEDIA_DIRECTORY: Type.String({ minLength: 1 }),
+  SMTP_URL: Type.String({ pattern: '^smtps?://' }),
+  MAIL_FROM: Type.String({ minLength: 1 }),
+  PROVIDER_MODULE: Type.Optional(Type.String()),
+  REQUESTS_PER_MINUTE: Type.Integer({ minimum: 1, default: 600 }),
+  AUTH_ATTEMPTS_PER_ADDRESS: Type.Integer({ minimum: 1, default: 60 }),
+});
+
+export type Config = Static<typeof EnvironmentSchema>;
+
+/** Throws an error that names each missing or invalid variable. */
+export function loadConfig(environment: NodeJS.ProcessEnv): Config {
+  return envSchema<Config>({
+    schema: EnvironmentSchema,
+    data: environment,
+    env: false,
+  });
+}

@@ -1,0 +1,77 @@
+import { DatabaseError, type PoolClient } from 'pg';
+import type { Sql } from 'sql-template-tag';
+
+export { empty, join, raw, default as sql, type Sql } from 'sql-template-tag';
+
+/** The pool or a transaction. */
+export type Database = Pick<PoolClient, 'query'>;
+
+interface Statement {
+  text: string;
+  values: unknown[];
+  name?: string;
+}
+
+/** Names a hot statement of constant text, so each connection parses it once. */
+export function prepareStatement(name: string, statement: Sql): Statement {
+  return { name, text: statement.text, values: statement.values };
+}
+
+function toCamelCase(columnName: string): string {
+  return columnName.replace(/_(.)/g, (_, letter: string) =>
+    letter.toUpperCase(),
+  );
+}
+
+/** Returns the rows with their column names in camelCase. */
+export async function queryRows<Row>(
+  database: Database,
+  { name, text, values }: Statement,
+): Promise<Row[]> {
+  const result = await database.query({ name, text, values, rowMode: 'array' });
+  const keys = result.fields.map(field => toCamelCase(field.name));
+
+  return result.rows.map(columns => {
+    const row: Record<string, unknown> = {};
+    keys.forEach((key, index) => (row[key] = columns[index]));
+    return row as Row;
+  });
+}
+
+export async function queryOptionalRow<Row>(
+  database: Database,
+  statement: Statement,
+): Promise<Row | undefined> {
+  const [row] = await queryRows<Row>(database, statement);
+  return row;
+}
+
+/** For statements that always return a row, such as an INSERT or an aggregate. */
+export async function queryRow<Row>(
+  database: Database,
+  statement: Statement,
+): Promise<Row> {
+  const row = await queryOptionalRow<Row>(database, statement);
+
+  if (row === undefined) {
+    throw new Error(`statement returned no row: ${statement.text}`);
+  }
+
+  return row;
+}
+
+/** Returns the number of affected rows. */
+export async function executeStatement(
+  database: Database,
+  { name, text, values }: Statement,
+): Promise<number> {
+  const result = await database.query({ name, text, values });
+  return result.rowCount ?? 0;
+}
+
+export function isConstraintViolation(
+  error: unknown,
+  constraintName: string,
+): boolean {
+  return error instanceof DatabaseError && error.constraint === constraintName;
+}

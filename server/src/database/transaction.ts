@@ -1,0 +1,37 @@
+import type { Pool } from 'pg';
+import type { Database } from './query.ts';
+
+export interface Transaction extends Database {
+  /** Defers `callback` until the commit. A rollback discards it. */
+  afterCommit(callback: () => Promise<void>): void;
+}
+
+/** `operation` must not use the pool: waiting for a second connection can deadlock. */
+export async function withTransaction<Result>(
+  pool: Pool,
+  operation: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  const commitCallbacks: (() => Promise<void>)[] = [];
+  let result: Result;
+
+  try {
+    await client.query('BEGIN');
+    result = await operation({
+      query: client.query.bind(client),
+      afterCommit: callback => commitCallbacks.push(callback),
+    });
+    await client.query('COMMIT');
+  } catch (error) {
+    await client.query('ROLLBACK');
+    throw error;
+  } finally {
+    client.release();
+  }
+
+  for (const callback of commitCallbacks) {
+    await callback();
+  }
+
+  return result;
+}

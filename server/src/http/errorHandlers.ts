@@ -1,0 +1,48 @@
+import type { FastifyError } from 'fastify';
+import type { App } from '../module.ts';
+import { ApiError, createNotFoundError } from './errors.ts';
+import { createValidationError } from './validationErrors.ts';
+import { MAX_BODY_BYTES } from './validation.ts';
+
+function toApiError(error: FastifyError): ApiError {
+  if (error instanceof ApiError) {
+    return error;
+  }
+
+  if (error.validationContext === 'params') {
+    return createNotFoundError('page');
+  }
+
+  if (error.validation) {
+    return createValidationError(error.validation);
+  }
+
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
+    const message = `That's too much to send at once. The limit is ${MAX_BODY_BYTES / 1024} KB.`;
+    return new ApiError(413, 'body_too_large', message);
+  }
+
+  if (error.statusCode && error.statusCode < 500) {
+    const message = "We couldn't read that request.";
+    return new ApiError(error.statusCode, 'invalid_request', message);
+  }
+
+  const message = 'Something went wrong on our side. Please try again.';
+  return new ApiError(500, 'internal_error', message);
+}
+
+export function registerErrorHandlers(app: App): void {
+  app.setErrorHandler<FastifyError>((error, request, reply) => {
+    const { statusCode, code, message, details } = toApiError(error);
+
+    if (statusCode === 500) {
+      request.log.error(error);
+    }
+
+    return reply.code(statusCode).send({ code, message, ...details });
+  });
+
+  app.setNotFoundHandler(() => {
+    throw createNotFoundError('page');
+  });
+}

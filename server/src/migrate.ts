@@ -1,0 +1,9 @@
+import { migrateDatabase } from './database/migrateDatabase.ts';
+
+const databaseUrl = process.env.DATABASE_URL;
+
+if (!databaseUrl) {
+  throw new Error('DATABASE_URL is not set');
+}
+
+await migrateDatabase(databaseUrl, console.log);

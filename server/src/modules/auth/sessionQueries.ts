@@ -1,0 +1,90 @@
+import {
+  type Database,
+  executeStatement,
+  prepareStatement,
+  queryOptionalRow,
+  queryRows,
+  sql,
+} from '../../database/query.ts';
+import type { Session } from '../../http/session.ts';
+
+export interface SessionSelection {
+  userId: string;
+  /** Selects this session alone. */
+  onlyId?: string;
+  /** Selects every session but this one. */
+  exceptId?: string;
+}
+
+export async function insertSession(
+  database: Database,
+  session: { userId: string; tokenHash: Buffer; deviceName?: string },
+  now: Date,
+): Promise<void> {
+  await executeStatement(
+    database,
+    sql`
+      INSERT INTO sessions (user_id, token_hash, device_name, created_at, last_used_at)
+      VALUES (${session.userId}, ${session.tokenHash}, ${session.deviceName}, ${now}, ${now})
+    `,
+  );
+}
+
+export function selectSession(
+  database: Database,
+  tokenHash: Buffer,
+  usedAfter: Date,
+): Promise<(Session & { lastUsedAt: Date }) | undefined> {
+  return queryOptionalRow(
+    database,
+    prepareStatement(
+      'select_session',
+      sql`
+        SELECT sessions.id, sessions.user_id, sessions.last_used_at, users.role
+        FROM sessions
+        JOIN users ON users.id = sessions.user_id
+        WHERE sessions.token_hash = ${tokenHash}
+          AND sessions.last_used_at > ${usedAfter}
+          AND users.deleted_at IS NULL
+          AND users.suspended_at IS NULL
+      `,
+    ),
+  );
+}
+
+export async function updateSessionLastUsed(
+  database: Database,
+  sessionId: string,
+  now: Date,
+): Promise<void> {
+  await executeStatement(
+    database,
+    sql`UPDATE sessions SET last_used_at = ${now} WHERE id = ${sessionId}`,
+  );
+}
+
+export function deleteSessions(
+  database: Database,
+  { userId, onlyId, exceptId }: SessionSelection,
+): Promise<{ id: string }[]> {
+  return queryRows(
+    database,
+    sql`
+      DELETE FROM sessions
+      WHERE user_id = ${userId}
+        AND id = coalesce(${onlyId}, id)
+        AND id IS DISTINCT FROM ${exceptId}
+      RETURNING id
+    `,
+  );
+}
+
+export async function deleteSessionsUsedBefore(
+  database: Database,
+  usedBefore: Date,
+): Promise<void> {
+  await executeStatement(
+    database,
+    sql`DELETE FROM sessions WHERE last_used_at <= ${usedBefore}`,
+  );
+}

@@ -1,0 +1,205 @@
+import type { Context } from '../../context.ts';
+import {
+  type Transaction,
+  withTransaction,
+} from '../../database/transaction.ts';
+import { ApiError, createNotFoundError } from '../../http/errors.ts';
+import {
+  createPage,
+  type Page,
+  type PageQuery,
+} from '../../http/pagination.ts';
+import { enqueueJob } from '../../jobs/enqueueJob.ts';
+import { attachPhotos } from '../media/service.ts';
+import { getUser } from '../users/service.ts';
+import { getItemActions } from './availability.ts';
+import { toItem } from './presenter.ts';
+import {
+  insertItem,
+  type ItemRow,
+  type ItemState,
+  lockItems,
+  selectItem,
+  selectItemIdByIdempotencyKey,
+  selectSellerItemPage,
+  updateItemState,
+  updateListing,
+} from './queries.ts';
+import type { Item, ItemDetail, ListingBody } from './schemas.ts';
+
+declare module '../../jobs/jobTypes.ts' {
+  interface JobPayloads {
+    match_saved_searches: { itemId: string };
+  }
+}
+
+const OPTIONAL_FIELD_DEFAULTS = {
+  description: '',
+  brand: null,
+  size: null,
+  condition: null,
+  department: null,
+  itemType: null,
+  colour: null,
+  material: null,
+  styles: [],
+};
+
+async function getItemRow(context: Context, itemId: string): Promise<ItemRow> {
+  const item = await selectItem(context.pool, itemId);
+
+  if (!item) {
+    throw createNotFoundError('item');
+  }
+
+  return item;
+}
+
+export async function getItem(
+  context: Context,
+  itemId: string,
+  viewerId: string | undefined,
+): Promise<ItemDetail> {
+  const item = await getItemRow(context, itemId);
+
+  if (item.status === 'removed' && item.sellerId !== viewerId) {
+    throw createNotFoundError('item');
+  }
+
+  return {
+    ...toItem(context, item),
+    seller: await getUser(context, item.sellerId),
+    availableActions: getItemActions(item, viewerId),
+  };
+}
+
+export async function listSellerItems(
+  context: Context,
+  sellerId: string,
+  query: PageQuery,
+): Promise<Page<Item>> {
+  const rows = await selectSellerItemPage(context.pool, sellerId, query);
+  return createPage(rows, query, row => toItem(context, row));
+}
+
+export async function publishItem(
+  context: Context,
+  sellerId: string,
+  body: ListingBody,
+  idempotencyKey: string | undefined,
+): Promise<ItemDetail> {
+  const { id } = await withTransaction(context.pool, async transaction => {
+    const photos = await attachPhotos(
+      transaction,
+      sellerId,
+      'listing',
+      body.photoUrls,
+    );
+    const listing = { ...OPTIONAL_FIELD_DEFAULTS, ...body, photos };
+    const item = await insertItem(
+      transaction,
+      { sellerId, idempotencyKey },
+      listing,
+      context.clock.now(),
+    );
+
+    if (!item) {
+      return selectItemIdByIdempotencyKey(
+        transaction,
+        sellerId,
+        idempotencyKey,
+      );
+    }
+
+    await enqueueJob(transaction, 'match_saved_searches', { itemId: item.id });
+    return item;
+  });
+
+  return getItem(context, id, sellerId);
+}
+
+/** The row lock serialises the seller's change with a checkout's purchase lock. */
+async function lockEditableItem(
+  transaction: Transaction,
+  sellerId: string,
+  itemId: string,
+): Promise<ItemRow> {
+  const [item] = await lockItems(transaction, [itemId]);
+
+  if (item?.sellerId !== sellerId || item.status === 'removed') {
+    throw createNotFoundError('item');
+  }
+
+  if (!getItemActions(item, sellerId).includes('edit')) {
+    throw new ApiError(
+      409,
+      'item_locked',
+      "Someone has bought this, so it can't be changed.",
+    );
+  }
+
+  return item;
+}
+
+export async function editItem(
+  context: Context,
+  sellerId: string,
+  itemId: string,
+  changes: Partial<ListingBody>,
+): Promise<ItemDetail> {
+  await withTransaction(context.pool, async transaction => {
+    const item = await lockEditableItem(transaction, sellerId, itemId);
+    const photos = changes.photoUrls
+      ? await attachPhotos(transaction, sellerId, 'listing', changes.photoUrls)
+      : item.photos;
+
+    await updateListing(transaction, itemId, { ...item, ...changes, photos });
+  });
+
+  return getItem(context, itemId, sellerId);
+}
+
+async function changeItemState(
+  context: Context,
+  sellerId: string,
+  itemId: string,
+  status: ItemState['status'],
+  reservedForUserId: string | null = null,
+): Promise<ItemDetail> {
+  await withTransaction(context.pool, async transaction => {
+    await lockEditableItem(transaction, sellerId, itemId);
+    await updateItemState(transaction, itemId, {
+      status,
+      isReservedBySeller: status === 'reserved',
+      reservedForUserId,
+    });
+  });
+
+  return getItem(context, itemId, sellerId);
+}
+
+/** The user `buyerId`, if given, can still buy the item. */
+export function reserveItem(
+  context: Context,
+  sellerId: string,
+  itemId: string,
+  buyerId?: string,
+): Promise<ItemDetail> {
+  return changeItemState(context, sellerId, itemId, 'reserved', buyerId);
+}
+
+export function unreserveItem(
+  context: Context,
+  sellerId: string,
+  itemId: string,
+): Promise<ItemDetail> {
+  return changeItemState(context, sellerId, itemId, 'active');
+}
+
+export function removeItem(
+  context: Context,
+  sellerId: string,
+  itemId: string,
+): Promise<ItemDetail> {
+  return changeItemState(context, sellerId, itemId, 'removed');
+}

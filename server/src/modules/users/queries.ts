@@ -1,0 +1,94 @@
+import {
+  type Database,
+  executeStatement,
+  prepareStatement,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+  sql,
+} from '../../database/query.ts';
+import type { Transaction } from '../../database/transaction.ts';
+
+export interface UserRow {
+  id: string;
+  username: string;
+  avatarId: string | null;
+  bio: string;
+  verified: boolean;
+  ratingSum: number;
+  ratingCount: number;
+  followerCount: number;
+  saleCount: number;
+  fastShipmentCount: number;
+  createdAt: Date;
+  deletedAt: Date | null;
+}
+
+export interface AccountRow extends UserRow {
+  email: string;
+  emailVerified: boolean;
+  role: 'user' | 'moderator';
+  payoutReady: boolean;
+}
+
+const USER_COLUMNS = sql`
+  id, username, avatar_id, bio, verified, rating_sum, rating_count, follower_count,
+  sale_count, fast_shipment_count, created_at, deleted_at
+`;
+
+export function selectUsers(
+  database: Database,
+  userIds: string[],
+): Promise<UserRow[]> {
+  return queryRows(
+    database,
+    prepareStatement(
+      'select_users',
+      sql`SELECT ${USER_COLUMNS} FROM users WHERE id = ANY(${userIds})`,
+    ),
+  );
+}
+
+export function selectAccount(
+  database: Database,
+  userId: string,
+): Promise<AccountRow | undefined> {
+  return queryOptionalRow(
+    database,
+    sql`
+      SELECT ${USER_COLUMNS}, email, email_verified, role, payout_ready
+      FROM users
+      WHERE id = ${userId} AND deleted_at IS NULL
+    `,
+  );
+}
+
+/** Serialises the transactions that enforce a per-user limit or rule. */
+export async function lockUser(
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
+  await executeStatement(
+    transaction,
+    sql`SELECT FROM users WHERE id = ${userId} FOR NO KEY UPDATE`,
+  );
+}
+
+/** A block works both ways. */
+export async function isEitherBlocked(
+  database: Database,
+  userId: string,
+  otherUserId: string,
+): Promise<boolean> {
+  const { isBlocked } = await queryRow<{ isBlocked: boolean }>(
+    database,
+    sql`
+      SELECT EXISTS (
+        SELECT FROM blocks
+        WHERE (blocker_id, blocked_id) IN ((${userId}, ${otherUserId}), (${otherUserId}, ${userId}))
+      ) AS is_blocked
+    `,
+  );
+
+  return isBlocked;
+}

@@ -1,0 +1,74 @@
+import type { WebSocket } from '@fastify/websocket';
+import type { Context } from '../context.ts';
+import type { Session } from '../http/session.ts';
+import { CLOSE_CODES } from './closeCodes.ts';
+import { type FrameHandler, handleFrame } from './frames.ts';
+import { type Connection, sendFrame } from './socketHub.ts';
+
+/** Clients send `ping` every 20 seconds. */
+const IDLE_TIMEOUT_MS = 70_000;
+const MAX_PENDING_FRAMES = 200;
+const MAX_BUFFERED_BYTES = 1024 * 1024;
+
+function createConnection(socket: WebSocket, session: Session): Connection {
+  return {
+    session,
+    close: code => socket.close(code),
+    onClose: listener => socket.once('close', listener),
+    sendText(text) {
+      if (socket.bufferedAmount > MAX_BUFFERED_BYTES) {
+        socket.terminate();
+      } else {
+        socket.send(text);
+      }
+    },
+  };
+}
+
+/** Handles a socket's frames one at a time, in the order that they were sent. */
+export function serveSocket(
+  context: Context,
+  handlers: FrameHandler[],
+  socket: WebSocket,
+  session: Session,
+): void {
+  const connection = createConnection(socket, session);
+  const idleTimer = setTimeout(() => socket.terminate(), IDLE_TIMEOUT_MS);
+  let frameQueue = Promise.resolve();
+  let pendingFrameCount = 0;
+
+  async function processFrame(text: string): Promise<void> {
+    try {
+      if (socket.readyState === socket.OPEN) {
+        await handleFrame(context, handlers, connection, text);
+      }
+    } catch (error) {
+      // Closing makes the client resend its unacknowledged frames in order.
+      context.logger.error(error, `frame of session ${session.id} failed`);
+      socket.close(CLOSE_CODES.internalError);
+    }
+
+    pendingFrameCount -= 1;
+  }
+
+  socket.on('message', (data: Buffer) => {
+    if (pendingFrameCount >= MAX_PENDING_FRAMES) {
+      socket.close(CLOSE_CODES.rateLimited);
+      return;
+    }
+
+    idleTimer.refresh();
+    pendingFrameCount += 1;
+    frameQueue = frameQueue.then(() => processFrame(data.toString()));
+  });
+
+  socket.on('close', () => {
+    clearTimeout(idleTimer);
+    // A frame in progress may still subscribe the connection to a topic.
+    void frameQueue.then(() => context.sockets.unsubscribeAll(connection));
+  });
+
+  context.sockets.subscribe(connection, `user:${session.userId}`);
+  context.sockets.subscribe(connection, `session:${session.id}`);
+  sendFrame(connection, { type: 'ready', data: {} });
+}
