@@ -22,6 +22,7 @@ export const BACKDROP_COLORS = {
   sky: '#bfd0dc',
 };
 
+const FULL_CANVAS = 'M-300 0 H300 V800 H-300Z';
 const WINDOW_LIGHT =
   'M-300 40 L-70 -20 L-70 300 L-300 390Z M-48 -26 L200 -90 L200 196 L-48 292Z M-300 414 L-70 324 L-70 640 L-300 760Z M-48 316 L200 220 L200 500 L-48 628Z';
 const HANGER_HOOK = 'M0 128 V100 C0 88 17 86 17 70 C17 48 -16 48 -17 68';
@@ -73,10 +74,10 @@ function drawFloorboards(color: string): string {
 
   const boards = repeatShape(6, board => {
     const x = board * 112 - 340;
-    const grain = repeatShape(11, line => {
+    const grain = repeatShape(7, line => {
       const bend = getNoise(board * 20 + line) * 26 - 13;
       return drawLine(
-        `M${x + 6 + line * 10} 0 c${bend} 250 ${-bend} 480 0 800`,
+        `M${x + 6 + line * 16} 0 c${bend} 250 ${-bend} 480 0 800`,
         grainColor,
         0.6 + getNoise(line + board) * 2,
         0.09,
@@ -99,23 +100,24 @@ function drawFloorboards(color: string): string {
 }
 
 function drawLinen(color: string): string {
-  const weave = repeatShape(
-    130,
+  const threads = repeatShape(
+    12,
     index =>
-      `M-300 ${(index + getNoise(index)) * 6.2} h600 M${(index + getNoise(index + 1)) * 4.7 - 300} 0 v800`,
+      `M0 ${(index + getNoise(index)) * 5} h60 M${(index + getNoise(index + 1)) * 5} 0 v60`,
   );
+  const weave = `<pattern id="weave" width="60" height="60" patternUnits="userSpaceOnUse">${drawLine(threads, '#fff', 0.8, 0.2)}</pattern>`;
   const creases =
     'M-380 260 Q-160 200 40 -40 M-360 130 Q-220 110 -120 -30 M-360 700 Q-240 560 -20 520 M-40 860 Q120 660 380 620 M140 840 Q220 740 380 720 M100 300 Q220 200 380 190';
 
-  return `<g color="${getShadeColor(color)}">${drawLine(weave, '#fff', 0.8, 0.2)}${drawFolds(creases, 34, 0.3)}</g>`;
+  return `<g color="${getShadeColor(color)}">${weave}${drawShape(FULL_CANVAS, 'url(#weave)')}${drawFolds(creases, 34, 0.3)}</g>`;
 }
 
-/** The top face spans y = 540 to 680, where standing items have their baseline. */
+/** The top face spans y = 534 to 678, where standing items have their baseline. */
 function drawPlinth(color: string): string {
   const shadeColor = getShadeColor(color);
 
   return [
-    drawShape('M-225 600 V300 A225 225 0 0 1 225 300 V600Z', '#fffaf0', 0.32),
+    drawShape('M-225 600 V290 A225 225 0 0 1 225 290 V600Z', '#fffaf0', 0.32),
     drawShape('M-300 640 H300 V800 H-300Z', shadeColor, 0.14),
     drawShape('M-278 606 V800 H278 V606Z', mixColors(color, '#ffffff', 0.28)),
     repeatShape(21, index =>
@@ -141,9 +143,7 @@ const BACKDROPS = {
 export type Backdrop = keyof typeof BACKDROPS;
 
 export function drawBackdrop(backdrop: Backdrop, color: string): string {
-  return (
-    drawShape('M-300 0 H300 V800 H-300Z', color) + BACKDROPS[backdrop](color)
-  );
+  return drawShape(FULL_CANVAS, color) + BACKDROPS[backdrop](color);
 }
 
 export function drawHanger(): string {

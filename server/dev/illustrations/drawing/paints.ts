@@ -49,7 +49,7 @@ export function definePaints(color: string, accentColor: string): string {
   return [
     defineGradient('base', [color]),
     defineGradient('accent', [accentColor]),
-    defineGradient('lining', [mixColors(color, getShadeColor(color), 0.5)]),
+    defineGradient('lining', [mixColors(color, getShadeColor(color), 0.36)]),
     defineGradient('brass', ['#fbeab8', '#d8ae58', '#a87a2c', '#e6c57a']),
     defineGradient('steel', ['#ffffff', '#cdd1d6', '#8b929b', '#d5d9de']),
     `<radialGradient id="sheen">

@@ -30,7 +30,7 @@ export function drawSoftLine(
   width: number,
   opacity: number,
 ): string {
-  const layerCount = Math.min(7, Math.ceil(width / 5) + 1);
+  const layerCount = Math.min(6, Math.ceil(width / 8) + 1);
   return repeatShape(layerCount, index =>
     drawLine(
       path,
@@ -81,7 +81,7 @@ function drawFold(
   const buildCrescent = (from: number, to: number): string =>
     `M${x1} ${y1} Q${getControlPoint(from)} ${x2} ${y2} Q${getControlPoint(to)} ${x1} ${y1}Z`;
 
-  const layerCount = width > 10 ? 7 : 4;
+  const layerCount = width > 12 ? 6 : 3;
   return repeatShape(layerCount, index => {
     const spread = (index + 1) / layerCount;
     return (

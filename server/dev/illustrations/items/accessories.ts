@@ -1,7 +1,6 @@
 import {
   buildCirclePath,
   buildRectanglePath,
-  buildSymmetricPath,
   getNoise,
   mirrorShapes,
   repeatShape,
@@ -13,7 +12,6 @@ import {
   BRASS,
   FABRIC,
   GOLD_THREAD,
-  LINING,
   SHADE,
 } from '../drawing/paints.ts';
 import {
@@ -25,112 +23,19 @@ import {
   drawPatch,
   drawShape,
 } from '../drawing/shading.ts';
-import {
-  drawBuckle,
-  drawRibbing,
-  drawSeam,
-  drawStitches,
-  drawStud,
-} from '../drawing/trims.ts';
+import { drawBuckle, drawStitches, drawStud } from '../drawing/trims.ts';
 
-const BEANIE_CROWN = buildSymmetricPath(
-  'M0 244 C100 244 166 340 170 520 L0 530',
-);
-const BEANIE_BRIM = buildSymmetricPath(
-  'M0 486 Q100 486 172 500 Q186 556 176 614 Q100 632 0 632',
-);
-const CAP_CROWN =
-  'M-210 470 C-226 330 -140 250 -40 250 C60 250 124 330 128 440 C40 500 -120 510 -210 470Z';
-const CAP_PEAK =
-  'M-70 490 C0 470 70 450 126 424 C190 450 246 500 254 546 C190 530 140 560 80 580 C20 570 -30 530 -70 490Z';
 const SCARF_BACK_END =
-  'M-20 250 L96 230 C110 380 140 520 156 640 L36 660 C24 520 0 380 -20 250Z';
+  'M-20 250 L96 250 C110 380 140 520 156 640 L36 660 C24 520 0 380 -20 250Z';
 const SCARF_FRONT_END =
-  'M-90 240 L30 260 C16 400 8 560 0 700 L-128 690 C-118 540 -104 380 -90 240Z';
+  'M-90 250 L30 260 C16 400 8 560 0 700 L-128 690 C-118 540 -104 380 -90 240Z';
+const SCARF_NECK = 'M-80 114 Q0 82 80 114 L84 164 Q0 132 -84 164Z';
 const SCARF_LOOP =
-  'M-70 124 C-50 190 50 190 70 124 C130 140 160 200 136 256 C90 340 -90 340 -136 256 C-160 200 -130 140 -70 124Z';
+  'M-76 112 C-96 220 96 220 76 112 C120 120 150 170 140 214 C146 250 110 290 70 304 C10 336 -90 318 -126 262 C-160 210 -136 128 -76 112Z';
 const SUNGLASSES_RIM =
   'M20 372 C50 336 170 330 232 340 Q242 352 232 378 C226 460 186 496 126 496 C60 496 26 440 20 372Z';
 const SUNGLASSES_LENS =
   'M42 380 C70 354 160 350 210 360 C212 440 180 476 126 476 C76 476 48 432 42 380Z';
-
-export function drawBeanie(): string {
-  const pompom = repeatShape(260, index => {
-    const radius = 52 * Math.sqrt(1 - index / 260);
-    const tuft = `M${radius} 0 l14 ${getNoise(index) * 10 - 5}`;
-    return transformShapes(
-      `translate(0 200) rotate(${index * 137.5})`,
-      drawLine(tuft, SHADE, 5.5, 0.14),
-      drawLine(tuft, ACCENT, 4),
-    );
-  });
-
-  return [
-    drawPanel(
-      BEANIE_CROWN,
-      [
-        drawHighlight(-50, 360, 100, 110),
-        mirrorShapes(
-          drawFolds('M10 246 Q50 290 60 380 M40 250 Q110 310 124 420', 11),
-        ),
-      ],
-      { depth: 36 },
-    ),
-    drawPanel(
-      BEANIE_BRIM,
-      [
-        drawRibbing('M-184 560 H184', 160, 13),
-        drawHighlight(-40, 540, 140, 46),
-      ],
-      { fill: BASE, elevation: 3 },
-    ),
-    drawPatch(
-      buildRectanglePath(70, 536, 54, 44, 4),
-      [drawStitches(buildRectanglePath(75, 541, 44, 34, 2))],
-      '#a9713f',
-    ),
-    drawShape(buildCirclePath(0, 200, 56), ACCENT),
-    pompom,
-  ].join('');
-}
-
-export function drawCap(): string {
-  return transformShapes(
-    'translate(-14 -10)',
-    drawPanel(
-      CAP_CROWN,
-      [
-        drawHighlight(-10, 330, 120, 80, 0.26),
-        drawSeam(
-          'M-40 250 C-110 300 -126 400 -112 500 M-40 250 C30 300 54 380 50 480',
-        ),
-        drawStitches(
-          'M-46 250 C-116 300 -132 400 -118 500 M-34 250 C36 300 60 380 56 480 M-210 454 C-120 494 40 484 128 424',
-        ),
-        drawFolds('M-190 400 Q-170 440 -176 490 M-80 420 Q-60 460 -70 500', 8),
-        drawStud(-40, 330, 4, LINING),
-        drawStud(-148, 336, 4, LINING),
-      ],
-      { depth: 32 },
-    ),
-    drawPanel(
-      CAP_PEAK,
-      [
-        drawHighlight(120, 490, 100, 44, 0.26),
-        repeatShape(3, row =>
-          transformShapes(
-            `translate(${row * -5} ${row * -10})`,
-            drawStitches(
-              'M-50 494 C-14 528 26 560 80 569 C140 548 186 520 246 533',
-            ),
-          ),
-        ),
-      ],
-      { depth: 12, elevation: 3 },
-    ),
-    drawPatch(buildRectanglePath(-56, 240, 32, 14, 7)),
-  );
-}
 
 function drawFringe(x: number, y: number, slope: number): string {
   return repeatShape(16, index =>
@@ -144,7 +49,7 @@ function drawFringe(x: number, y: number, slope: number): string {
 
 export function drawScarf(): string {
   return [
-    drawPanel('M-70 124 Q0 96 70 124 L80 220 H-80Z', [], { depth: 60 }),
+    drawPanel(SCARF_NECK, [drawShape(SCARF_NECK, SHADE, 0.35)], { depth: 10 }),
     drawFringe(38, 654, -1.2),
     drawPanel(SCARF_BACK_END, [drawFolds('M40 280 Q80 500 110 800', 20, 1.3)]),
     drawFringe(-123, 686, 0.7),
@@ -163,7 +68,7 @@ export function drawScarf(): string {
       SCARF_LOOP,
       [
         drawFolds(
-          'M-110 150 Q0 290 110 150 M-140 200 Q-10 340 136 210 M-120 262 Q0 340 110 270',
+          'M-104 130 Q-90 270 90 210 M-136 190 Q-40 330 140 200 M-60 300 Q60 310 140 230',
           12,
           1.7,
         ),

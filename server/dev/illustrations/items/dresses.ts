@@ -39,7 +39,7 @@ function drawSkirtFolds(): string {
 export function drawSundress(): string {
   return [
     mirrorShapes(drawPatch('M58 144 L74 151 L75 226 L57 226Z')),
-    drawPanel('M-80 226 Q0 238 80 226 V280 H-80Z', [], {
+    drawPanel('M-74 226 Q0 238 74 226 V280 H-74Z', [], {
       fill: LINING,
       depth: 8,
     }),

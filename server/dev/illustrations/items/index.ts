@@ -1,12 +1,11 @@
 import {
-  drawBeanie,
   drawBelt,
-  drawCap,
   drawScarf,
   drawSunglasses,
   drawWatch,
 } from './accessories.ts';
 import { drawBackpack, drawCrossbodyBag, drawTote } from './bags.ts';
+import { drawChelseaBoots, drawLaceUpBoots, drawWellies } from './boots.ts';
 import {
   drawJeans,
   drawPleatedSkirt,
@@ -14,27 +13,17 @@ import {
   drawTrousers,
 } from './bottoms.ts';
 import { drawSlipDress, drawSundress, drawWrapDress } from './dresses.ts';
+import { drawBeanie, drawCap } from './headwear.ts';
 import {
-  drawBlazer,
   drawDenimJacket,
   drawLeatherJacket,
   drawPufferJacket,
-  drawTrenchCoat,
-} from './outerwear.ts';
-import {
-  drawChelseaBoots,
-  drawHeels,
-  drawLaceUpBoots,
-  drawLoafers,
-  drawSandals,
-  drawTrainers,
-  drawWellies,
-} from './shoes.ts';
+} from './jackets.ts';
+import { drawCardigan, drawFleece, drawHoodie } from './layers.ts';
+import { drawHeels, drawLoafers, drawSandals, drawTrainers } from './shoes.ts';
+import { drawBlazer, drawTrenchCoat } from './tailoring.ts';
 import {
   drawBlouse,
-  drawCardigan,
-  drawFleece,
-  drawHoodie,
   drawJumper,
   drawLongSleeveTop,
   drawShirt,

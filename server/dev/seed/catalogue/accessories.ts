@@ -17,7 +17,7 @@ export const ACCESSORIES: DemoListing[] = [
       color: '#2b634c',
       accentColor: '#16233f',
       backdrop: 'linen',
-      backdropColor: BACKDROP_COLORS.peach,
+      backdropColor: BACKDROP_COLORS.chalk,
     },
   },
   {
@@ -57,9 +57,9 @@ export const ACCESSORIES: DemoListing[] = [
     },
   },
   {
-    title: 'Tortoise sunglasses',
+    title: 'Leopard sunglasses',
     description:
-      'Tortoiseshell frames with brown lenses. No scratches, and the case is included.',
+      'Animal print frames with brown lenses. No scratches, and the case is included.',
     category: 'accessories',
     brand: 'Ray-Ban',
     condition: 'good',

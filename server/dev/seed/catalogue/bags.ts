@@ -17,7 +17,7 @@ export const BAGS: DemoListing[] = [
       color: '#862637',
       accentColor: '#6c1c2b',
       backdrop: 'plinth',
-      backdropColor: BACKDROP_COLORS.peach,
+      backdropColor: BACKDROP_COLORS.sage,
     },
   },
   {

@@ -36,7 +36,7 @@ export const SHOES: DemoListing[] = [
       color: '#29272b',
       accentColor: '#4b484d',
       backdrop: 'plinth',
-      backdropColor: BACKDROP_COLORS.peach,
+      backdropColor: BACKDROP_COLORS.lilac,
     },
   },
   {
