@@ -45,6 +45,8 @@
   height: 44px;
   padding: 0 16px;
   border: 0;
+  border-radius: 16px;
+  outline-offset: -6px;
   background: none;
   color: #1e3a8a;
   font: inherit;
