@@ -1,4 +1,5 @@
 import brands from './data/brands.json' with { type: 'json' };
+import { findImplicitSizes } from './implicitSizes.ts';
 import { getSizeLabel } from './keys.ts';
 import { findMentions, type Mention } from './mentions.ts';
 import type { PhraseKind } from './phrases.ts';
@@ -8,11 +9,7 @@ import {
   isDefinite,
   isSubtype,
 } from './products.ts';
-import {
-  extractExplicitSizes,
-  findImplicitSizes,
-  qualifySizeKey,
-} from './sizeExpressions.ts';
+import { extractExplicitSizes, qualifySizeKey } from './sizeExpressions.ts';
 import { tokenizeText, type Token } from './tokens.ts';
 import {
   CATEGORIES,
@@ -65,7 +62,7 @@ function classifyByProduct(
 }
 
 /** Some brands make mostly one product: "Converse" implies trainers. */
-function classifyByBrand(
+export function classifyByBrand(
   label: string | undefined,
 ): Classification | undefined {
   const brand = BRANDS_BY_LABEL.get(label ?? '');
@@ -117,7 +114,8 @@ export function deriveAttributes(title: string): DerivedAttributes {
     classifyByDescription(mentions) ??
     classifyByBrand(brand);
   const sizeKey =
-    sizeKeys[0] ?? findImplicitSizes(tokens, mentions, product?.category)[0];
+    sizeKeys[0] ??
+    findImplicitSizes(tokens, mentions, product?.category)[0]?.sizeKey;
   const { category, itemType } = product ?? classifyBySize(sizeKey) ?? {};
 
   return {

@@ -1,7 +1,4 @@
 import { getSizeKey } from './keys.ts';
-import type { Mention } from './mentions.ts';
-import { isProduct } from './products.ts';
-import type { Token } from './tokens.ts';
 import type { Category } from './vocabulary.ts';
 
 export interface SizeExtraction {
@@ -108,92 +105,6 @@ export function extractExplicitSizes(text: string): SizeExtraction {
   }
 
   return { sizeKeys, remainingText };
-}
-
-const LETTER_SIZE_PATTERN = /^(?:[2-6]xl|x{0,4}[sl]|m|small|medium|large)$/;
-const SIZE_FOLLOWERS = new Set(
-  'or and to in for from with but not that please pls thanks only ideally'.split(
-    ' ',
-  ),
-);
-const SIZE_PREFIXES = new Set([
-  'a',
-  'an',
-  'in',
-  'or',
-  'to',
-  'im',
-  'am',
-  'extra',
-]);
-
-function isPlausibleNumber(
-  size: number,
-  category: Category | undefined,
-): boolean {
-  if (category === 'shoes')
-    return (
-      size % 0.5 === 0 &&
-      ((size >= 1 && size <= 15) || (size >= 35 && size <= 48))
-    );
-  return (
-    size % 2 === 0 && size >= 4 && size <= (category === 'clothing' ? 40 : 24)
-  );
-}
-
-/** Finds sizes that only their position identifies: "trainers 5.5", "jumper, medium". */
-export function findImplicitSizes(
-  tokens: Token[],
-  mentions: Mention[],
-  category: Category | undefined,
-): string[] {
-  if (category === 'bags' || category === 'accessories') return [];
-
-  const sizeKeys: string[] = [];
-  let previousSizeIndex = -2;
-
-  tokens.forEach((token, index) => {
-    if (mentions.some(({ start, end }) => index >= start && index < end))
-      return;
-
-    const previousWord = tokens[index - 1]?.word ?? '';
-    const previousMention = mentions.find(mention => mention.end === index);
-    const nextToken = tokens[index + 1];
-    const endsExpression =
-      nextToken === undefined ||
-      nextToken.startsClause ||
-      SIZE_FOLLOWERS.has(nextToken.word) ||
-      /^[\d_]+$/.test(nextToken.word) ||
-      LETTER_SIZE_PATTERN.test(nextToken.word) ||
-      mentions.some(
-        mention => mention.start === index + 1 && mention.kind !== 'pattern',
-      );
-
-    // A number straight after a brand or a product line is a model: "Jordan 5".
-    const followsLabel =
-      previousMention !== undefined &&
-      previousMention.relation !== 'hint' &&
-      (previousMention.kind !== 'brand' ||
-        mentions.some(other => isProduct(other) && other.start < index));
-    const isNumericSize =
-      isPlausibleNumber(Number(token.source), category) &&
-      (followsLabel ||
-        token.startsClause ||
-        previousSizeIndex === index - 1 ||
-        SIZE_PREFIXES.has(previousWord));
-    const isLetterSize =
-      category !== 'shoes' && LETTER_SIZE_PATTERN.test(token.word);
-    const isUnambiguous = isLetterSize && token.word.includes('x');
-
-    if (isUnambiguous || (endsExpression && (isNumericSize || isLetterSize))) {
-      const prefix =
-        previousWord === 'extra' || previousWord === 'x' ? 'extra ' : '';
-      sizeKeys.push(getSizeKey(prefix + token.source));
-      previousSizeIndex = index;
-    }
-  });
-
-  return sizeKeys;
 }
 
 /** A shoe size from 35 up is European. */

@@ -6,7 +6,7 @@ import { getStem, getWords, tokenizeText } from './tokens.ts';
 const MIN_WORD_LENGTH = 4;
 // Below this length one wrong letter turns many names into vocabulary.
 const MIN_SUBSTITUTION_LENGTH = 5;
-const MIN_TWO_EDIT_LENGTH = 8;
+const MIN_TWO_EDIT_LENGTH = 7;
 
 const VOCABULARY_WORDS = new Set([
   ...PHRASES.filter(phrase => phrase.kind !== 'idiom').flatMap(phrase =>
@@ -57,7 +57,9 @@ export function getTypoCost(word: string, candidate: string): number {
     if (word.length !== candidate.length) return 1;
     return word.length >= MIN_SUBSTITUTION_LENGTH ? 1.5 : Infinity;
   }
-  return editCount === 2 && word.length >= MIN_TWO_EDIT_LENGTH ? 2 : Infinity;
+
+  const isSimilar = editCount === 2 && word.startsWith(candidate.slice(0, 3));
+  return isSimilar && word.length >= MIN_TWO_EDIT_LENGTH ? 2 : Infinity;
 }
 
 function findCorrection(word: string): string | undefined {

@@ -23,14 +23,13 @@ const KIND_ORDER: PhraseKind[] = [
   'descriptor',
 ];
 const POPULAR_ITEM_TYPES = [
-  'dress',
   'jacket',
   'top',
-  'jumper',
   'jeans',
+  'dress',
   'trainers',
-  'coat',
-  'boots',
+  'jumper',
+  'bag',
 ];
 
 function createCompletion({ kind, label, text }: Phrase): Completion {

@@ -1,0 +1,109 @@
+import { getSizeKey } from './keys.ts';
+import type { Mention } from './mentions.ts';
+import { isProduct } from './products.ts';
+import type { Token } from './tokens.ts';
+import type { Category } from './vocabulary.ts';
+
+export interface ImplicitSize {
+  sizeKey: string;
+  /** Index of the size's token. */
+  index: number;
+}
+
+const LETTER_SIZE_PATTERN = /^(?:[2-6]xl?|x{0,4}[sl]|m|small|medium|large)$/;
+const SIZE_PREFIXES = new Set(['a', 'an', 'in', 'or', 'to', 'im', 'am']);
+const SIZE_FOLLOWERS = new Set(
+  'or and to in for from with but not that please pls thanks only ideally nwt bnwt'.split(
+    ' ',
+  ),
+);
+const MIN_EU_SHOE_SIZE = 35;
+
+function isPlausibleNumber(
+  size: number,
+  category: Category | undefined,
+): boolean {
+  if (category === 'shoes') {
+    return (
+      size % 0.5 === 0 &&
+      ((size >= 1 && size <= 15) || (size >= MIN_EU_SHOE_SIZE && size <= 48))
+    );
+  }
+  return (
+    size % 2 === 0 && size >= 4 && size <= (category === 'clothing' ? 40 : 24)
+  );
+}
+
+/** False when the token qualifies the next word: "medium wash", "6 weeks". */
+function endsExpression(
+  tokens: Token[],
+  mentions: Mention[],
+  index: number,
+): boolean {
+  const nextToken = tokens[index + 1];
+
+  return (
+    nextToken === undefined ||
+    nextToken.startsClause ||
+    SIZE_FOLLOWERS.has(nextToken.word) ||
+    /^[\d_]+$/.test(nextToken.word) ||
+    LETTER_SIZE_PATTERN.test(nextToken.word) ||
+    mentions.some(
+      ({ start, kind }) => start === index + 1 && kind !== 'pattern',
+    )
+  );
+}
+
+/** A small number straight after a brand or a product line is a model: "Jordan 5". */
+function followsLabel(
+  mentions: Mention[],
+  index: number,
+  size: number,
+): boolean {
+  const previousMention = mentions.find(mention => mention.end === index);
+  if (!previousMention) return false;
+  if (size >= MIN_EU_SHOE_SIZE || !Number.isInteger(size)) return true;
+
+  return previousMention.kind === 'brand'
+    ? mentions.some(mention => isProduct(mention) && mention.start < index)
+    : previousMention.relation !== 'hint';
+}
+
+/** Finds sizes that only their position identifies: "trainers 5.5", "jumper, medium". */
+export function findImplicitSizes(
+  tokens: Token[],
+  mentions: Mention[],
+  category: Category | undefined,
+): ImplicitSize[] {
+  if (category === 'bags' || category === 'accessories') return [];
+
+  const sizes: ImplicitSize[] = [];
+
+  tokens.forEach(({ word, source, startsClause }, index) => {
+    if (mentions.some(({ start, end }) => index >= start && index < end))
+      return;
+
+    const previousWord = tokens[index - 1]?.word ?? '';
+    const isLetterSize = category !== 'shoes' && LETTER_SIZE_PATTERN.test(word);
+    const isNumericSize =
+      isPlausibleNumber(Number(source), category) &&
+      (startsClause ||
+        SIZE_PREFIXES.has(previousWord) ||
+        sizes.at(-1)?.index === index - 1 ||
+        followsLabel(mentions, index, Number(source)));
+
+    const isUnambiguous = isLetterSize && word.includes('x');
+    if (
+      isUnambiguous ||
+      ((isLetterSize || isNumericSize) &&
+        endsExpression(tokens, mentions, index))
+    ) {
+      const prefix = ['extra', 'x', 'xx'].includes(previousWord)
+        ? `${previousWord} `
+        : '';
+      sizes.push({ sizeKey: getSizeKey(prefix + source), index });
+    }
+  });
+
+  return sizes;
+}

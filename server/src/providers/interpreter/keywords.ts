@@ -1,0 +1,178 @@
+import {
+  isCommonWord,
+  isEnglishWord,
+} from '../../modules/taxonomy/englishWords.ts';
+import type { Mention } from '../../modules/taxonomy/mentions.ts';
+import { isSubtype } from '../../modules/taxonomy/products.ts';
+import { getTypoCost } from '../../modules/taxonomy/spelling.ts';
+import { getStems, type Token } from '../../modules/taxonomy/tokens.ts';
+import type { RequestAnalysis } from './analyzeRequest.ts';
+import fillerWords from './data/fillerWords.json' with { type: 'json' };
+import subjectiveWords from './data/subjectiveWords.json' with { type: 'json' };
+
+const FILLER_WORDS = new Set(fillerWords);
+const SUBJECTIVE_WORDS = new Set(subjectiveWords);
+const ADJECTIVE_PATTERN =
+  /(?:y|ing|ed|ful|less|ish|ous|[ai]ble|ive|est|ier|ic|al|[ae]nt|proof|wear)$/;
+const SIZE_WORD_PATTERN = /^(?:\d?x*[sml]|small|medium|large|extra|uk)$/;
+
+function findMentionAt(
+  { mentions }: RequestAnalysis,
+  index: number,
+): Mention | undefined {
+  return mentions.find(({ start, end }) => index >= start && index < end);
+}
+
+function isContentWord(word: string): boolean {
+  return (
+    !FILLER_WORDS.has(word) &&
+    !SIZE_WORD_PATTERN.test(word) &&
+    !/^[\d_]+$/.test(word)
+  );
+}
+
+/** True for a word that is probably a name, such as an unlisted brand. */
+function isUnknownWord({ word, source }: Token): boolean {
+  return (
+    word.length > 2 &&
+    isContentWord(word) &&
+    !/^\d|['’](?!s$)|(.)\1\1/.test(source) &&
+    !isEnglishWord(word) &&
+    !SUBJECTIVE_WORDS.has(word) &&
+    !ADJECTIVE_PATTERN.test(word) &&
+    ![...fillerWords, ...subjectiveWords].some(
+      filler => getTypoCost(word, filler) <= 1,
+    )
+  );
+}
+
+/** True for a specific noun that a seller would also write: "dinosaur", "peplum". */
+function isSpecificNoun({ word }: Token): boolean {
+  return (
+    isEnglishWord(word) &&
+    isContentWord(word) &&
+    !isCommonWord(word) &&
+    !SUBJECTIVE_WORDS.has(word) &&
+    !ADJECTIVE_PATTERN.test(word)
+  );
+}
+
+/** True when only vocabulary stands between the token and a requested product. */
+function modifiesProduct(analysis: RequestAnalysis, index: number): boolean {
+  if (analysis.tokens[index + 1]?.startsClause) return false;
+
+  const nextMention = findMentionAt(analysis, index + 1);
+  if (!nextMention) return false;
+  return (
+    analysis.products.includes(nextMention) ||
+    modifiesProduct(analysis, nextMention.end - 1)
+  );
+}
+
+/** True for the number in "Jordan 4", "air max 90" and "Levi's 527". */
+function isModelNumber(
+  analysis: RequestAnalysis,
+  token: Token,
+  index: number,
+): boolean {
+  const previousMention = findMentionAt(analysis, index - 1);
+  return (
+    /^\d{1,4}s?$/.test(token.word) &&
+    !token.startsClause &&
+    (previousMention?.kind === 'brand' || previousMention?.relation === 'hint')
+  );
+}
+
+function getMentionKeywords(
+  analysis: RequestAnalysis,
+  mention: Mention,
+): string[] {
+  const { tokens, roles, products } = analysis;
+  const role = roles[mention.start];
+  const mentionTokens = tokens.slice(mention.start, mention.end);
+  const words = mentionTokens.map(token => token.word);
+
+  if (role !== 'item' && role !== 'detail') return [];
+  if (mention.kind === 'pattern') return words;
+  if (mention.kind === 'descriptor') return products.length > 0 ? words : [];
+  if (mention.kind !== 'itemType' || role === 'detail') return [];
+
+  // The item type filter covers its own label: "cowboy boots" leaves "cowboy".
+  if (products.some(product => product.value === mention.value)) {
+    if (mention.relation === 'synonym' || mention.relation === 'ambiguous')
+      return [];
+
+    const labelStems = getStems(mention.label);
+    return mentionTokens
+      .filter(token => !labelStems.includes(token.stem))
+      .map(token => token.word);
+  }
+
+  if (products.some(product => isSubtype(product, mention))) return [];
+  return mention.relation === 'hint' ||
+    modifiesProduct(analysis, mention.end - 1)
+    ? words
+    : [];
+}
+
+function findUnmatchedContent(analysis: RequestAnalysis): Token[] {
+  return analysis.tokens.filter(
+    (token, index) =>
+      isContentWord(token.word) && !findMentionAt(analysis, index),
+  );
+}
+
+/** Returns the words that an item must contain. When in doubt a word is left out. */
+export function getKeywords(
+  analysis: RequestAnalysis,
+  sizeIndexes: number[],
+): string[] {
+  const { tokens, roles, products } = analysis;
+  // Among everyday words and with no product, an unknown word is likely a place or an event.
+  const acceptsUnknownWords =
+    products.length > 0 || findUnmatchedContent(analysis).every(isUnknownWord);
+
+  const keywords = tokens.flatMap((token, index) => {
+    const mention = findMentionAt(analysis, index);
+    if (mention)
+      return mention.start === index
+        ? getMentionKeywords(analysis, mention)
+        : [];
+    if (roles[index] !== 'item' || sizeIndexes.includes(index)) return [];
+
+    const previousWord = tokens[index - 1]?.word ?? '';
+    const isKeyword =
+      isModelNumber(analysis, token, index) ||
+      (acceptsUnknownWords &&
+        isUnknownWord(token) &&
+        !['to', 'in', 'at'].includes(previousWord)) ||
+      (isSpecificNoun(token) && modifiesProduct(analysis, index));
+    return isKeyword ? [token.word] : [];
+  });
+
+  // With alternatives, "chinos or jeans", no keyword holds for every result.
+  return products.length > 1 ? [] : [...new Set(keywords)];
+}
+
+/** Returns the words that say what the item is for, which no filter expresses. */
+export function getVagueWords(
+  analysis: RequestAnalysis,
+  keywords: string[],
+): string[] {
+  return analysis.tokens
+    .filter((token, index) => {
+      const mention = findMentionAt(analysis, index);
+      const role = analysis.roles[index];
+      const isFilter =
+        mention !== undefined &&
+        role === 'item' &&
+        !['idiom', 'descriptor', 'style'].includes(mention.kind);
+      return (
+        role !== 'negated' &&
+        !isFilter &&
+        isContentWord(token.word) &&
+        !keywords.includes(token.word)
+      );
+    })
+    .map(token => token.word);
+}

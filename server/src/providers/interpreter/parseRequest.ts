@@ -1,0 +1,176 @@
+import { classifyByBrand } from '../../modules/taxonomy/attributes.ts';
+import { findImplicitSizes } from '../../modules/taxonomy/implicitSizes.ts';
+import { getSizeLabel } from '../../modules/taxonomy/keys.ts';
+import type { Mention } from '../../modules/taxonomy/mentions.ts';
+import type { PhraseKind } from '../../modules/taxonomy/phrases.ts';
+import { getProductCategory } from '../../modules/taxonomy/products.ts';
+import type { SearchFilters } from '../../modules/taxonomy/searchFilters.ts';
+import {
+  extractExplicitSizes,
+  qualifySizeKey,
+} from '../../modules/taxonomy/sizeExpressions.ts';
+import { correctSpelling } from '../../modules/taxonomy/spelling.ts';
+import { getItemTypeLineage } from '../../modules/taxonomy/vocabulary.ts';
+import { analyzeRequest, type RequestAnalysis } from './analyzeRequest.ts';
+import { extractConditions } from './conditions.ts';
+import { getDepartments } from './departments.ts';
+import { getKeywords, getVagueWords } from './keywords.ts';
+import { replaceNumberWords } from './numberWords.ts';
+import { extractPrices } from './prices.ts';
+import type { TokenRole } from './tokenRoles.ts';
+
+export interface ParsedRequest {
+  filters: SearchFilters;
+  /** The request without prices, sizes and brands, when it is vague about the item type. */
+  vagueText?: string;
+}
+
+// Without a product these styles describe an occasion: "something casual".
+const OCCASION_STYLES = new Set([
+  'casual',
+  'formal',
+  'party',
+  'sporty',
+  'workwear',
+]);
+
+function selectMentions(
+  { mentions, roles }: RequestAnalysis,
+  kind: PhraseKind,
+  ...acceptedRoles: TokenRole[]
+): Mention[] {
+  return mentions.filter(
+    mention =>
+      mention.kind === kind &&
+      acceptedRoles.some(role => role === roles[mention.start]),
+  );
+}
+
+function getValues(mentions: Mention[]): string[] {
+  return mentions.map(mention => mention.value);
+}
+
+function getLabels(mentions: Mention[]): string[] {
+  return mentions.map(mention => mention.label);
+}
+
+function getAttributeFilters(analysis: RequestAnalysis): SearchFilters {
+  const { products } = analysis;
+  const itemTypes = getValues(
+    products.filter(product => product.kind === 'itemType'),
+  );
+  const materials = getValues(selectMentions(analysis, 'material', 'item'));
+
+  return {
+    category: products.flatMap(product => getProductCategory(product) ?? []),
+    // An item type filter would hide the whole category in "bags or boots".
+    itemType: itemTypes.length === products.length ? itemTypes : [],
+    brand: getLabels(selectMentions(analysis, 'brand', 'item', 'purpose')),
+    colour: getValues(selectMentions(analysis, 'colour', 'item')),
+    material: materials,
+    style: getValues(selectMentions(analysis, 'style', 'item')).filter(
+      style => products.length > 0 || !OCCASION_STYLES.has(style),
+    ),
+    department: getDepartments(analysis),
+  };
+}
+
+function getExclusionFilters(analysis: RequestAnalysis): SearchFilters {
+  const requestedItemTypes = getValues(analysis.products).flatMap(
+    getItemTypeLineage,
+  );
+  // "Not cowboy boots" must not exclude every boot.
+  const itemTypes = selectMentions(analysis, 'itemType', 'negated').filter(
+    ({ relation, value }) =>
+      (relation === 'synonym' || relation === 'ambiguous') &&
+      !requestedItemTypes.includes(value),
+  );
+
+  return {
+    excludedBrand: getLabels(selectMentions(analysis, 'brand', 'negated')),
+    excludedItemType: getValues(itemTypes),
+    excludedColour: getValues(selectMentions(analysis, 'colour', 'negated')),
+    excludedMaterial: getValues(
+      selectMentions(analysis, 'material', 'negated'),
+    ),
+  };
+}
+
+/** Drops empty filters and repeated values. */
+function compactFilters(filters: SearchFilters): SearchFilters {
+  return Object.fromEntries(
+    Object.entries(filters)
+      .filter(([, value]) => typeof value === 'number' || value.length > 0)
+      .map(([name, value]) => [
+        name,
+        Array.isArray(value) ? [...new Set(value)] : value,
+      ]),
+  );
+}
+
+function getVagueText({ tokens, roles, mentions }: RequestAnalysis): string {
+  const filterMentions = mentions.filter(
+    ({ kind }) => kind === 'brand' || kind === 'colour',
+  );
+
+  return tokens
+    .filter(
+      (_, index) =>
+        roles[index] !== 'negated' &&
+        !filterMentions.some(({ start, end }) => index >= start && index < end),
+    )
+    .map(token => token.source)
+    .join(' ');
+}
+
+/** Applies the grammar and the vocabulary, the two layers that set hard filters. */
+export function parseRequest(text: string): ParsedRequest {
+  const plainText = text.replace(/[’‘]/g, "'").replace(/[^\S\n]+/g, ' ');
+  const normalizedText = replaceNumberWords(
+    correctSpelling(plainText) ?? plainText,
+  );
+
+  // Sizes go first, so that "size 10 max £20" does not read "10 max" as a price.
+  const explicitSizes = extractExplicitSizes(normalizedText);
+  const prices = extractPrices(explicitSizes.remainingText);
+  const { conditions, remainingText } = extractConditions(prices.remainingText);
+
+  const analysis = analyzeRequest(remainingText);
+  const attributeFilters = getAttributeFilters(analysis);
+  const category =
+    attributeFilters.category?.[0] ??
+    classifyByBrand(attributeFilters.brand?.[0])?.category;
+
+  const implicitSizes = findImplicitSizes(
+    analysis.tokens,
+    analysis.mentions,
+    category,
+  ).filter(
+    ({ index }) =>
+      explicitSizes.sizeKeys.length === 0 &&
+      analysis.roles[index] !== 'negated',
+  );
+  const sizeKeys = [
+    ...explicitSizes.sizeKeys,
+    ...implicitSizes.map(size => size.sizeKey),
+  ];
+  const keywords = getKeywords(
+    analysis,
+    implicitSizes.map(size => size.index),
+  );
+
+  const filters = compactFilters({
+    query: keywords.join(' '),
+    ...attributeFilters,
+    size: sizeKeys.map(sizeKey =>
+      getSizeLabel(qualifySizeKey(sizeKey, category)),
+    ),
+    condition: conditions,
+    ...getExclusionFilters(analysis),
+    ...prices.priceRange,
+  });
+
+  const isVague =
+    !filters.itemType && getVagueWords(analysis, keywords).length > 0;
+  return isVague ? { filters, vagueText: getVagueText(analysis) } : { filters };
+}
