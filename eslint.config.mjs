@@ -7,7 +7,7 @@ import tseslint from 'typescript-eslint';
 
 // prettier-ignore
 const SERVER_LAYERS = [
-  ['media', 'users', 'notifications', 'taxonomy'],
+  ['media', 'users', 'notifications', 'taxonomy', 'audit'],
   ['auth', 'addresses', 'items', 'cards', 'wallet', 'identity', 'blocks'],
   ['search', 'favourites', 'follows', 'chat', 'withdrawals'],
   ['offers', 'orders', 'savedSearches', 'shows'],

@@ -13,6 +13,7 @@ import { enqueueJob } from '../../jobs/enqueueJob.ts';
 import { attachPhotos } from '../media/service.ts';
 import { getUser } from '../users/service.ts';
 import { getItemActions } from './availability.ts';
+import { publishItemsChanged } from './events.ts';
 import { toItem } from './presenter.ts';
 import {
   insertItem,
@@ -154,6 +155,7 @@ export async function editItem(
       : item.photos;
 
     await updateListing(transaction, itemId, { ...item, ...changes, photos });
+    publishItemsChanged(context, transaction, [itemId]);
   });
 
   return getItem(context, itemId, sellerId);
@@ -173,6 +175,7 @@ async function changeItemState(
       isReservedBySeller: status === 'reserved',
       reservedForUserId,
     });
+    publishItemsChanged(context, transaction, [itemId]);
   });
 
   return getItem(context, itemId, sellerId);
