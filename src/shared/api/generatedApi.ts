@@ -1,26 +1,27 @@
-import { baseApi as api } from './baseApi';
+import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
-  'Account',
-  'Users',
-  'Notifications',
-  'UnreadNotificationCount',
-  'Addresses',
-  'Items',
+  "Account",
+  "Users",
+  "Notifications",
+  "UnreadNotificationCount",
+  "Addresses",
+  "Items",
+  "Cards",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
   })
   .injectEndpoints({
-    endpoints: build => ({
+    endpoints: (build) => ({
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: [],
       }),
       uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/media`,
-          method: 'POST',
+          method: "POST",
           params: {
             purpose: queryArg.purpose,
           },
@@ -29,7 +30,7 @@ const injectedRtkApi = api
       }),
       downloadMedia: build.query<DownloadMediaApiResponse, DownloadMediaApiArg>(
         {
-          query: queryArg => ({
+          query: (queryArg) => ({
             url: `/media/${encodeURIComponent(String(queryArg.directory))}/${encodeURIComponent(String(queryArg.id))}/${encodeURIComponent(String(queryArg.fileName))}`,
             params: {
               expires: queryArg.expires,
@@ -41,164 +42,164 @@ const injectedRtkApi = api
       ),
       getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
         query: () => ({ url: `/me` }),
-        providesTags: ['Account'],
+        providesTags: ["Account"],
       }),
       getUser: build.query<GetUserApiResponse, GetUserApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/users/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ['Users'],
+        providesTags: ["Users"],
       }),
       listNotifications: build.query<
         ListNotificationsApiResponse,
         ListNotificationsApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/notifications`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['Notifications'],
+        providesTags: ["Notifications"],
       }),
       getUnreadNotificationCount: build.query<
         GetUnreadNotificationCountApiResponse,
         GetUnreadNotificationCountApiArg
       >({
         query: () => ({ url: `/notifications/unread-count` }),
-        providesTags: ['Notifications', 'UnreadNotificationCount'],
+        providesTags: ["Notifications", "UnreadNotificationCount"],
       }),
       markNotificationsRead: build.mutation<
         MarkNotificationsReadApiResponse,
         MarkNotificationsReadApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/notifications/read`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.body,
         }),
-        invalidatesTags: ['UnreadNotificationCount'],
+        invalidatesTags: ["UnreadNotificationCount"],
       }),
       signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/auth/signup`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.body,
         }),
         invalidatesTags: [],
       }),
       signIn: build.mutation<SignInApiResponse, SignInApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/auth/login`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.body,
         }),
         invalidatesTags: [],
       }),
       signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
-        query: () => ({ url: `/auth/logout`, method: 'POST' }),
+        query: () => ({ url: `/auth/logout`, method: "POST" }),
         invalidatesTags: [],
       }),
       listAddresses: build.query<ListAddressesApiResponse, ListAddressesApiArg>(
         {
           query: () => ({ url: `/addresses` }),
-          providesTags: ['Addresses'],
+          providesTags: ["Addresses"],
         },
       ),
       createAddress: build.mutation<
         CreateAddressApiResponse,
         CreateAddressApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/addresses`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.addressBody,
         }),
-        invalidatesTags: ['Addresses'],
+        invalidatesTags: ["Addresses"],
       }),
       replaceAddress: build.mutation<
         ReplaceAddressApiResponse,
         ReplaceAddressApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/addresses/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.addressBody,
         }),
-        invalidatesTags: ['Addresses'],
+        invalidatesTags: ["Addresses"],
       }),
       removeAddress: build.mutation<
         RemoveAddressApiResponse,
         RemoveAddressApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/addresses/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['Addresses'],
+        invalidatesTags: ["Addresses"],
       }),
       publishItem: build.mutation<PublishItemApiResponse, PublishItemApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/items`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.listingBody,
           headers: {
-            'idempotency-key': queryArg['idempotency-key'],
+            "idempotency-key": queryArg["idempotency-key"],
           },
         }),
-        invalidatesTags: ['Items'],
+        invalidatesTags: ["Items"],
       }),
       getItem: build.query<GetItemApiResponse, GetItemApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/items/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ['Items'],
+        providesTags: ["Items"],
       }),
       editItem: build.mutation<EditItemApiResponse, EditItemApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/items/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.listingChanges,
         }),
-        invalidatesTags: ['Items'],
+        invalidatesTags: ["Items"],
       }),
       removeItem: build.mutation<RemoveItemApiResponse, RemoveItemApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/items/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['Items'],
+        invalidatesTags: ["Items"],
       }),
       reserveItem: build.mutation<ReserveItemApiResponse, ReserveItemApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/items/${encodeURIComponent(String(queryArg.id))}/reservation`,
-          method: 'PUT',
+          method: "PUT",
         }),
-        invalidatesTags: ['Items'],
+        invalidatesTags: ["Items"],
       }),
       unreserveItem: build.mutation<
         UnreserveItemApiResponse,
         UnreserveItemApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/items/${encodeURIComponent(String(queryArg.id))}/reservation`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['Items'],
+        invalidatesTags: ["Items"],
       }),
       listSellerItems: build.query<
         ListSellerItemsApiResponse,
         ListSellerItemsApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/users/${encodeURIComponent(String(queryArg.id))}/items`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['Items'],
+        providesTags: ["Items"],
       }),
       getListingOptions: build.query<
         GetListingOptionsApiResponse,
@@ -206,6 +207,34 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/listing-options` }),
         providesTags: [],
+      }),
+      listCards: build.query<ListCardsApiResponse, ListCardsApiArg>({
+        query: () => ({ url: `/cards` }),
+        providesTags: ["Cards"],
+      }),
+      startCardSetup: build.mutation<
+        StartCardSetupApiResponse,
+        StartCardSetupApiArg
+      >({
+        query: () => ({ url: `/card-setups`, method: "POST" }),
+        invalidatesTags: [],
+      }),
+      completeCardSetup: build.mutation<
+        CompleteCardSetupApiResponse,
+        CompleteCardSetupApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/card-setups/${encodeURIComponent(String(queryArg.id))}/complete`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Cards"],
+      }),
+      removeCard: build.mutation<RemoveCardApiResponse, RemoveCardApiArg>({
+        query: (queryArg) => ({
+          url: `/cards/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Cards"],
       }),
     }),
     overrideExisting: false,
@@ -297,7 +326,7 @@ export type RemoveAddressApiArg = {
 export type PublishItemApiResponse =
   /** status 201 Default Response */ ItemDetail;
 export type PublishItemApiArg = {
-  'idempotency-key'?: string;
+  "idempotency-key"?: string;
   listingBody: ListingBody;
 };
 export type GetItemApiResponse = /** status 200 Default Response */ ItemDetail;
@@ -336,6 +365,23 @@ export type ListSellerItemsApiArg = {
 export type GetListingOptionsApiResponse =
   /** status 200 Default Response */ ListingOptions;
 export type GetListingOptionsApiArg = void;
+export type ListCardsApiResponse = /** status 200 Default Response */ {
+  items: Card[];
+  nextCursor: string | null;
+};
+export type ListCardsApiArg = void;
+export type StartCardSetupApiResponse =
+  /** status 201 Default Response */ CardSetup;
+export type StartCardSetupApiArg = void;
+export type CompleteCardSetupApiResponse =
+  /** status 200 `card` is null when the user left the page unfinished. */ CardSetupResult;
+export type CompleteCardSetupApiArg = {
+  id: string;
+};
+export type RemoveCardApiResponse = unknown;
+export type RemoveCardApiArg = {
+  id: string;
+};
 export type ErrorBody = {
   code: string;
   message: string;
@@ -343,8 +389,8 @@ export type ErrorBody = {
     [key: string]: string;
   };
 };
-export type PhotoPurpose = 'listing' | 'avatar' | 'message' | 'claim';
-export type Badge = 'verified' | 'fast_shipper' | 'top_rated';
+export type PhotoPurpose = "listing" | "avatar" | "message" | "claim";
+export type Badge = "verified" | "fast_shipper" | "top_rated";
 export type Account = {
   id: string;
   username: string;
@@ -359,7 +405,7 @@ export type Account = {
   deletedAt: string | null;
   email: string;
   emailVerified: boolean;
-  role: 'user' | 'moderator';
+  role: "user" | "moderator";
   payoutReady: boolean;
 };
 export type User = {
@@ -413,12 +459,12 @@ export type AddressBody = {
   city: string;
   postcode: string;
 };
-export type Category = 'clothing' | 'shoes' | 'bags' | 'accessories';
-export type Condition = 'new_with_tags' | 'like_new' | 'good' | 'fair';
-export type ParcelSize = 'small' | 'medium' | 'large';
-export type DisplayStatus = 'active' | 'reserved' | 'sold' | 'removed';
+export type Category = "clothing" | "shoes" | "bags" | "accessories";
+export type Condition = "new_with_tags" | "like_new" | "good" | "fair";
+export type ParcelSize = "small" | "medium" | "large";
+export type DisplayStatus = "active" | "reserved" | "sold" | "removed";
 export type ItemAction =
-  'buy' | 'offer' | 'message' | 'edit' | 'reserve' | 'unreserve' | 'delete';
+  "buy" | "offer" | "message" | "edit" | "reserve" | "unreserve" | "delete";
 export type ItemDetail = {
   id: string;
   sellerId: string;
@@ -442,7 +488,7 @@ export type ItemDetail = {
   photoUrls: string[];
   photos: Photo[];
   favouriteCount: number;
-  status: 'active' | 'reserved' | 'sold' | 'removed';
+  status: "active" | "reserved" | "sold" | "removed";
   displayStatus: DisplayStatus;
   createdAt: string;
   seller: User;
@@ -503,7 +549,7 @@ export type Item = {
   photoUrls: string[];
   photos: Photo[];
   favouriteCount: number;
-  status: 'active' | 'reserved' | 'sold' | 'removed';
+  status: "active" | "reserved" | "sold" | "removed";
   displayStatus: DisplayStatus;
   createdAt: string;
 };
@@ -545,6 +591,27 @@ export type ListingOptions = {
     maxPriceMinor: number;
   };
 };
+export type Card = {
+  id: string;
+  brand: string;
+  last4: string;
+  expiryMonth: number;
+  expiryYear: number;
+};
+export type CardSetup = {
+  id: string;
+  /** The provider's card entry page. */
+  url: string;
+};
+export type CardSetupResult = {
+  card: {
+    id: string;
+    brand: string;
+    last4: string;
+    expiryMonth: number;
+    expiryYear: number;
+  } | null;
+};
 export const {
   useGetHealthQuery,
   useUploadPhotoMutation,
@@ -569,4 +636,8 @@ export const {
   useUnreserveItemMutation,
   useListSellerItemsQuery,
   useGetListingOptionsQuery,
+  useListCardsQuery,
+  useStartCardSetupMutation,
+  useCompleteCardSetupMutation,
+  useRemoveCardMutation,
 } = injectedRtkApi;

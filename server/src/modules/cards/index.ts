@@ -1,3 +1,4 @@
 import type { Module } from '../../module.ts';
+import { registerCardRoutes } from './routes.ts';
 
-export const cardsModule: Module = {};
+export const cardsModule: Module = { routes: [registerCardRoutes] };
