@@ -122,7 +122,7 @@ export function deriveAttributes(title: string): DerivedAttributes {
     category,
     itemType,
     brand,
-    size: sizeKey && getSizeLabel(qualifySizeKey(sizeKey, category)),
+    size: sizeKey && getSizeLabel(qualifySizeKey(sizeKey, category, itemType)),
     colour: getValues('colour')[0],
     material:
       getValues('material')[0] ?? (itemType === 'jeans' ? 'denim' : undefined),

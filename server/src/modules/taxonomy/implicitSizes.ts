@@ -1,6 +1,7 @@
 import { getSizeKey } from './keys.ts';
 import type { Mention } from './mentions.ts';
 import { isProduct } from './products.ts';
+import { MIN_EU_SHOE_SIZE } from './sizeExpressions.ts';
 import type { Token } from './tokens.ts';
 import type { Category } from './vocabulary.ts';
 
@@ -17,7 +18,6 @@ const SIZE_FOLLOWERS = new Set(
     ' ',
   ),
 );
-const MIN_EU_SHOE_SIZE = 35;
 
 function isPlausibleNumber(
   size: number,

@@ -67,6 +67,7 @@ function isBrandReference(
     match.start === 0 || tokens[match.start]?.startsClause === true;
   return (
     matches.some(other => other.start === match.end) ||
+    (startsClause && /^\d/.test(nextToken?.word ?? '')) ||
     BRAND_LIST_WORDS.has(nextToken?.word ?? '') ||
     (endsClause &&
       (startsClause || followsVocabulary || BRAND_LIST_WORDS.has(previousWord)))
@@ -82,7 +83,12 @@ function isMeaningPlausible(
     return isBrandReference(phrase, match, context);
   }
 
-  const { tokens } = context;
+  const { textKind, tokens } = context;
+  // "A trip to Patagonia" and "similar to Zara" ask for no brand.
+  if (phrase.kind === 'brand') {
+    return textKind === 'title' || tokens[match.start - 1]?.word !== 'to';
+  }
+
   const isVerb =
     match.end - match.start === 1 &&
     ITEM_TYPE_VERBS.has(tokens[match.start]?.word ?? '') &&

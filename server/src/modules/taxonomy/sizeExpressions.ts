@@ -9,7 +9,7 @@ export interface SizeExtraction {
 
 const NUMBER = String.raw`\d{1,2}(?:\.5|½| 1/2)?(?![\d%]|\.\d|\s*(?:quid|pounds?|gbp|£(?!\s*\d)))`;
 const LETTERS = String.raw`(?:[2-6]xl?|x{0,4}[sl]|m|(?:extra[ -]|x{1,2}[ -]?)?(?:small|large)|medium|med)(?![\w'’&])`;
-const VALUE = `(?:${NUMBER}|${LETTERS})`;
+const VALUE = `(?:${LETTERS}|${NUMBER})`;
 const SEPARATOR = String.raw`(?:\s*(?:/|or(?: an?)?|to|and|,(?=\s*${VALUE}\s*(?:,|or\b)))\s*|[-–])`;
 const LIST = String.raw`${VALUE}(?:${SEPARATOR}(?:(?:size|uk) ?)?${VALUE})*`;
 const SIZE_WORD = String.raw`(?:sizes?|sized|sz)[\s:.]*(?:is |an? )?`;
@@ -55,7 +55,7 @@ const SIZE_RULES: [RegExp, (value: string) => string[]][] = [
   ],
   [
     createPattern(
-      String.raw`(?:${SIZE_WORD})?([2-4]\d) ?x ?(?:2[6-9]|3[0-8])\b`,
+      String.raw`(?:${SIZE_WORD})?([2-4]\d(?= ?x)|2[89]|[34]\d) ?[x/] ?(?:2[6-9]|3[0-6])\b`,
     ),
     waist => [`W${waist}`],
   ],
@@ -67,9 +67,9 @@ const SIZE_RULES: [RegExp, (value: string) => string[]][] = [
   ],
   [
     createPattern(
-      String.raw`(?:${SIZE_WORD})?([2-4]\d(?:aa|dd|ff|gg|[a-h]))\b`,
+      String.raw`(?:${SIZE_WORD})?([2-4]\d(?:aa|dd|ff|gg|[a-h])|[2-5]t)\b`,
     ),
-    bra => [getSizeKey(bra)],
+    braOrToddlerSize => [getSizeKey(braOrToddlerSize)],
   ],
   [
     createPattern(String.raw`(one[ -]size)(?: fits \w+)?\b`),
@@ -85,7 +85,7 @@ const SIZE_RULES: [RegExp, (value: string) => string[]][] = [
   ],
   [
     createPattern(
-      String.raw`(?:${SIZE_WORD})?((?:eur?|us) ?(?:size )?${NUMBER}|${NUMBER} ?eur?\b)`,
+      String.raw`(?:${SIZE_WORD})?((?:eur?|us) ?(?:size )?${NUMBER}|${NUMBER} ?eur?\b|${NUMBER}us\b)`,
     ),
     size => [getSizeKey(size)],
   ],
@@ -107,12 +107,22 @@ export function extractExplicitSizes(text: string): SizeExtraction {
   return { sizeKeys, remainingText };
 }
 
-/** A shoe size from 35 up is European. */
+export const MIN_EU_SHOE_SIZE = 35;
+const MIN_WAIST_SIZES = new Map([
+  ['jeans', 25],
+  ['trousers', 29],
+  ['shorts', 29],
+]);
+
+/** A large bare number is a European size for shoes and a waist size for jeans. */
 export function qualifySizeKey(
   sizeKey: string,
   category: Category | undefined,
+  itemType = '',
 ): string {
-  return category === 'shoes' && Number(sizeKey) >= 35
-    ? `EU${sizeKey}`
+  const size = Number(sizeKey);
+  if (category === 'shoes' && size >= MIN_EU_SHOE_SIZE) return `EU${sizeKey}`;
+  return size >= (MIN_WAIST_SIZES.get(itemType) ?? Infinity)
+    ? `W${sizeKey}`
     : sizeKey;
 }

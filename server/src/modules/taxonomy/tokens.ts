@@ -40,14 +40,15 @@ const IRREGULAR_PLURALS = new Map([
   ['headscarves', 'headscarf'],
 ]);
 
-export function normalizeWord(source: string): string {
+function normalizeWord(source: string): string {
+  if (/^\d+\.\d+$/.test(source)) return source.replace('.', '_');
+
   return source
-    .replace(/['’‘`´ʼ]/g, '')
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '')
     .replace(/[ßæœøłđ]/g, letter => LETTER_REPLACEMENTS[letter] ?? letter)
-    .replace(/[^\p{L}\p{N}\p{M}]+/gu, '_')
+    .replace(/[^\p{L}\p{N}\p{M}]|[\u0300-\u036f]|ʼ/gu, '')
+    .replace(/^\p{M}+/u, '')
     .normalize('NFC');
 }
 

@@ -10,26 +10,33 @@ import { parseRequest } from './parseRequest.ts';
 import { rankItemTypes } from './rankItemTypes.ts';
 import type { SentenceEncoder } from './SentenceEncoder.ts';
 
-/** Creates the built-in interpreter. Its first request starts the encoder in the background. */
+// Loading the model takes seconds of CPU time, so the server starts first.
+const ENCODER_START_DELAY_MS = 500;
+
+/** Creates the built-in interpreter. It answers at once, while the encoder loads in the background. */
 export function createQueryInterpreter(
   logger: EncoderLogger,
   encoder: SentenceEncoder = createSentenceEncoder(logger),
 ): QueryInterpreter {
+  const startTimer = setTimeout(
+    () => void encoder.start(),
+    ENCODER_START_DELAY_MS,
+  ).unref();
+
   return {
     async interpretQuery(text): Promise<QueryInterpretation> {
-      void encoder.start();
-
       const { filters, vagueText } = parseRequest(text);
       if (vagueText === undefined) return { filters, suggestedItemTypes: [] };
 
-      const encoderScores = await encoder.scoreItemTypes(vagueText);
+      const similarities = await encoder.getSimilarities(vagueText);
       return {
         filters,
-        suggestedItemTypes: rankItemTypes(vagueText, filters, encoderScores),
+        suggestedItemTypes: rankItemTypes(vagueText, filters, similarities),
       };
     },
 
     close(): Promise<void> {
+      clearTimeout(startTimer);
       return encoder.close();
     },
   };

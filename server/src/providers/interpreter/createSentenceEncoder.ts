@@ -3,7 +3,6 @@ import type { BaseLogger } from 'pino';
 import type {
   EncoderRequest,
   EncoderResponse,
-  ItemTypeScores,
   SentenceEncoder,
 } from './SentenceEncoder.ts';
 
@@ -24,7 +23,7 @@ function createEncoderWorker(): Worker {
   return new Worker(new URL(fileName, import.meta.url), { execArgv: [] });
 }
 
-/** Runs the Universal Sentence Encoder in a worker thread, which starts on first use. */
+/** Runs the Universal Sentence Encoder in a worker thread. */
 export function createSentenceEncoder(
   logger: EncoderLogger,
   {
@@ -33,7 +32,7 @@ export function createSentenceEncoder(
   }: EncoderOptions = {},
 ): SentenceEncoder {
   // An entry outlives its timeout, so the size of this map is the worker's backlog.
-  const pendingRequests = new Map<number, (scores?: ItemTypeScores) => void>();
+  const pendingRequests = new Map<number, (similarities?: number[]) => void>();
   let worker: Worker | undefined;
   let startup = Promise.resolve();
   let isReady = false;
@@ -61,7 +60,7 @@ export function createSentenceEncoder(
             isReady = true;
             resolve();
           } else {
-            pendingRequests.get(response.id)?.(response.scores);
+            pendingRequests.get(response.id)?.(response.similarities);
             pendingRequests.delete(response.id);
           }
         })
@@ -81,9 +80,7 @@ export function createSentenceEncoder(
     logger.warn({ err: error }, 'sentence encoder worker failed');
   }
 
-  async function scoreItemTypes(
-    text: string,
-  ): Promise<ItemTypeScores | undefined> {
+  async function getSimilarities(text: string): Promise<number[] | undefined> {
     void start();
     if (!isReady || pendingRequests.size >= MAX_PENDING_REQUEST_COUNT)
       return undefined;
@@ -95,9 +92,9 @@ export function createSentenceEncoder(
         resolve(undefined);
       }, timeoutMs);
 
-      pendingRequests.set(request.id, scores => {
+      pendingRequests.set(request.id, similarities => {
         clearTimeout(timer);
-        resolve(scores);
+        resolve(similarities);
       });
       worker?.postMessage(request);
     });
@@ -108,5 +105,5 @@ export function createSentenceEncoder(
     await worker?.terminate();
   }
 
-  return { start, scoreItemTypes, close };
+  return { start, getSimilarities, close };
 }

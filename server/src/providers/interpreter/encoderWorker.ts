@@ -10,13 +10,12 @@ const BATCH_SIZE = 16;
 // The library's default source is a remote URL.
 const model = await initModel(modelSource);
 
-const uses = Object.entries(itemTypeUses).flatMap(([itemType, texts]) =>
-  texts.map(text => ({ itemType, text })),
-);
+const uses = Object.keys(itemTypeUses);
 const useEmbeddings: number[][] = [];
 for (let index = 0; index < uses.length; index += BATCH_SIZE) {
-  const texts = uses.slice(index, index + BATCH_SIZE).map(use => use.text);
-  useEmbeddings.push(...(await model.embed(texts)));
+  useEmbeddings.push(
+    ...(await model.embed(uses.slice(index, index + BATCH_SIZE))),
+  );
 }
 
 function sendResponse(response: EncoderResponse): void {
@@ -25,15 +24,11 @@ function sendResponse(response: EncoderResponse): void {
 
 async function handleRequest({ id, text }: EncoderRequest): Promise<void> {
   const embedding = await model.embed(text);
-  const scores = new Map<string, number>();
-
-  uses.forEach(({ itemType }, index) => {
-    // Despite its name, `distance` returns the cosine similarity.
-    const similarity = distance(embedding, useEmbeddings[index] ?? []);
-    scores.set(itemType, Math.max(similarity, scores.get(itemType) ?? 0));
-  });
-
-  sendResponse({ type: 'scores', id, scores });
+  // Despite its name, `distance` returns the cosine similarity.
+  const similarities = useEmbeddings.map(useEmbedding =>
+    distance(embedding, useEmbedding),
+  );
+  sendResponse({ type: 'similarities', id, similarities });
 }
 
 // A rejection ends the worker, which the parent thread logs and later restarts.

@@ -94,7 +94,12 @@ function getMentionKeywords(
 
   if (role !== 'item' && role !== 'detail') return [];
   if (mention.kind === 'pattern') return words;
-  if (mention.kind === 'descriptor') return products.length > 0 ? words : [];
+  if (mention.kind === 'descriptor') {
+    const isVocabularyOnly = tokens.every((_, index) =>
+      findMentionAt(analysis, index),
+    );
+    return products.length > 0 || isVocabularyOnly ? words : [];
+  }
   if (mention.kind !== 'itemType' || role === 'detail') return [];
 
   // The item type filter covers its own label: "cowboy boots" leaves "cowboy".

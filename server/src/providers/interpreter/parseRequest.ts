@@ -34,6 +34,10 @@ const OCCASION_STYLES = new Set([
   'workwear',
 ]);
 
+// Openings such as "what should I wear" resemble every use, so the encoder never sees them.
+const FRAMING_PATTERN =
+  /^(?:(?:i|i'm|im|am|need|want|looking|after|what|do|can|should|something|anything|stuff|things?|an?|outfit|clothes|for|(?:to )?wear)\s+)+/i;
+
 function selectMentions(
   { mentions, roles }: RequestAnalysis,
   kind: PhraseKind,
@@ -120,7 +124,8 @@ function getVagueText({ tokens, roles, mentions }: RequestAnalysis): string {
         !filterMentions.some(({ start, end }) => index >= start && index < end),
     )
     .map(token => token.source)
-    .join(' ');
+    .join(' ')
+    .replace(FRAMING_PATTERN, '');
 }
 
 /** Applies the grammar and the vocabulary, the two layers that set hard filters. */
@@ -163,7 +168,9 @@ export function parseRequest(text: string): ParsedRequest {
     query: keywords.join(' '),
     ...attributeFilters,
     size: sizeKeys.map(sizeKey =>
-      getSizeLabel(qualifySizeKey(sizeKey, category)),
+      getSizeLabel(
+        qualifySizeKey(sizeKey, category, attributeFilters.itemType?.[0]),
+      ),
     ),
     condition: conditions,
     ...getExclusionFilters(analysis),

@@ -105,6 +105,13 @@ const PRICE_RULES: [RegExp, (amounts: number[]) => PriceRange][] = [
     createApproximateRange,
   ],
   [createPattern(MONEY), createMaximum],
+  // No range of sizes runs between two multiples of five.
+  [
+    createPattern(
+      String.raw`(?<![\d.])\d*[05](?: to |[-–])\d+[05]\b(?!${OTHER_UNIT})`,
+    ),
+    createRange,
+  ],
 ];
 
 function parseAmounts(expression: string): number[] {

@@ -69,6 +69,11 @@ function getClauseRole(
     return 'reference';
   if (POSSESSIVES.has(word) && nextMention && nextMention.kind !== 'department')
     return 'reference';
+  if (
+    word === 'like' &&
+    mentions.some(mention => isProduct(mention) && mention.end === index)
+  )
+    return 'reference';
   if (word === 'for' && !SEARCH_VERBS.has(previousWord)) return 'purpose';
   if (word === 'with') return 'detail';
   if (ITEM_WORDS.has(word)) return 'item';

@@ -1,0 +1,208 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { parseRequest } from '../../../src/providers/interpreter/parseRequest.ts';
+
+function getFilters(text) {
+  return parseRequest(text).filters;
+}
+
+test.each([
+  [
+    'black leather ankle boots size 6 under £40',
+    {
+      category: ['shoes'],
+      itemType: ['ankle_boots'],
+      colour: ['black'],
+      material: ['leather'],
+      size: ['6'],
+      maxPriceMinor: 4000,
+    },
+  ],
+  [
+    'zara midi dress uk 10, twenty quid max',
+    {
+      query: 'midi',
+      category: ['clothing'],
+      itemType: ['dress'],
+      brand: ['Zara'],
+      size: ['10'],
+      maxPriceMinor: 2000,
+    },
+  ],
+  [
+    'bnwt nike trainers 5.5 between £25 and £60',
+    {
+      category: ['shoes'],
+      itemType: ['trainers'],
+      brand: ['Nike'],
+      size: ['5.5'],
+      condition: ['new_with_tags'],
+      minPriceMinor: 2500,
+      maxPriceMinor: 6000,
+    },
+  ],
+  [
+    'levis 501 w32 l34',
+    {
+      query: '501',
+      category: ['clothing'],
+      itemType: ['jeans'],
+      brand: ["Levi's"],
+      size: ['W32'],
+    },
+  ],
+  [
+    "a jumper that isn't wool, medium",
+    {
+      category: ['clothing'],
+      itemType: ['jumper'],
+      size: ['M'],
+      excludedMaterial: ['wool'],
+    },
+  ],
+  [
+    '90s denim jacket around £30',
+    {
+      category: ['clothing'],
+      itemType: ['jacket'],
+      material: ['denim'],
+      style: ['90s'],
+      minPriceMinor: 2400,
+      maxPriceMinor: 3600,
+    },
+  ],
+  ['shoes for the office next week', { category: ['shoes'] }],
+  ['something warm for a winter hike', {}],
+])('parses %s', (text, expectedFilters) => {
+  expect(getFilters(text)).toEqual(expectedFilters);
+});
+
+test.each([
+  ['boot cut jeans', 'clothing'],
+  ['dress shoes', 'shoes'],
+  ['bag charm', 'accessories'],
+])('the category of %s is %s', (text, category) => {
+  expect(getFilters(text).category).toEqual([category]);
+});
+
+describe('prices', () => {
+  test.each([
+    ['under a tenner', undefined, 1000],
+    ["don't want to spend more than 15", undefined, 1500],
+    ['two hundred and fifty pounds or less', undefined, 25000],
+    ['under £1,200.50', undefined, 120050],
+    ['no less than £50', 5000, undefined],
+    ['£10-20', 1000, 2000],
+    ['air max 90', undefined, undefined],
+    ['heels under 3 inches', undefined, undefined],
+  ])('%s ranges from %s to %s', (text, minimum, maximum) => {
+    const { minPriceMinor, maxPriceMinor } = getFilters(text);
+
+    expect([minPriceMinor, maxPriceMinor]).toEqual([minimum, maximum]);
+  });
+});
+
+describe('sizes', () => {
+  test.each([
+    ['dress size 10-14', ['10', '12', '14']],
+    ['boots size six and a half', ['6.5']],
+    ['size 10 max £20', ['10']],
+    ['heels in a 4', ['4']],
+    ['playsuit s/m', ['S', 'M']],
+    ['a small bag', undefined],
+  ])('%s asks for %j', (text, sizes) => {
+    expect(getFilters(text).size).toEqual(sizes);
+  });
+});
+
+describe('conditions', () => {
+  test('a condition includes every better one', () => {
+    expect(getFilters('coat in good condition').condition).toEqual([
+      'new_with_tags',
+      'like_new',
+      'good',
+    ]);
+  });
+
+  test('"a new coat" sets no condition', () => {
+    expect(getFilters('I need a new coat').condition).toBeUndefined();
+  });
+});
+
+describe('negation', () => {
+  test('covers a whole list', () => {
+    expect(getFilters('dress, not red, pink or orange').excludedColour).toEqual(
+      ['red', 'pink', 'orange'],
+    );
+  });
+
+  test('ends at a comma', () => {
+    expect(getFilters('not black, blue jeans')).toMatchObject({
+      excludedColour: ['black'],
+      colour: ['blue'],
+    });
+  });
+
+  test('of a narrower term does not exclude its item type', () => {
+    expect(
+      getFilters('shoes but not cowboy boots').excludedItemType,
+    ).toBeUndefined();
+  });
+});
+
+describe('context', () => {
+  test('an item that the buyer already owns sets no filter', () => {
+    expect(getFilters('a bag to go with my red dress')).toEqual({
+      category: ['bags'],
+    });
+  });
+
+  test('an ordinary word after "from" is a brand', () => {
+    expect(getFilters('boots from office').brand).toEqual(['Office']);
+  });
+
+  test('the wearer sets the department', () => {
+    expect(getFilters('a belt for my husband').department).toEqual(['men']);
+  });
+
+  test("a relative's event sets no department", () => {
+    expect(
+      getFilters("a suit for my sister's wedding").department,
+    ).toBeUndefined();
+  });
+});
+
+describe('keywords', () => {
+  test('filler words are not keywords', () => {
+    expect(
+      getFilters('hiya, looking for a really gorgeous comfy hoodie pls').query,
+    ).toBeUndefined();
+  });
+
+  test('an unlisted brand is a keyword', () => {
+    expect(getFilters('toteme coat').query).toBe('toteme');
+  });
+
+  test('a misspelt brand is a brand', () => {
+    expect(getFilters('addidas joggers').brand).toEqual(['Adidas']);
+  });
+});
+
+test('any text has a valid price range', () => {
+  const fragment = fc.oneof(
+    fc.string({ unit: 'binary', maxLength: 3 }),
+    fc.nat().map(String),
+    fc.constantFrom('£', 'under ', 'over ', ' to ', 'size ', 'not '),
+  );
+
+  fc.assert(
+    fc.property(fc.array(fragment), fragments => {
+      const { minPriceMinor = 0, maxPriceMinor = 500_000 } = getFilters(
+        fragments.join(''),
+      );
+
+      expect(minPriceMinor).toBeLessThanOrEqual(maxPriceMinor);
+      expect(maxPriceMinor).toBeLessThanOrEqual(500_000);
+    }),
+  );
+});
