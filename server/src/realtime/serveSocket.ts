@@ -7,6 +7,7 @@ import { type Connection, sendFrame } from './socketHub.ts';
 
 /** Clients send `ping` every 20 seconds. */
 const IDLE_TIMEOUT_MS = 70_000;
+const RATE_WINDOW_MS = 60_000;
 const MAX_PENDING_FRAMES = 200;
 const MAX_BUFFERED_BYTES = 1024 * 1024;
 
@@ -25,6 +26,24 @@ function createConnection(socket: WebSocket, session: Session): Connection {
   };
 }
 
+/** Returns a function that counts one frame, and tells whether it is within the limit. */
+function createFrameLimiter(context: Context): () => boolean {
+  let windowStartMs = 0;
+  let frameCount = 0;
+
+  return () => {
+    const nowMs = context.clock.now().getTime();
+
+    if (nowMs - windowStartMs >= RATE_WINDOW_MS) {
+      windowStartMs = nowMs;
+      frameCount = 0;
+    }
+
+    frameCount += 1;
+    return frameCount <= context.config.REQUESTS_PER_MINUTE;
+  };
+}
+
 /** Handles a socket's frames one at a time, in the order that they were sent. */
 export function serveSocket(
   context: Context,
@@ -34,6 +53,7 @@ export function serveSocket(
 ): void {
   const connection = createConnection(socket, session);
   const idleTimer = setTimeout(() => socket.terminate(), IDLE_TIMEOUT_MS);
+  const admitFrame = createFrameLimiter(context);
   let frameQueue = Promise.resolve();
   let pendingFrameCount = 0;
 
@@ -52,7 +72,7 @@ export function serveSocket(
   }
 
   socket.on('message', (data: Buffer) => {
-    if (pendingFrameCount >= MAX_PENDING_FRAMES) {
+    if (!admitFrame() || pendingFrameCount >= MAX_PENDING_FRAMES) {
       socket.close(CLOSE_CODES.rateLimited);
       return;
     }

@@ -7,6 +7,10 @@ export const addTagTypes = [
   "Addresses",
   "Items",
   "Cards",
+  "Blocks",
+  "Threads",
+  "Offers",
+  "Messages",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -236,6 +240,163 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Cards"],
       }),
+      listBlockedUsers: build.query<
+        ListBlockedUsersApiResponse,
+        ListBlockedUsersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/blocks`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Blocks"],
+      }),
+      getBlockStatus: build.query<
+        GetBlockStatusApiResponse,
+        GetBlockStatusApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/users/${encodeURIComponent(String(queryArg.id))}/block`,
+        }),
+        providesTags: ["Blocks"],
+      }),
+      blockUser: build.mutation<BlockUserApiResponse, BlockUserApiArg>({
+        query: (queryArg) => ({
+          url: `/users/${encodeURIComponent(String(queryArg.id))}/block`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["Blocks", "Threads", "Offers"],
+      }),
+      unblockUser: build.mutation<UnblockUserApiResponse, UnblockUserApiArg>({
+        query: (queryArg) => ({
+          url: `/users/${encodeURIComponent(String(queryArg.id))}/block`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Blocks", "Threads", "Offers"],
+      }),
+      openItemThread: build.mutation<
+        OpenItemThreadApiResponse,
+        OpenItemThreadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/threads`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Threads"],
+      }),
+      listThreads: build.query<ListThreadsApiResponse, ListThreadsApiArg>({
+        query: (queryArg) => ({
+          url: `/threads`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            itemId: queryArg.itemId,
+          },
+        }),
+        providesTags: ["Threads"],
+      }),
+      openOrderThread: build.mutation<
+        OpenOrderThreadApiResponse,
+        OpenOrderThreadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.id))}/thread`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Threads"],
+      }),
+      getUnreadMessageCount: build.query<
+        GetUnreadMessageCountApiResponse,
+        GetUnreadMessageCountApiArg
+      >({
+        query: () => ({ url: `/threads/unread-count` }),
+        providesTags: ["Threads"],
+      }),
+      getThread: build.query<GetThreadApiResponse, GetThreadApiArg>({
+        query: (queryArg) => ({
+          url: `/threads/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["Threads"],
+      }),
+      listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+        query: (queryArg) => ({
+          url: `/threads/${encodeURIComponent(String(queryArg.id))}/messages`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            afterId: queryArg.afterId,
+            beforeId: queryArg.beforeId,
+          },
+        }),
+        providesTags: ["Messages"],
+      }),
+      reserveForBuyer: build.mutation<
+        ReserveForBuyerApiResponse,
+        ReserveForBuyerApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/threads/${encodeURIComponent(String(queryArg.id))}/reservation`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["Threads", "Items"],
+      }),
+      makeOffer: build.mutation<MakeOfferApiResponse, MakeOfferApiArg>({
+        query: (queryArg) => ({
+          url: `/offers`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Offers", "Threads"],
+      }),
+      acceptOffer: build.mutation<AcceptOfferApiResponse, AcceptOfferApiArg>({
+        query: (queryArg) => ({
+          url: `/offers/${encodeURIComponent(String(queryArg.id))}/accept`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Offers", "Threads"],
+      }),
+      declineOffer: build.mutation<DeclineOfferApiResponse, DeclineOfferApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/offers/${encodeURIComponent(String(queryArg.id))}/decline`,
+            method: "POST",
+          }),
+          invalidatesTags: ["Offers", "Threads"],
+        },
+      ),
+      counterOffer: build.mutation<CounterOfferApiResponse, CounterOfferApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/offers/${encodeURIComponent(String(queryArg.id))}/counter`,
+            method: "POST",
+            body: queryArg.body,
+          }),
+          invalidatesTags: ["Offers", "Threads"],
+        },
+      ),
+      listThreadOffers: build.query<
+        ListThreadOffersApiResponse,
+        ListThreadOffersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/threads/${encodeURIComponent(String(queryArg.id))}/offers`,
+        }),
+        providesTags: ["Offers"],
+      }),
+      getOfferQuote: build.query<GetOfferQuoteApiResponse, GetOfferQuoteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/items/${encodeURIComponent(String(queryArg.id))}/offer-quote`,
+            params: {
+              amountMinor: queryArg.amountMinor,
+            },
+          }),
+          providesTags: ["Offers"],
+        },
+      ),
     }),
     overrideExisting: false,
   });
@@ -380,6 +541,109 @@ export type CompleteCardSetupApiArg = {
 };
 export type RemoveCardApiResponse = unknown;
 export type RemoveCardApiArg = {
+  id: string;
+};
+export type ListBlockedUsersApiResponse = /** status 200 Default Response */ {
+  items: User[];
+  nextCursor: string | null;
+};
+export type ListBlockedUsersApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type GetBlockStatusApiResponse = /** status 200 Default Response */ {
+  isBlocked: boolean;
+};
+export type GetBlockStatusApiArg = {
+  id: string;
+};
+export type BlockUserApiResponse = unknown;
+export type BlockUserApiArg = {
+  id: string;
+};
+export type UnblockUserApiResponse = unknown;
+export type UnblockUserApiArg = {
+  id: string;
+};
+export type OpenItemThreadApiResponse =
+  /** status 200 Default Response */ ThreadDetail;
+export type OpenItemThreadApiArg = {
+  body: {
+    itemId: string;
+  };
+};
+export type ListThreadsApiResponse = /** status 200 Default Response */ {
+  items: ChatThread[];
+  nextCursor: string | null;
+};
+export type ListThreadsApiArg = {
+  cursor?: string;
+  limit?: number;
+  itemId?: string;
+};
+export type OpenOrderThreadApiResponse =
+  /** status 200 Default Response */ ThreadDetail;
+export type OpenOrderThreadApiArg = {
+  id: string;
+};
+export type GetUnreadMessageCountApiResponse =
+  /** status 200 Default Response */ {
+    unreadCount: number;
+  };
+export type GetUnreadMessageCountApiArg = void;
+export type GetThreadApiResponse =
+  /** status 200 Default Response */ ThreadDetail;
+export type GetThreadApiArg = {
+  id: string;
+};
+export type ListMessagesApiResponse = /** status 200 Default Response */ {
+  items: Message[];
+  nextCursor: string | null;
+};
+export type ListMessagesApiArg = {
+  cursor?: string;
+  limit?: number;
+  /** Returns later messages, oldest first. 0 starts at the first. */
+  afterId?: string;
+  beforeId?: string;
+  id: string;
+};
+export type ReserveForBuyerApiResponse =
+  /** status 200 Default Response */ ThreadDetail;
+export type ReserveForBuyerApiArg = {
+  id: string;
+};
+export type MakeOfferApiResponse = /** status 201 Default Response */ Offer;
+export type MakeOfferApiArg = {
+  body: {
+    itemId: string;
+    amountMinor: number;
+  };
+};
+export type AcceptOfferApiResponse = /** status 200 Default Response */ Offer;
+export type AcceptOfferApiArg = {
+  id: string;
+};
+export type DeclineOfferApiResponse = /** status 200 Default Response */ Offer;
+export type DeclineOfferApiArg = {
+  id: string;
+};
+export type CounterOfferApiResponse = /** status 200 Default Response */ Offer;
+export type CounterOfferApiArg = {
+  id: string;
+  body: {
+    amountMinor: number;
+  };
+};
+export type ListThreadOffersApiResponse =
+  /** status 200 Default Response */ Offer[];
+export type ListThreadOffersApiArg = {
+  id: string;
+};
+export type GetOfferQuoteApiResponse =
+  /** status 200 Default Response */ OfferQuote;
+export type GetOfferQuoteApiArg = {
+  amountMinor: number;
   id: string;
 };
 export type ErrorBody = {
@@ -612,6 +876,82 @@ export type CardSetupResult = {
     expiryYear: number;
   } | null;
 };
+export type Message = {
+  id: string;
+  threadId: string;
+  previousId: string | null;
+  kind: "user" | "offer" | "system" | "removed";
+  senderId: string | null;
+  clientMessageId: string | null;
+  text: string | null;
+  photo: Photo | null;
+  photoUrl: string | null;
+  offerId: string | null;
+  orderId: string | null;
+  hasPaymentWarning: boolean;
+  createdAt: string;
+};
+export type ThreadAction =
+  "message" | "buy" | "offer" | "reserve" | "unreserve";
+export type ThreadDetail = {
+  id: string;
+  itemId: string;
+  buyerId: string;
+  sellerId: string;
+  item: Item;
+  otherUser: User;
+  lastMessage: Message | null;
+  lastMessageAt: string | null;
+  unreadCount: number;
+  orderId: string | null;
+  otherUserLastReadId: string | null;
+  otherUserReadAt: string | null;
+  isReservedForBuyer: boolean;
+  /** Why no message can be sent, for display. */
+  readOnlyReason: string | null;
+  availableActions: ThreadAction[];
+};
+export type ChatThread = {
+  id: string;
+  itemId: string;
+  buyerId: string;
+  sellerId: string;
+  item: Item;
+  otherUser: User;
+  lastMessage: Message | null;
+  lastMessageAt: string | null;
+  unreadCount: number;
+};
+export type OfferStatus =
+  | "pending"
+  | "accepted"
+  | "declined"
+  | "replaced"
+  | "used"
+  | "expired"
+  | "unavailable";
+export type OfferAction = "accept" | "decline" | "counter" | "buy";
+export type Offer = {
+  id: string;
+  threadId: string;
+  itemId: string;
+  buyerId: string;
+  sellerId: string;
+  authorId: string;
+  amountMinor: number;
+  listPriceMinor: number;
+  totalMinor: number;
+  status: OfferStatus;
+  availableActions: OfferAction[];
+  expiresAt: string;
+  createdAt: string;
+};
+export type OfferQuote = {
+  itemMinor: number;
+  shippingMinor: number;
+  protectionMinor: number;
+  totalMinor: number;
+};
 export const {
   useGetHealthQuery,
   useUploadPhotoMutation,
@@ -640,4 +980,21 @@ export const {
   useStartCardSetupMutation,
   useCompleteCardSetupMutation,
   useRemoveCardMutation,
+  useListBlockedUsersQuery,
+  useGetBlockStatusQuery,
+  useBlockUserMutation,
+  useUnblockUserMutation,
+  useOpenItemThreadMutation,
+  useListThreadsQuery,
+  useOpenOrderThreadMutation,
+  useGetUnreadMessageCountQuery,
+  useGetThreadQuery,
+  useListMessagesQuery,
+  useReserveForBuyerMutation,
+  useMakeOfferMutation,
+  useAcceptOfferMutation,
+  useDeclineOfferMutation,
+  useCounterOfferMutation,
+  useListThreadOffersQuery,
+  useGetOfferQuoteQuery,
 } = injectedRtkApi;

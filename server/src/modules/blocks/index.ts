@@ -1,3 +1,4 @@
 import type { Module } from '../../module.ts';
+import { registerBlockRoutes } from './routes.ts';
 
-export const blocksModule: Module = {};
+export const blocksModule: Module = { routes: [registerBlockRoutes] };

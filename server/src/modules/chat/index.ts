@@ -1,3 +1,20 @@
 import type { Module } from '../../module.ts';
+import {
+  deliverMessage,
+  deliverReadReceipt,
+  deliverRemoval,
+} from './delivery.ts';
+import { messageSendHandler, threadReadHandler } from './frames.ts';
+import { registerChatRoutes } from './routes.ts';
+import { emailUnreadThreads } from './unreadEmails.ts';
 
-export const chatModule: Module = {};
+export const chatModule: Module = {
+  routes: [registerChatRoutes],
+  frames: [messageSendHandler, threadReadHandler],
+  events: {
+    message_created: deliverMessage,
+    message_removed: deliverRemoval,
+    thread_read: deliverReadReceipt,
+  },
+  recurringJobs: [emailUnreadThreads],
+};

@@ -1,3 +1,4 @@
 import type { Module } from '../../module.ts';
+import { registerOfferRoutes } from './routes.ts';
 
-export const offersModule: Module = {};
+export const offersModule: Module = { routes: [registerOfferRoutes] };
