@@ -10,6 +10,8 @@ export const addTagTypes = [
   "Blocks",
   "Threads",
   "Offers",
+  "Favourites",
+  "Follows",
   "Messages",
 ] as const;
 const injectedRtkApi = api
@@ -154,6 +156,35 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Items"],
       }),
+      searchItems: build.query<SearchItemsApiResponse, SearchItemsApiArg>({
+        query: (queryArg) => ({
+          url: `/items`,
+          params: {
+            query: queryArg.query,
+            category: queryArg.category,
+            brand: queryArg.brand,
+            size: queryArg.size,
+            condition: queryArg.condition,
+            itemType: queryArg.itemType,
+            colour: queryArg.colour,
+            material: queryArg.material,
+            style: queryArg.style,
+            department: queryArg.department,
+            excludedBrand: queryArg.excludedBrand,
+            excludedItemType: queryArg.excludedItemType,
+            excludedColour: queryArg.excludedColour,
+            excludedMaterial: queryArg.excludedMaterial,
+            minPriceMinor: queryArg.minPriceMinor,
+            maxPriceMinor: queryArg.maxPriceMinor,
+            sellerId: queryArg.sellerId,
+            suggestedItemType: queryArg.suggestedItemType,
+            sort: queryArg.sort,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Items"],
+      }),
       getItem: build.query<GetItemApiResponse, GetItemApiArg>({
         query: (queryArg) => ({
           url: `/items/${encodeURIComponent(String(queryArg.id))}`,
@@ -275,6 +306,142 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["Blocks", "Threads", "Offers"],
+      }),
+      countSearchResults: build.query<
+        CountSearchResultsApiResponse,
+        CountSearchResultsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/search/count`,
+          params: {
+            query: queryArg.query,
+            category: queryArg.category,
+            brand: queryArg.brand,
+            size: queryArg.size,
+            condition: queryArg.condition,
+            itemType: queryArg.itemType,
+            colour: queryArg.colour,
+            material: queryArg.material,
+            style: queryArg.style,
+            department: queryArg.department,
+            excludedBrand: queryArg.excludedBrand,
+            excludedItemType: queryArg.excludedItemType,
+            excludedColour: queryArg.excludedColour,
+            excludedMaterial: queryArg.excludedMaterial,
+            minPriceMinor: queryArg.minPriceMinor,
+            maxPriceMinor: queryArg.maxPriceMinor,
+          },
+        }),
+        providesTags: ["Items"],
+      }),
+      listSearchSuggestions: build.query<
+        ListSearchSuggestionsApiResponse,
+        ListSearchSuggestionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/search/suggestions`,
+          params: {
+            prefix: queryArg.prefix,
+          },
+        }),
+        providesTags: [],
+      }),
+      interpretQuery: build.mutation<
+        InterpretQueryApiResponse,
+        InterpretQueryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/search/interpretations`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      suggestListingDetails: build.mutation<
+        SuggestListingDetailsApiResponse,
+        SuggestListingDetailsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/listing-suggestions`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      addFavourite: build.mutation<AddFavouriteApiResponse, AddFavouriteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/items/${encodeURIComponent(String(queryArg.id))}/favourite`,
+            method: "PUT",
+          }),
+          invalidatesTags: ["Favourites"],
+        },
+      ),
+      removeFavourite: build.mutation<
+        RemoveFavouriteApiResponse,
+        RemoveFavouriteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/items/${encodeURIComponent(String(queryArg.id))}/favourite`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Favourites"],
+      }),
+      listFavourites: build.query<
+        ListFavouritesApiResponse,
+        ListFavouritesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/favourites`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Favourites", "Items"],
+      }),
+      listFavouriteIds: build.query<
+        ListFavouriteIdsApiResponse,
+        ListFavouriteIdsApiArg
+      >({
+        query: () => ({ url: `/favourites/ids` }),
+        providesTags: [],
+      }),
+      followUser: build.mutation<FollowUserApiResponse, FollowUserApiArg>({
+        query: (queryArg) => ({
+          url: `/users/${encodeURIComponent(String(queryArg.id))}/follow`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["Follows"],
+      }),
+      unfollowUser: build.mutation<UnfollowUserApiResponse, UnfollowUserApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/users/${encodeURIComponent(String(queryArg.id))}/follow`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["Follows"],
+        },
+      ),
+      listFollowedUsers: build.query<
+        ListFollowedUsersApiResponse,
+        ListFollowedUsersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/follows`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Follows"],
+      }),
+      listFollowedIds: build.query<
+        ListFollowedIdsApiResponse,
+        ListFollowedIdsApiArg
+      >({
+        query: () => ({ url: `/follows/ids` }),
+        providesTags: [],
       }),
       openItemThread: build.mutation<
         OpenItemThreadApiResponse,
@@ -490,6 +657,31 @@ export type PublishItemApiArg = {
   "idempotency-key"?: string;
   listingBody: ListingBody;
 };
+export type SearchItemsApiResponse =
+  /** status 200 Default Response */ SearchPage;
+export type SearchItemsApiArg = {
+  query?: string;
+  category?: Category[];
+  brand?: string[];
+  size?: string[];
+  condition?: Condition[];
+  itemType?: string[];
+  colour?: string[];
+  material?: string[];
+  style?: string[];
+  department?: string[];
+  excludedBrand?: string[];
+  excludedItemType?: string[];
+  excludedColour?: string[];
+  excludedMaterial?: string[];
+  minPriceMinor?: number;
+  maxPriceMinor?: number;
+  sellerId?: string;
+  suggestedItemType?: string[];
+  sort?: SearchSort;
+  cursor?: string;
+  limit?: number;
+};
 export type GetItemApiResponse = /** status 200 Default Response */ ItemDetail;
 export type GetItemApiArg = {
   id: string;
@@ -565,6 +757,91 @@ export type UnblockUserApiResponse = unknown;
 export type UnblockUserApiArg = {
   id: string;
 };
+export type CountSearchResultsApiResponse =
+  /** status 200 Default Response */ ResultCount;
+export type CountSearchResultsApiArg = {
+  query?: string;
+  category?: Category[];
+  brand?: string[];
+  size?: string[];
+  condition?: Condition[];
+  itemType?: string[];
+  colour?: string[];
+  material?: string[];
+  style?: string[];
+  department?: string[];
+  excludedBrand?: string[];
+  excludedItemType?: string[];
+  excludedColour?: string[];
+  excludedMaterial?: string[];
+  minPriceMinor?: number;
+  maxPriceMinor?: number;
+};
+export type ListSearchSuggestionsApiResponse =
+  /** status 200 Default Response */ {
+    suggestions: string[];
+  };
+export type ListSearchSuggestionsApiArg = {
+  prefix: string;
+};
+export type InterpretQueryApiResponse =
+  /** status 200 Default Response */ QueryInterpretation;
+export type InterpretQueryApiArg = {
+  body: {
+    text: string;
+  };
+};
+export type SuggestListingDetailsApiResponse =
+  /** status 200 Default Response */ ListingSuggestion;
+export type SuggestListingDetailsApiArg = {
+  body: {
+    title: string;
+  };
+};
+export type AddFavouriteApiResponse = /** status 200 Default Response */ {
+  favouriteCount: number;
+};
+export type AddFavouriteApiArg = {
+  id: string;
+};
+export type RemoveFavouriteApiResponse = /** status 200 Default Response */ {
+  favouriteCount: number;
+};
+export type RemoveFavouriteApiArg = {
+  id: string;
+};
+export type ListFavouritesApiResponse = /** status 200 Default Response */ {
+  items: Item[];
+  nextCursor: string | null;
+};
+export type ListFavouritesApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type ListFavouriteIdsApiResponse = /** status 200 Default Response */ {
+  ids: string[];
+};
+export type ListFavouriteIdsApiArg = void;
+export type FollowUserApiResponse = /** status 200 Default Response */ User;
+export type FollowUserApiArg = {
+  id: string;
+};
+export type UnfollowUserApiResponse = /** status 200 Default Response */ User;
+export type UnfollowUserApiArg = {
+  id: string;
+};
+export type ListFollowedUsersApiResponse = /** status 200 Default Response */ {
+  items: User[];
+  nextCursor: string | null;
+};
+export type ListFollowedUsersApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type ListFollowedIdsApiResponse = /** status 200 Default Response */ {
+  ids: string[];
+};
+export type ListFollowedIdsApiArg = void;
 export type OpenItemThreadApiResponse =
   /** status 200 Default Response */ ThreadDetail;
 export type OpenItemThreadApiArg = {
@@ -774,22 +1051,6 @@ export type ListingBody = {
   material?: string | null;
   styles?: string[];
 };
-export type ListingChanges = {
-  title?: string;
-  category?: Category;
-  priceMinor?: number;
-  parcelSize?: ParcelSize;
-  photoUrls?: string[];
-  description?: string;
-  brand?: string | null;
-  size?: string | null;
-  condition?: Condition | null;
-  department?: string | null;
-  itemType?: string | null;
-  colour?: string | null;
-  material?: string | null;
-  styles?: string[];
-};
 export type Item = {
   id: string;
   sellerId: string;
@@ -816,6 +1077,29 @@ export type Item = {
   status: "active" | "reserved" | "sold" | "removed";
   displayStatus: DisplayStatus;
   createdAt: string;
+};
+export type SearchPage = {
+  items: Item[];
+  nextCursor: string | null;
+  /** What was searched for in place of a typo. */
+  correctedQuery: string | null;
+};
+export type SearchSort = "relevance" | "newest" | "price_asc" | "price_desc";
+export type ListingChanges = {
+  title?: string;
+  category?: Category;
+  priceMinor?: number;
+  parcelSize?: ParcelSize;
+  photoUrls?: string[];
+  description?: string;
+  brand?: string | null;
+  size?: string | null;
+  condition?: Condition | null;
+  department?: string | null;
+  itemType?: string | null;
+  colour?: string | null;
+  material?: string | null;
+  styles?: string[];
 };
 export type VocabularyOption = {
   value: string;
@@ -875,6 +1159,42 @@ export type CardSetupResult = {
     expiryMonth: number;
     expiryYear: number;
   } | null;
+};
+export type ResultCount = {
+  count: number;
+  isCapped: boolean;
+};
+export type SearchFilters = {
+  query?: string;
+  category?: Category[];
+  brand?: string[];
+  size?: string[];
+  condition?: Condition[];
+  itemType?: string[];
+  colour?: string[];
+  material?: string[];
+  style?: string[];
+  department?: string[];
+  excludedBrand?: string[];
+  excludedItemType?: string[];
+  excludedColour?: string[];
+  excludedMaterial?: string[];
+  minPriceMinor?: number;
+  maxPriceMinor?: number;
+};
+export type QueryInterpretation = {
+  filters: SearchFilters;
+  suggestedItemTypes: string[];
+};
+export type ListingSuggestion = {
+  category?: Category;
+  itemType?: string;
+  brand?: string;
+  size?: string;
+  colour?: string;
+  material?: string;
+  department?: string;
+  parcelSize?: ParcelSize;
 };
 export type Message = {
   id: string;
@@ -969,6 +1289,7 @@ export const {
   useReplaceAddressMutation,
   useRemoveAddressMutation,
   usePublishItemMutation,
+  useSearchItemsQuery,
   useGetItemQuery,
   useEditItemMutation,
   useRemoveItemMutation,
@@ -984,6 +1305,18 @@ export const {
   useGetBlockStatusQuery,
   useBlockUserMutation,
   useUnblockUserMutation,
+  useCountSearchResultsQuery,
+  useListSearchSuggestionsQuery,
+  useInterpretQueryMutation,
+  useSuggestListingDetailsMutation,
+  useAddFavouriteMutation,
+  useRemoveFavouriteMutation,
+  useListFavouritesQuery,
+  useListFavouriteIdsQuery,
+  useFollowUserMutation,
+  useUnfollowUserMutation,
+  useListFollowedUsersQuery,
+  useListFollowedIdsQuery,
   useOpenItemThreadMutation,
   useListThreadsQuery,
   useOpenOrderThreadMutation,

@@ -1,3 +1,4 @@
 import type { Module } from '../../module.ts';
+import { registerFollowRoutes } from './routes.ts';
 
-export const followsModule: Module = {};
+export const followsModule: Module = { routes: [registerFollowRoutes] };

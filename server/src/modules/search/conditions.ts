@@ -1,0 +1,30 @@
+import { empty, type Sql, sql } from '../../database/query.ts';
+import type { Category } from '../taxonomy/vocabulary.ts';
+
+/**
+ * Whether a row of `items` appears in feeds, search and alerts. It must imply
+ * the predicate of the `items_active*` partial indexes.
+ */
+export const IS_LISTED = sql`items.status = 'active'`;
+
+// The operands below are values in a search, and columns of a saved search in
+// alert matching. NULL means no constraint, which the planner folds away.
+
+export function buildTermCondition(termQuery: Sql | string | null): Sql {
+  return sql`(${termQuery}::tsquery IS NULL OR items.search_terms @@ ${termQuery}::tsquery)`;
+}
+
+export function buildPriceCondition(
+  minPriceMinor: Sql | number | undefined,
+  maxPriceMinor: Sql | number | undefined,
+): Sql {
+  return sql`
+    (${minPriceMinor}::integer IS NULL OR items.price_minor >= ${minPriceMinor})
+    AND (${maxPriceMinor}::integer IS NULL OR items.price_minor <= ${maxPriceMinor})
+  `;
+}
+
+/** Continues a WHERE clause. */
+export function buildCategoryClause(category: Category | undefined): Sql {
+  return category ? sql`AND items.category = ${category}` : empty;
+}

@@ -1,0 +1,85 @@
+import {
+  createFacetTerm,
+  createTitleTerm,
+  type Facet,
+  FACETS,
+  quoteTerm,
+} from '../items/searchTerms.ts';
+import type { SearchFilters } from '../taxonomy/searchFilters.ts';
+import { correctSpelling } from '../taxonomy/spelling.ts';
+import { getQueryTerms } from '../taxonomy/terms.ts';
+
+/** A search in the terms of `items.search_terms`. */
+export interface SearchCriteria {
+  correctedQuery: string | null;
+  keywords: string[];
+  /** An item must have one term of each group. */
+  termGroups: string[][];
+  excludedTerms: string[];
+}
+
+function createFacetTerms(facet: Facet, values: string[] = []): string[] {
+  return values.map(value => createFacetTerm(facet, value));
+}
+
+export function createCriteria(filters: SearchFilters): SearchCriteria {
+  const { query = '' } = filters;
+  const correctedQuery = correctSpelling(query) ?? null;
+  const keywords = getQueryTerms(correctedQuery ?? query);
+  const facetGroups = FACETS.map(facet =>
+    createFacetTerms(facet, filters[facet]),
+  ).filter(terms => terms.length > 0);
+
+  return {
+    correctedQuery,
+    keywords,
+    termGroups: [...keywords.map(keyword => [keyword]), ...facetGroups],
+    excludedTerms: [
+      ...createFacetTerms('brand', filters.excludedBrand),
+      ...createFacetTerms('itemType', filters.excludedItemType),
+      ...createFacetTerms('colour', filters.excludedColour),
+      ...createFacetTerms('material', filters.excludedMaterial),
+    ],
+  };
+}
+
+/** Returns a tsquery that matches any of `terms`. */
+export function formatAnyTerm(terms: string[]): string {
+  return `(${terms.map(quoteTerm).join(' | ')})`;
+}
+
+function formatAllClauses(clauses: (string | null)[]): string | null {
+  return clauses.filter(clause => clause !== null).join(' & ') || null;
+}
+
+/** Returns the tsquery of `criteria`, or null when every item matches. */
+export function formatTermQuery(criteria: SearchCriteria): string | null {
+  return formatAllClauses([
+    ...criteria.termGroups.map(formatAnyTerm),
+    ...criteria.excludedTerms.map(term => `!${quoteTerm(term)}`),
+  ]);
+}
+
+/**
+ * Splits the matches into disjoint tsqueries, most relevant first. The first tier
+ * holds the suggested item types, or else the items with every keyword in the title.
+ */
+export function formatRelevanceTiers(
+  criteria: SearchCriteria,
+  suggestedItemTypes: string[] = [],
+): (string | null)[] {
+  const termQuery = formatTermQuery(criteria);
+  const preference =
+    suggestedItemTypes.length > 0
+      ? formatAnyTerm(createFacetTerms('itemType', suggestedItemTypes))
+      : formatAllClauses(criteria.keywords.map(createTitleTerm).map(quoteTerm));
+
+  if (preference === null) {
+    return [termQuery];
+  }
+
+  return [
+    formatAllClauses([termQuery, preference]),
+    formatAllClauses([termQuery, `!(${preference})`]),
+  ];
+}

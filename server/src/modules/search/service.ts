@@ -1,0 +1,118 @@
+import type { Context } from '../../context.ts';
+import { createPage, getRowLimit } from '../../http/pagination.ts';
+import { toItem } from '../items/presenter.ts';
+import type { ItemRow } from '../items/queries.ts';
+import type { SearchFilters } from '../taxonomy/searchFilters.ts';
+import {
+  createCriteria,
+  formatRelevanceTiers,
+  formatTermQuery,
+  type SearchCriteria,
+} from './criteria.ts';
+import {
+  countMatchingItems,
+  type Keyset,
+  selectMatchingItems,
+} from './queries.ts';
+import type { ResultCount, SearchPage, SearchQuery } from './schemas.ts';
+
+const MAX_RESULT_COUNT = 500;
+
+type ResultRow = ItemRow & Keyset;
+
+function parseCursor(cursor: string | undefined): Keyset | undefined {
+  const [sortKey, id] = cursor?.split('_') ?? [];
+  return id ? { sortKey: Number(sortKey), id } : undefined;
+}
+
+/** Reads the tiers in turn, each newest first, until the page is full. */
+async function findByTier(
+  context: Context,
+  query: SearchQuery,
+  tiers: (string | null)[],
+): Promise<ResultRow[]> {
+  const cursor = parseCursor(query.cursor);
+  const results: ResultRow[] = [];
+
+  for (const [tier, termQuery] of tiers.entries()) {
+    const rowLimit = getRowLimit(query) - results.length;
+
+    if (rowLimit > 0 && tier >= (cursor?.sortKey ?? 0)) {
+      const after = tier === cursor?.sortKey ? cursor : undefined;
+      const rows = await selectMatchingItems(
+        context.pool,
+        { ...query, termQuery },
+        { sort: 'newest', after, rowLimit },
+      );
+      results.push(...rows.map(row => ({ ...row, sortKey: tier })));
+    }
+  }
+
+  return results;
+}
+
+async function findByPrice(
+  context: Context,
+  query: SearchQuery,
+  sort: 'price_asc' | 'price_desc',
+  termQuery: string | null,
+): Promise<ResultRow[]> {
+  const rows = await selectMatchingItems(
+    context.pool,
+    { ...query, termQuery },
+    { sort, after: parseCursor(query.cursor), rowLimit: getRowLimit(query) },
+  );
+
+  return rows.map(row => ({ ...row, sortKey: row.priceMinor }));
+}
+
+function findResults(
+  context: Context,
+  query: SearchQuery,
+  criteria: SearchCriteria,
+): Promise<ResultRow[]> {
+  switch (query.sort) {
+    case 'price_asc':
+    case 'price_desc':
+      return findByPrice(context, query, query.sort, formatTermQuery(criteria));
+    case 'newest':
+      return findByTier(context, query, [formatTermQuery(criteria)]);
+    default:
+      return findByTier(
+        context,
+        query,
+        formatRelevanceTiers(criteria, query.suggestedItemType),
+      );
+  }
+}
+
+export async function searchItems(
+  context: Context,
+  query: SearchQuery,
+): Promise<SearchPage> {
+  const criteria = createCriteria(query);
+  const page = createPage(
+    await findResults(context, query, criteria),
+    query,
+    row => toItem(context, row),
+    row => `${row.sortKey}_${row.id}`,
+  );
+
+  return { ...page, correctedQuery: criteria.correctedQuery };
+}
+
+export async function countResults(
+  context: Context,
+  filters: SearchFilters,
+): Promise<ResultCount> {
+  const count = await countMatchingItems(
+    context.pool,
+    { ...filters, termQuery: formatTermQuery(createCriteria(filters)) },
+    MAX_RESULT_COUNT + 1,
+  );
+
+  return {
+    count: Math.min(count, MAX_RESULT_COUNT),
+    isCapped: count > MAX_RESULT_COUNT,
+  };
+}
