@@ -110,7 +110,9 @@ async function evaluateMetric(metric: Metric, split: string): Promise<void> {
 
   for (const [text = '', expected = ''] of examples) {
     const { isCorrect, actual } = await metric.evaluateExample(text, expected);
-    if (isCorrect) correctCount++;
+    if (isCorrect) {
+      correctCount++;
+    }
 
     if (!isCorrect && options['show-failures']) {
       console.log(
@@ -123,7 +125,9 @@ async function evaluateMetric(metric: Metric, split: string): Promise<void> {
   console.log(
     `${split}: ${metric.name}: ${correctCount}/${examples.length} = ${(accuracy * 100).toFixed(1)}% (target ${metric.target * 100}%)`,
   );
-  if (accuracy < metric.target) process.exitCode = 1;
+  if (accuracy < metric.target) {
+    process.exitCode = 1;
+  }
 }
 
 await encoder.start();
@@ -131,6 +135,8 @@ await encoder.start();
 for (const split of options['show-failures']
   ? ['tuning']
   : ['tuning', 'held-out']) {
-  for (const metric of METRICS) await evaluateMetric(metric, split);
+  for (const metric of METRICS) {
+    await evaluateMetric(metric, split);
+  }
 }
 await interpreter.close();

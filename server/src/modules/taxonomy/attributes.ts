@@ -50,7 +50,9 @@ function classifyByProduct(
 ): Classification | undefined {
   const heads = findProductHeads(tokens, mentions);
   const head = heads.find(isDefinite) ?? heads[0];
-  if (!head) return undefined;
+  if (!head) {
+    return undefined;
+  }
 
   const product =
     head.kind === 'itemType'
@@ -76,7 +78,9 @@ export function classifyByBrand(
 function classifyBySize(
   sizeKey: string | undefined,
 ): Classification | undefined {
-  if (sizeKey === undefined || sizeKey === 'ONE_SIZE') return undefined;
+  if (sizeKey === undefined || sizeKey === 'ONE_SIZE') {
+    return undefined;
+  }
   return {
     category: /^(?:\d+\.5|[3579]|11|13|EU\d+)$/.test(sizeKey)
       ? 'shoes'

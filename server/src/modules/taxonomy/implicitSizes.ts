@@ -61,8 +61,12 @@ function followsLabel(
   size: number,
 ): boolean {
   const previousMention = mentions.find(mention => mention.end === index);
-  if (!previousMention) return false;
-  if (size >= MIN_EU_SHOE_SIZE || !Number.isInteger(size)) return true;
+  if (!previousMention) {
+    return false;
+  }
+  if (size >= MIN_EU_SHOE_SIZE || !Number.isInteger(size)) {
+    return true;
+  }
 
   return previousMention.kind === 'brand'
     ? mentions.some(mention => isProduct(mention) && mention.start < index)
@@ -75,13 +79,16 @@ export function findImplicitSizes(
   mentions: Mention[],
   category: Category | undefined,
 ): ImplicitSize[] {
-  if (category === 'bags' || category === 'accessories') return [];
+  if (category === 'bags' || category === 'accessories') {
+    return [];
+  }
 
   const sizes: ImplicitSize[] = [];
 
   tokens.forEach(({ word, source, startsClause }, index) => {
-    if (mentions.some(({ start, end }) => index >= start && index < end))
+    if (mentions.some(({ start, end }) => index >= start && index < end)) {
       return;
+    }
 
     const previousWord = tokens[index - 1]?.word ?? '';
     const isLetterSize = category !== 'shoes' && LETTER_SIZE_PATTERN.test(word);

@@ -61,17 +61,23 @@ export function getSizeKey(text: string): string {
   const namedSize = NAMED_SIZES.find(([pattern]) =>
     pattern.test(size.replace(/^uk /, '')),
   );
-  if (namedSize) return namedSize[1];
+  if (namedSize) {
+    return namedSize[1];
+  }
 
   for (const pattern of WAIST_PATTERNS) {
     const waist = pattern.exec(size)?.[1];
-    if (waist) return `W${waist}`;
+    if (waist) {
+      return `W${waist}`;
+    }
   }
 
   const ukSize =
     /\buk ?(\d+(?:\.\d)?)\b/.exec(size) ??
     /^(\d+(?:\.\d)?)(?: ?uk\b.*| (?:eur?|us) ?\d.*)?$/.exec(size);
-  if (ukSize) return String(Number(ukSize[1]));
+  if (ukSize) {
+    return String(Number(ukSize[1]));
+  }
 
   const key = size
     .replace(/^(eu|us)[ra]? ?([\d.]+)$/, '$1$2')
@@ -84,7 +90,9 @@ export function getSizeKey(text: string): string {
 
 /** Returns the display label of a key from `getSizeKey`. */
 export function getSizeLabel(key: string): string {
-  if (key === 'ONE_SIZE') return 'One size';
+  if (key === 'ONE_SIZE') {
+    return 'One size';
+  }
 
   return key
     .replace(/(?<=\d)_(?=\d)/, '-')

@@ -47,8 +47,12 @@ function isBrandReference(
   const previousWord = tokens[match.start - 1]?.word ?? '';
   const nextToken = tokens[match.end];
 
-  if (BRAND_PREFIXES.has(previousWord)) return true;
-  if (COMMON_WORD_PREFIXES.has(previousWord)) return false;
+  if (BRAND_PREFIXES.has(previousWord)) {
+    return true;
+  }
+  if (COMMON_WORD_PREFIXES.has(previousWord)) {
+    return false;
+  }
 
   if (phrase.relation === 'hint') {
     const isCapitalized = tokens
@@ -59,7 +63,9 @@ function isBrandReference(
     return isCapitalized && (textKind === 'title' ? isFirst : !isFirst);
   }
 
-  if (textKind === 'title') return true;
+  if (textKind === 'title') {
+    return true;
+  }
 
   const endsClause = nextToken === undefined || nextToken.startsClause;
   const followsVocabulary = matches.some(other => other.end === match.start);

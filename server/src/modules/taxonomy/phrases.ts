@@ -123,13 +123,19 @@ export function matchPhrasesAt(tokens: Token[], start: number): PhraseMatch[] {
 
   for (let index = start; index < tokens.length; index++) {
     const token = tokens[index];
-    if (!token || (index > start && token.startsClause)) break;
+    if (!token || (index > start && token.startsClause)) {
+      break;
+    }
 
     key = index === start ? token.stem : `${key} ${token.stem}`;
-    if (!PHRASE_PREFIXES.has(key)) break;
+    if (!PHRASE_PREFIXES.has(key)) {
+      break;
+    }
 
     const phrases = PHRASES_BY_STEMS.get(key);
-    if (phrases) matches.push({ start, end: index + 1, phrases });
+    if (phrases) {
+      matches.push({ start, end: index + 1, phrases });
+    }
   }
 
   return matches;
@@ -141,7 +147,9 @@ export function matchPhrases(tokens: Token[]): PhraseMatch[] {
 
   for (let index = 0; index < tokens.length;) {
     const match = matchPhrasesAt(tokens, index).at(-1);
-    if (match) matches.push(match);
+    if (match) {
+      matches.push(match);
+    }
     index = match?.end ?? index + 1;
   }
 

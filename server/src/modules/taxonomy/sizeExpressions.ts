@@ -31,7 +31,9 @@ function parseSizeList(list: string): string[] {
     /to|[-–]/i.test(list) &&
     minimum < maximum &&
     maximum - minimum <= 8;
-  if (!isRange) return keys;
+  if (!isRange) {
+    return keys;
+  }
 
   const step = minimum % 2 === 0 && maximum % 2 === 0 && maximum >= 8 ? 2 : 0.5;
   return Array.from({ length: (maximum - minimum) / step + 1 }, (_, index) =>
@@ -121,7 +123,9 @@ export function qualifySizeKey(
   itemType = '',
 ): string {
   const size = Number(sizeKey);
-  if (category === 'shoes' && size >= MIN_EU_SHOE_SIZE) return `EU${sizeKey}`;
+  if (category === 'shoes' && size >= MIN_EU_SHOE_SIZE) {
+    return `EU${sizeKey}`;
+  }
   return size >= (MIN_WAIST_SIZES.get(itemType) ?? Infinity)
     ? `W${sizeKey}`
     : sizeKey;

@@ -47,14 +47,21 @@ function isTransposition(word: string, candidate: string): boolean {
 
 /** Returns the cost of the typo that turns `candidate` into `word`, or Infinity. */
 export function getTypoCost(word: string, candidate: string): number {
-  if (Math.abs(word.length - candidate.length) > 2) return Infinity;
-  if (isTransposition(word, candidate)) return 0.5;
-  if (word[0] !== candidate[0] || candidate.length < MIN_WORD_LENGTH)
+  if (Math.abs(word.length - candidate.length) > 2) {
     return Infinity;
+  }
+  if (isTransposition(word, candidate)) {
+    return 0.5;
+  }
+  if (word[0] !== candidate[0] || candidate.length < MIN_WORD_LENGTH) {
+    return Infinity;
+  }
 
   const editCount = distance(word, candidate);
   if (editCount === 1) {
-    if (word.length !== candidate.length) return 1;
+    if (word.length !== candidate.length) {
+      return 1;
+    }
     return word.length >= MIN_SUBSTITUTION_LENGTH ? 1.5 : Infinity;
   }
 
@@ -69,13 +76,17 @@ function findCorrection(word: string): string | undefined {
     !VOCABULARY_STEMS.has(getStem(word)) &&
     !INFORMAL_WORDS.has(word) &&
     !isEnglishWord(word);
-  if (!isCorrectable) return undefined;
+  if (!isCorrectable) {
+    return undefined;
+  }
 
   let correction: string | undefined;
   let lowestCost = Infinity;
   for (const candidate of VOCABULARY_WORDS) {
     const cost = getTypoCost(word, candidate);
-    if (cost < lowestCost) [correction, lowestCost] = [candidate, cost];
+    if (cost < lowestCost) {
+      [correction, lowestCost] = [candidate, cost];
+    }
   }
   return correction;
 }
@@ -87,7 +98,9 @@ export function correctSpelling(text: string): string | undefined {
   // From the end, so that a replacement leaves the remaining offsets valid.
   for (const { word, source, offset } of tokenizeText(text).reverse()) {
     const correction = /['’]/.test(source) ? undefined : findCorrection(word);
-    if (correction === undefined) continue;
+    if (correction === undefined) {
+      continue;
+    }
 
     correctedText =
       correctedText.slice(0, offset) +

@@ -78,8 +78,9 @@ function completeLastWords(prefix: string): string[] {
 function appendItemTypes(text: string): string[] {
   const tokens = tokenizeText(text);
   const mentions = findMentions(tokens, 'title');
-  if (mentions.at(-1)?.end !== tokens.length || mentions.some(isProduct))
+  if (mentions.at(-1)?.end !== tokens.length || mentions.some(isProduct)) {
     return [];
+  }
 
   const { category, itemType } = deriveAttributes(text);
   const nouns = category

@@ -30,8 +30,12 @@ const STOP_WORDS = new Set([
 const UNINFLECTED_WORDS = new Set(['shorts', 'tights', 'flats', 'glasses']);
 
 function getWordTerms(word: string): string[] {
-  if (STOP_WORDS.has(word)) return [];
-  if (UNINFLECTED_WORDS.has(word)) return [word];
+  if (STOP_WORDS.has(word)) {
+    return [];
+  }
+  if (UNINFLECTED_WORDS.has(word)) {
+    return [word];
+  }
   return [removePluralEnding(word.replace(/^(?:uk|size)(?=\d)/, ''))];
 }
 
@@ -46,8 +50,12 @@ function getCanonicalTerms(phrase: Phrase): string[] {
 
 /** Returns the broader terms of a phrase: "chinos" implies trousers and clothing. */
 function getImpliedTerms(phrase: Phrase): string[] {
-  if (phrase.relation === 'ambiguous' || phrase.relation === 'hint') return [];
-  if (phrase.kind !== 'itemType') return getCanonicalTerms(phrase);
+  if (phrase.relation === 'ambiguous' || phrase.relation === 'hint') {
+    return [];
+  }
+  if (phrase.kind !== 'itemType') {
+    return getCanonicalTerms(phrase);
+  }
 
   return getItemTypeLineage(phrase.value)
     .flatMap(value => findItemType(value) ?? [])
@@ -86,8 +94,9 @@ export function getDocumentTerms(text: string): string[] {
   const literalTerms = tokens.flatMap((token, index) => {
     if (
       indivisibleMatches.some(({ start, end }) => index >= start && index < end)
-    )
+    ) {
       return [];
+    }
 
     const synonymTerms = matchPhrasesAt(tokens, index)
       .flatMap(match => match.phrases)
@@ -109,7 +118,9 @@ export function getQueryTerms(text: string): string[] {
 
   for (const { start, end, phrases } of matchVocabulary(tokens)) {
     const synonym = phrases.find(phrase => phrase.relation === 'synonym');
-    if (synonym) termsByToken.fill(getCanonicalTerms(synonym), start, end);
+    if (synonym) {
+      termsByToken.fill(getCanonicalTerms(synonym), start, end);
+    }
   }
 
   return [...new Set(termsByToken.flat())];

@@ -41,7 +41,9 @@ const IRREGULAR_PLURALS = new Map([
 ]);
 
 function normalizeWord(source: string): string {
-  if (/^\d+\.\d+$/.test(source)) return source.replace('.', '_');
+  if (/^\d+\.\d+$/.test(source)) {
+    return source.replace('.', '_');
+  }
 
   return source
     .normalize('NFKD')
@@ -54,7 +56,9 @@ function normalizeWord(source: string): string {
 
 /** Maps a singular and its plural to one string, which need not be a word. */
 export function removePluralEnding(word: string): string {
-  if (word.length <= 3) return word;
+  if (word.length <= 3) {
+    return word;
+  }
 
   return (
     IRREGULAR_PLURALS.get(word) ??
@@ -76,7 +80,9 @@ export function tokenizeText(text: string): Token[] {
   for (const match of text.matchAll(TOKEN_PATTERN)) {
     const source = match[0];
     const word = source === '&' ? 'and' : normalizeWord(source);
-    if (word === '') continue;
+    if (word === '') {
+      continue;
+    }
 
     tokens.push({
       word,
@@ -99,4 +105,9 @@ export function getWords(text: string): string[] {
 
 export function getStems(text: string): string[] {
   return tokenizeText(text).map(token => token.stem);
+}
+
+/** Builds a set from whitespace-separated `words`. */
+export function createWordSet(words: string): Set<string> {
+  return new Set(words.split(/\s+/));
 }

@@ -7,7 +7,8 @@ import {
   isSubtype,
 } from '../../modules/taxonomy/products.ts';
 import { tokenizeText, type Token } from '../../modules/taxonomy/tokens.ts';
-import { assignTokenRoles, type TokenRole } from './tokenRoles.ts';
+import type { TokenRole } from './TokenRole.ts';
+import { assignTokenRoles } from './tokenRoles.ts';
 
 export interface RequestAnalysis {
   tokens: Token[];
@@ -94,7 +95,9 @@ export function analyzeRequest(text: string): RequestAnalysis {
   // The words between "for" and a requested product describe that product.
   for (const { start, end } of products) {
     let index = start;
-    while (roles[index] === 'purpose' && tokens[index]?.word !== 'for') index--;
+    while (roles[index] === 'purpose' && tokens[index]?.word !== 'for') {
+      index--;
+    }
     roles.fill('item', index, end);
   }
 

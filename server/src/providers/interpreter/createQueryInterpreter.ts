@@ -26,7 +26,9 @@ export function createQueryInterpreter(
   return {
     async interpretQuery(text): Promise<QueryInterpretation> {
       const { filters, vagueText } = parseRequest(text);
-      if (vagueText === undefined) return { filters, suggestedItemTypes: [] };
+      if (vagueText === undefined) {
+        return { filters, suggestedItemTypes: [] };
+      }
 
       const similarities = await encoder.getSimilarities(vagueText);
       return {

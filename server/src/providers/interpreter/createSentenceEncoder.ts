@@ -51,7 +51,9 @@ export function createSentenceEncoder(
   }
 
   function start(): Promise<void> {
-    if (worker || Date.now() < earliestStartTime) return startup;
+    if (worker || Date.now() < earliestStartTime) {
+      return startup;
+    }
 
     startup = new Promise<void>(resolve => {
       worker = createWorker()
@@ -82,8 +84,9 @@ export function createSentenceEncoder(
 
   async function getSimilarities(text: string): Promise<number[] | undefined> {
     void start();
-    if (!isReady || pendingRequests.size >= MAX_PENDING_REQUEST_COUNT)
+    if (!isReady || pendingRequests.size >= MAX_PENDING_REQUEST_COUNT) {
       return undefined;
+    }
 
     const request: EncoderRequest = { id: nextRequestId++, text };
     return new Promise(resolve => {

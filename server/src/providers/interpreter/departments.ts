@@ -26,7 +26,9 @@ function findWearerDepartment({
   const age = /\b(\d+) ?(?:years? old|yrs? old|yo)\b/.exec(
     words.join(' '),
   )?.[1];
-  if (age !== undefined && Number(age) <= MAX_CHILD_AGE) return 'kids';
+  if (age !== undefined && Number(age) <= MAX_CHILD_AGE) {
+    return 'kids';
+  }
 
   for (const [index, word] of words.entries()) {
     const department = WEARER_PATTERNS.find(([pattern]) =>
@@ -39,8 +41,9 @@ function findWearerDepartment({
       department &&
       !namesOccasion &&
       (age === undefined || department !== 'kids')
-    )
+    ) {
       return department;
+    }
   }
 
   return undefined;
@@ -51,15 +54,21 @@ export function getDepartments(analysis: RequestAnalysis): string[] {
 
   const departments = mentions
     .filter(({ kind, start, end }) => {
-      if (kind !== 'department') return false;
-      if (roles[start] === 'item') return true;
+      if (kind !== 'department') {
+        return false;
+      }
+      if (roles[start] === 'item') {
+        return true;
+      }
 
       const namesOccasion =
         /['’]s$/.test(tokens[start]?.source ?? '') && tokens[end] !== undefined;
       return roles[start] === 'purpose' && !namesOccasion;
     })
     .map(mention => mention.value);
-  if (departments.length > 0 || products.length === 0) return departments;
+  if (departments.length > 0 || products.length === 0) {
+    return departments;
+  }
 
   const wearerDepartment = findWearerDepartment(analysis);
   return wearerDepartment ? [wearerDepartment] : [];

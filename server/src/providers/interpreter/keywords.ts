@@ -1,20 +1,8 @@
-import {
-  isCommonWord,
-  isEnglishWord,
-} from '../../modules/taxonomy/englishWords.ts';
 import type { Mention } from '../../modules/taxonomy/mentions.ts';
 import { isSubtype } from '../../modules/taxonomy/products.ts';
-import { getTypoCost } from '../../modules/taxonomy/spelling.ts';
 import { getStems, type Token } from '../../modules/taxonomy/tokens.ts';
 import type { RequestAnalysis } from './analyzeRequest.ts';
-import fillerWords from './data/fillerWords.json' with { type: 'json' };
-import subjectiveWords from './data/subjectiveWords.json' with { type: 'json' };
-
-const FILLER_WORDS = new Set(fillerWords);
-const SUBJECTIVE_WORDS = new Set(subjectiveWords);
-const ADJECTIVE_PATTERN =
-  /(?:y|ing|ed|ful|less|ish|ous|[ai]ble|ive|est|ier|ic|al|[ae]nt|proof|wear)$/;
-const SIZE_WORD_PATTERN = /^(?:\d?x*[sml]|small|medium|large|extra|uk)$/;
+import { isContentWord, isSpecificNoun, isUnknownWord } from './wordClasses.ts';
 
 function findMentionAt(
   { mentions }: RequestAnalysis,
@@ -23,46 +11,16 @@ function findMentionAt(
   return mentions.find(({ start, end }) => index >= start && index < end);
 }
 
-function isContentWord(word: string): boolean {
-  return (
-    !FILLER_WORDS.has(word) &&
-    !SIZE_WORD_PATTERN.test(word) &&
-    !/^[\d_]+$/.test(word)
-  );
-}
-
-/** True for a word that is probably a name, such as an unlisted brand. */
-function isUnknownWord({ word, source }: Token): boolean {
-  return (
-    word.length > 2 &&
-    isContentWord(word) &&
-    !/^\d|['’](?!s$)|(.)\1\1/.test(source) &&
-    !isEnglishWord(word) &&
-    !SUBJECTIVE_WORDS.has(word) &&
-    !ADJECTIVE_PATTERN.test(word) &&
-    ![...fillerWords, ...subjectiveWords].some(
-      filler => getTypoCost(word, filler) <= 1,
-    )
-  );
-}
-
-/** True for a specific noun that a seller would also write: "dinosaur", "peplum". */
-function isSpecificNoun({ word }: Token): boolean {
-  return (
-    isEnglishWord(word) &&
-    isContentWord(word) &&
-    !isCommonWord(word) &&
-    !SUBJECTIVE_WORDS.has(word) &&
-    !ADJECTIVE_PATTERN.test(word)
-  );
-}
-
 /** True when only vocabulary stands between the token and a requested product. */
 function modifiesProduct(analysis: RequestAnalysis, index: number): boolean {
-  if (analysis.tokens[index + 1]?.startsClause) return false;
+  if (analysis.tokens[index + 1]?.startsClause) {
+    return false;
+  }
 
   const nextMention = findMentionAt(analysis, index + 1);
-  if (!nextMention) return false;
+  if (!nextMention) {
+    return false;
+  }
   return (
     analysis.products.includes(nextMention) ||
     modifiesProduct(analysis, nextMention.end - 1)
@@ -92,20 +50,27 @@ function getMentionKeywords(
   const mentionTokens = tokens.slice(mention.start, mention.end);
   const words = mentionTokens.map(token => token.word);
 
-  if (role !== 'item' && role !== 'detail') return [];
-  if (mention.kind === 'pattern') return words;
+  if (role !== 'item' && role !== 'detail') {
+    return [];
+  }
+  if (mention.kind === 'pattern') {
+    return words;
+  }
   if (mention.kind === 'descriptor') {
     const isVocabularyOnly = tokens.every((_, index) =>
       findMentionAt(analysis, index),
     );
     return products.length > 0 || isVocabularyOnly ? words : [];
   }
-  if (mention.kind !== 'itemType' || role === 'detail') return [];
+  if (mention.kind !== 'itemType' || role === 'detail') {
+    return [];
+  }
 
   // The item type filter covers its own label: "cowboy boots" leaves "cowboy".
   if (products.some(product => product.value === mention.value)) {
-    if (mention.relation === 'synonym' || mention.relation === 'ambiguous')
+    if (mention.relation === 'synonym' || mention.relation === 'ambiguous') {
       return [];
+    }
 
     const labelStems = getStems(mention.label);
     return mentionTokens
@@ -113,7 +78,9 @@ function getMentionKeywords(
       .map(token => token.word);
   }
 
-  if (products.some(product => isSubtype(product, mention))) return [];
+  if (products.some(product => isSubtype(product, mention))) {
+    return [];
+  }
   return mention.relation === 'hint' ||
     modifiesProduct(analysis, mention.end - 1)
     ? words
@@ -139,11 +106,14 @@ export function getKeywords(
 
   const keywords = tokens.flatMap((token, index) => {
     const mention = findMentionAt(analysis, index);
-    if (mention)
+    if (mention) {
       return mention.start === index
         ? getMentionKeywords(analysis, mention)
         : [];
-    if (roles[index] !== 'item' || sizeIndexes.includes(index)) return [];
+    }
+    if (roles[index] !== 'item' || sizeIndexes.includes(index)) {
+      return [];
+    }
 
     const previousWord = tokens[index - 1]?.word ?? '';
     const isKeyword =

@@ -21,9 +21,15 @@ function parseNumberWords(phrase: string): number {
     .toLowerCase()
     .split(/[ -]/)
     .reduce((total, word) => {
-      if (word === 'hundred') return (total || 1) * 100;
-      if (word === 'thousand') return (total || 1) * 1000;
-      if (TENS.includes(word)) return total + (TENS.indexOf(word) + 2) * 10;
+      if (word === 'hundred') {
+        return (total || 1) * 100;
+      }
+      if (word === 'thousand') {
+        return (total || 1) * 1000;
+      }
+      if (TENS.includes(word)) {
+        return total + (TENS.indexOf(word) + 2) * 10;
+      }
       return total + Math.max(SMALL_NUMBERS.indexOf(word), 0);
     }, 0);
 }

@@ -17,7 +17,7 @@ import { getDepartments } from './departments.ts';
 import { getKeywords, getVagueWords } from './keywords.ts';
 import { replaceNumberWords } from './numberWords.ts';
 import { extractPrices } from './prices.ts';
-import type { TokenRole } from './tokenRoles.ts';
+import type { TokenRole } from './TokenRole.ts';
 
 export interface ParsedRequest {
   filters: SearchFilters;

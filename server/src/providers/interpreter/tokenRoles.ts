@@ -1,20 +1,8 @@
 import type { Mention } from '../../modules/taxonomy/mentions.ts';
 import { isProduct } from '../../modules/taxonomy/products.ts';
-import type { Token } from '../../modules/taxonomy/tokens.ts';
-
-/**
- * What a token describes:
- * - `item`: the requested item.
- * - `purpose`: its occasion or wearer, "for a party".
- * - `detail`: a part of it, "with a gold chain".
- * - `reference`: another item, "to go with my red dress".
- * - `negated`: what it must not be, "not wool".
- */
-export type TokenRole = 'item' | 'purpose' | 'detail' | 'reference' | 'negated';
-
-function createWordSet(words: string): Set<string> {
-  return new Set(words.split(/\s+/));
-}
+import { createWordSet, type Token } from '../../modules/taxonomy/tokens.ts';
+import { negateTerms } from './negation.ts';
+import type { TokenRole } from './TokenRole.ts';
 
 const SEARCH_VERBS = createWordSet(
   'looking look searching search hunting hunt lookout shopping browsing asking hoping go market',
@@ -31,29 +19,6 @@ const ITEM_WORDS = createWordSet(
   'but preferably ideally maybe need want thinking',
 );
 
-const NEGATORS = createWordSet(
-  `not no non without isnt arent aint dont doesnt cant wont except excluding exclude
-   never nothing neither nor hate dislike avoid avoiding allergic minus bar`,
-);
-const NEGATOR_PAIRS = new Set([
-  'anything but',
-  'everything but',
-  'colour but',
-  'color but',
-  'brand but',
-  'other than',
-  'apart from',
-  'aside from',
-  'rather than',
-  'instead of',
-]);
-// These words may stand between a negator and its object: "don't want anything made of wool".
-const NEGATION_LINKS = createWordSet(
-  `a an the any anything more from by in of for to on with made out be too want like
-   wear do stand keen fan really contain containing have has real`,
-);
-const CONJUNCTIONS = createWordSet('or nor and');
-
 function getClauseRole(
   tokens: Token[],
   index: number,
@@ -64,106 +29,38 @@ function getClauseRole(
   const previousWord = tokens[index - 1]?.word ?? '';
   const nextMention = mentions.find(mention => mention.start === index + 1);
 
-  if (REFERENCE_WORDS.has(word)) return 'reference';
-  if (PAIRING_PREPOSITIONS.has(word) && PAIRING_VERBS.has(previousWord))
+  if (REFERENCE_WORDS.has(word)) {
     return 'reference';
-  if (POSSESSIVES.has(word) && nextMention && nextMention.kind !== 'department')
+  }
+  if (PAIRING_PREPOSITIONS.has(word) && PAIRING_VERBS.has(previousWord)) {
     return 'reference';
+  }
+  if (
+    POSSESSIVES.has(word) &&
+    nextMention &&
+    nextMention.kind !== 'department'
+  ) {
+    return 'reference';
+  }
   if (
     word === 'like' &&
     mentions.some(mention => isProduct(mention) && mention.end === index)
-  )
+  ) {
     return 'reference';
-  if (word === 'for' && !SEARCH_VERBS.has(previousWord)) return 'purpose';
-  if (word === 'with') return 'detail';
-  if (ITEM_WORDS.has(word)) return 'item';
-  if ((word === 'in' || word === 'from' || word === 'by') && nextMention)
-    return 'item';
-  return role;
-}
-
-/** Returns the index after the mention, or the single word, at `index`. */
-function skipTerm(mentions: Mention[], index: number): number {
-  return mentions.find(mention => mention.start === index)?.end ?? index + 1;
-}
-
-/** Returns the end of the list that starts at `start`: "red, pink or orange". */
-function findListEnd(
-  tokens: Token[],
-  mentions: Mention[],
-  start: number,
-): number {
-  const kind = mentions.find(mention => mention.start === start)?.kind;
-  let listEnd = skipTerm(mentions, start);
-  let index = listEnd;
-
-  while (index < tokens.length) {
-    const conjunction = CONJUNCTIONS.has(tokens[index]?.word ?? '')
-      ? tokens[index]?.word
-      : undefined;
-    if (conjunction) index++;
-    while (conjunction && NEGATION_LINKS.has(tokens[index]?.word ?? ''))
-      index++;
-
-    const mention = mentions.find(candidate => candidate.start === index);
-    if (!mention || (mention.kind !== kind && (conjunction ?? 'and') === 'and'))
-      break;
-
-    // After a bare comma the negation continues only if a conjunction ends the list.
-    if (conjunction || !tokens[index]?.startsClause) listEnd = mention.end;
-    index = mention.end;
   }
-
-  return listEnd;
-}
-
-function negateTerms(
-  tokens: Token[],
-  mentions: Mention[],
-  roles: TokenRole[],
-): void {
-  tokens.forEach(({ word }, index) => {
-    const precedingMention = mentions.find(mention => mention.end === index);
-    if (
-      word === 'free' &&
-      precedingMention?.kind === 'material' &&
-      skipTerm(mentions, index) === index + 1
-    ) {
-      roles.fill('negated', precedingMention.start, index + 1);
-    }
-
-    if (
-      !NEGATORS.has(word) &&
-      !NEGATOR_PAIRS.has(`${tokens[index - 1]?.word} ${word}`)
-    )
-      return;
-
-    let start = index + 1;
-    while (
-      NEGATION_LINKS.has(tokens[start]?.word ?? '') &&
-      skipTerm(mentions, start) === start + 1
-    )
-      start++;
-    if (tokens.slice(index + 1, start + 1).some(token => token.startsClause))
-      return;
-
-    const end = findListEnd(tokens, mentions, start);
-    roles.fill('negated', index, end);
-
-    // In "a coat, not a leather jacket" the second product is no request either.
-    const nextMention = mentions.find(mention => mention.start === end);
-    const hasProduct = mentions.some(
-      mention => isProduct(mention) && mention.end <= index,
-    );
-    if (
-      hasProduct &&
-      nextMention &&
-      isProduct(nextMention) &&
-      !tokens[end]?.startsClause
-    ) {
-      roles.fill('reference', end, nextMention.end);
-    }
-  });
+  if (word === 'for' && !SEARCH_VERBS.has(previousWord)) {
+    return 'purpose';
+  }
+  if (word === 'with') {
+    return 'detail';
+  }
+  if (ITEM_WORDS.has(word)) {
+    return 'item';
+  }
+  if ((word === 'in' || word === 'from' || word === 'by') && nextMention) {
+    return 'item';
+  }
+  return role;
 }
 
 /** Returns the role of each token. */
@@ -174,12 +71,16 @@ export function assignTokenRoles(
   let role: TokenRole = 'item';
 
   const roles = tokens.map((token, index) => {
-    if (token.startsClause) role = 'item';
+    if (token.startsClause) {
+      role = 'item';
+    }
 
     const isInsideMention = mentions.some(
       ({ start, end }) => index >= start && index < end,
     );
-    if (!isInsideMention) role = getClauseRole(tokens, index, mentions, role);
+    if (!isInsideMention) {
+      role = getClauseRole(tokens, index, mentions, role);
+    }
     return role;
   });
 
