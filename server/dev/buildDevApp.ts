@@ -5,6 +5,7 @@ import type { DevContext, DevDependencies } from './devDependencies.ts';
 import { loadDevState } from './devState.ts';
 import { registerControlRoutes } from './routes/controlRoutes.ts';
 import { registerProviderRoutes } from './routes/providerRoutes.ts';
+import { registerSampleStreamRoutes } from './routes/sampleStreamRoutes.ts';
 
 export interface DevApp {
   app: App;
@@ -25,6 +26,7 @@ export async function buildDevApp(
   await context.providers.attachTo(app);
   registerControlRoutes(app, context);
   registerProviderRoutes(app, context);
+  registerSampleStreamRoutes(app, context.sampleStream);
 
   return { app, context };
 }

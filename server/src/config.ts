@@ -1,12 +1,14 @@
 import { envSchema } from 'env-schema';
 import { type Static, Type } from 'typebox';
 
+const BaseUrlSchema = Type.String({ pattern: '^https?://.*[^/]$' });
+
 const EnvironmentSchema = Type.Object({
   DATABASE_URL: Type.String({ minLength: 1 }),
   DATABASE_POOL_SIZE: Type.Integer({ minimum: 4, default: 16 }),
   HOST: Type.String({ default: '127.0.0.1' }),
   PORT: Type.Integer({ default: 4000 }),
-  PUBLIC_URL: Type.String({ pattern: '^https?://.*[^/]$' }),
+  PUBLIC_URL: BaseUrlSchema,
   TRUSTED_PROXIES: Type.Optional(Type.String()),
   LOG_LEVEL: Type.String({ default: 'info' }),
   URL_SIGNING_SECRET: Type.String({ minLength: 32 }),
@@ -14,6 +16,12 @@ const EnvironmentSchema = Type.Object({
   SMTP_URL: Type.String({ pattern: '^smtps?://' }),
   MAIL_FROM: Type.String({ minLength: 1 }),
   PROVIDER_MODULE: Type.Optional(Type.String()),
+  MEDIAMTX_API_URL: Type.Optional(BaseUrlSchema),
+  MEDIAMTX_WHIP_URL: Type.Optional(BaseUrlSchema),
+  MEDIAMTX_HLS_URL: Type.Optional(BaseUrlSchema),
+  ANDROID_PACKAGE_NAME: Type.String({ default: 'uk.rehang.app' }),
+  ANDROID_CERTIFICATE_FINGERPRINTS: Type.Optional(Type.String()),
+  IOS_APP_IDS: Type.Optional(Type.String()),
   REQUESTS_PER_MINUTE: Type.Integer({ minimum: 1, default: 600 }),
   AUTH_ATTEMPTS_PER_ADDRESS: Type.Integer({ minimum: 1, default: 60 }),
 });

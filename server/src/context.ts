@@ -6,6 +6,7 @@ import type { Mailer } from './providers/Mailer.ts';
 import type { MediaStorage } from './providers/MediaStorage.ts';
 import type { OperatorProviders } from './providers/operatorProviders.ts';
 import type { QueryInterpreter } from './providers/QueryInterpreter.ts';
+import type { StreamProvider } from './providers/StreamProvider.ts';
 import type { SocketHub } from './realtime/socketHub.ts';
 
 /** What an entry point injects into `buildApp`. */
@@ -18,6 +19,8 @@ export interface Dependencies {
   mediaStorage: MediaStorage;
   queryInterpreter: QueryInterpreter;
   providers: OperatorProviders;
+  /** Undefined when the operator runs no media server. */
+  streamProvider: StreamProvider | undefined;
 }
 
 /** The first argument of every service function. */

@@ -8,6 +8,7 @@ import { MODULES } from './modules/index.ts';
 import { systemClock } from './providers/Clock.ts';
 import { createDiskStorage } from './providers/diskStorage.ts';
 import { createQueryInterpreter } from './providers/interpreter/createQueryInterpreter.ts';
+import { createMediaMtxProvider } from './providers/mediaMtxProvider.ts';
 import { loadOperatorProviders } from './providers/operatorProviders.ts';
 import { createSmtpMailer } from './providers/smtpMailer.ts';
 import { stopServer } from './stopServer.ts';
@@ -23,6 +24,7 @@ const { app, context } = await buildApp({
   mediaStorage: createDiskStorage(config.MEDIA_DIRECTORY),
   queryInterpreter: createQueryInterpreter(logger),
   providers: await loadOperatorProviders(config.PROVIDER_MODULE),
+  streamProvider: createMediaMtxProvider(config),
 });
 const jobRunner = await startJobRunner(context, MODULES);
 

@@ -1,3 +1,78 @@
+import { addDays, addYears, set } from 'date-fns';
+import type { Item } from '../../src/modules/items/schemas.ts';
+import { refreshViewerCounts } from '../../src/modules/shows/presence.ts';
+import type { LiveShow } from '../../src/modules/shows/schemas.ts';
+import { renewPresence } from '../../src/modules/shows/viewerQueries.ts';
+import { type Member, unwrapResponse } from '../apiClient.ts';
 import type { SeedContext } from './seedContext.ts';
 
-export async function seedShows(_seed: SeedContext): Promise<void> {}
+/** The listing that the sample stream shows. Its seller hosts the live show. */
+export const FEATURED_ITEM_INDEX = 4;
+
+const SHOW_ITEM_COUNT = 6;
+
+async function createShow(
+  host: Member,
+  title: string,
+  scheduledAt?: Date,
+): Promise<LiveShow> {
+  const { items } = await unwrapResponse(
+    host.get<{ items: Item[] }>(`/users/${host.id}/items`),
+  );
+  const itemIds = items
+    .filter(item => item.status === 'active')
+    .slice(0, SHOW_ITEM_COUNT)
+    .map(item => item.id);
+
+  return unwrapResponse(
+    host.post<LiveShow>('/shows', {
+      title,
+      itemIds,
+      scheduledAt,
+      isAdultConfirmed: true,
+    }),
+  );
+}
+
+async function seedLiveShow(seed: SeedContext): Promise<void> {
+  const { context, members, items } = seed;
+  const host =
+    Object.values(members).find(
+      member => member.id === items[FEATURED_ITEM_INDEX]?.sellerId,
+    ) ?? members.tomas;
+  const { id } = await createShow(host, 'Sunday wardrobe clear-out');
+  await unwrapResponse(host.post(`/shows/${id}/start`));
+
+  const messages: [Member, string][] = [
+    [members.hana_m, 'Evening! Love that one'],
+    [members.rosie_rails, 'Is it true to size?'],
+    [members.finlay, 'Can we see the back?'],
+    [host, 'True to size, 48 cm pit to pit'],
+  ];
+
+  for (const [sender, text] of messages) {
+    await unwrapResponse(sender.post(`/shows/${id}/messages`, { text }));
+  }
+
+  // The demo audience has no sockets to renew its presence.
+  const viewerIds = Object.values(members)
+    .filter(member => member !== host && member !== members.sam_mod)
+    .map(member => member.id);
+  const presentUntil = addYears(context.clock.now(), 100);
+  await renewPresence(context.pool, id, viewerIds, presentUntil);
+  await refreshViewerCounts(context);
+}
+
+export async function seedShows(seed: SeedContext): Promise<void> {
+  const { context, members } = seed;
+  const now = context.clock.now();
+  const evening = set(now, { hours: 19, minutes: 30, seconds: 0 });
+
+  await seedLiveShow(seed);
+  await createShow(members.maya_k, 'Ten years of dresses', addDays(evening, 1));
+  await createShow(
+    members.vintage_nell,
+    'Market finds: coats and knits',
+    addDays(evening, 4),
+  );
+}

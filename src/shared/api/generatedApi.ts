@@ -13,6 +13,9 @@ export const addTagTypes = [
   "Favourites",
   "Follows",
   "Messages",
+  "Shows",
+  "ShowIngest",
+  "ShowMessages",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -564,6 +567,161 @@ const injectedRtkApi = api
           providesTags: ["Offers"],
         },
       ),
+      listShows: build.query<ListShowsApiResponse, ListShowsApiArg>({
+        query: (queryArg) => ({
+          url: `/shows`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            hostId: queryArg.hostId,
+          },
+        }),
+        providesTags: ["Shows"],
+      }),
+      createShow: build.mutation<CreateShowApiResponse, CreateShowApiArg>({
+        query: (queryArg) => ({
+          url: `/shows`,
+          method: "POST",
+          body: queryArg.showBody,
+        }),
+        invalidatesTags: ["Shows"],
+      }),
+      getShow: build.query<GetShowApiResponse, GetShowApiArg>({
+        query: (queryArg) => ({
+          url: `/shows/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["Shows"],
+      }),
+      getSharedShow: build.query<GetSharedShowApiResponse, GetSharedShowApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/shared-shows/${encodeURIComponent(String(queryArg.shareSlug))}`,
+          }),
+          providesTags: ["Shows"],
+        },
+      ),
+      startShow: build.mutation<StartShowApiResponse, StartShowApiArg>({
+        query: (queryArg) => ({
+          url: `/shows/${encodeURIComponent(String(queryArg.id))}/start`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Shows"],
+      }),
+      endShow: build.mutation<EndShowApiResponse, EndShowApiArg>({
+        query: (queryArg) => ({
+          url: `/shows/${encodeURIComponent(String(queryArg.id))}/end`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Shows"],
+      }),
+      pinShowItem: build.mutation<PinShowItemApiResponse, PinShowItemApiArg>({
+        query: (queryArg) => ({
+          url: `/shows/${encodeURIComponent(String(queryArg.id))}/pins/${encodeURIComponent(String(queryArg.itemId))}`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["Shows"],
+      }),
+      unpinShowItem: build.mutation<
+        UnpinShowItemApiResponse,
+        UnpinShowItemApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/shows/${encodeURIComponent(String(queryArg.id))}/pins/${encodeURIComponent(String(queryArg.itemId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Shows"],
+      }),
+      getShowSummary: build.query<
+        GetShowSummaryApiResponse,
+        GetShowSummaryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/shows/${encodeURIComponent(String(queryArg.id))}/summary`,
+        }),
+        providesTags: ["Shows"],
+      }),
+      getShowIngest: build.query<GetShowIngestApiResponse, GetShowIngestApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/shows/${encodeURIComponent(String(queryArg.id))}/ingest`,
+          }),
+          providesTags: ["ShowIngest"],
+        },
+      ),
+      authorizeStreamAccess: build.mutation<
+        AuthorizeStreamAccessApiResponse,
+        AuthorizeStreamAccessApiArg
+      >({
+        query: () => ({ url: `/webhooks/streams`, method: "POST" }),
+        invalidatesTags: [],
+      }),
+      listShowMessages: build.query<
+        ListShowMessagesApiResponse,
+        ListShowMessagesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/shows/${encodeURIComponent(String(queryArg.id))}/messages`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["ShowMessages"],
+      }),
+      sendShowMessage: build.mutation<
+        SendShowMessageApiResponse,
+        SendShowMessageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/shows/${encodeURIComponent(String(queryArg.id))}/messages`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["ShowMessages"],
+      }),
+      deleteShowMessage: build.mutation<
+        DeleteShowMessageApiResponse,
+        DeleteShowMessageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/shows/${encodeURIComponent(String(queryArg.id))}/messages/${encodeURIComponent(String(queryArg.messageId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["ShowMessages"],
+      }),
+      removeShowViewer: build.mutation<
+        RemoveShowViewerApiResponse,
+        RemoveShowViewerApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/shows/${encodeURIComponent(String(queryArg.id))}/viewers/${encodeURIComponent(String(queryArg.userId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["ShowMessages"],
+      }),
+      getShowSharePage: build.query<
+        GetShowSharePageApiResponse,
+        GetShowSharePageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/share/${encodeURIComponent(String(queryArg.shareSlug))}`,
+        }),
+        providesTags: [],
+      }),
+      getAndroidAppLinks: build.query<
+        GetAndroidAppLinksApiResponse,
+        GetAndroidAppLinksApiArg
+      >({
+        query: () => ({ url: `/.well-known/assetlinks.json` }),
+        providesTags: [],
+      }),
+      getIosUniversalLinks: build.query<
+        GetIosUniversalLinksApiResponse,
+        GetIosUniversalLinksApiArg
+      >({
+        query: () => ({ url: `/.well-known/apple-app-site-association` }),
+        providesTags: [],
+      }),
     }),
     overrideExisting: false,
   });
@@ -923,6 +1081,95 @@ export type GetOfferQuoteApiArg = {
   amountMinor: number;
   id: string;
 };
+export type ListShowsApiResponse = /** status 200 Default Response */ {
+  items: ShowPreview[];
+  nextCursor: string | null;
+};
+export type ListShowsApiArg = {
+  cursor?: string;
+  limit?: number;
+  hostId?: string;
+};
+export type CreateShowApiResponse = /** status 201 Default Response */ LiveShow;
+export type CreateShowApiArg = {
+  showBody: ShowBody;
+};
+export type GetShowApiResponse = /** status 200 Default Response */ LiveShow;
+export type GetShowApiArg = {
+  id: string;
+};
+export type GetSharedShowApiResponse =
+  /** status 200 Default Response */ LiveShow;
+export type GetSharedShowApiArg = {
+  shareSlug: string;
+};
+export type StartShowApiResponse = /** status 200 Default Response */ LiveShow;
+export type StartShowApiArg = {
+  id: string;
+};
+export type EndShowApiResponse = /** status 200 Default Response */ LiveShow;
+export type EndShowApiArg = {
+  id: string;
+};
+export type PinShowItemApiResponse =
+  /** status 200 Default Response */ LiveShow;
+export type PinShowItemApiArg = {
+  id: string;
+  itemId: string;
+};
+export type UnpinShowItemApiResponse =
+  /** status 200 Default Response */ LiveShow;
+export type UnpinShowItemApiArg = {
+  id: string;
+  itemId: string;
+};
+export type GetShowSummaryApiResponse =
+  /** status 200 Default Response */ ShowSummary;
+export type GetShowSummaryApiArg = {
+  id: string;
+};
+export type GetShowIngestApiResponse =
+  /** status 200 Default Response */ ShowIngest;
+export type GetShowIngestApiArg = {
+  id: string;
+};
+export type AuthorizeStreamAccessApiResponse = unknown;
+export type AuthorizeStreamAccessApiArg = void;
+export type ListShowMessagesApiResponse = /** status 200 Default Response */ {
+  items: ShowMessage[];
+  nextCursor: string | null;
+};
+export type ListShowMessagesApiArg = {
+  cursor?: string;
+  limit?: number;
+  id: string;
+};
+export type SendShowMessageApiResponse =
+  /** status 201 Default Response */ ShowMessage;
+export type SendShowMessageApiArg = {
+  id: string;
+  body: {
+    text: string;
+  };
+};
+export type DeleteShowMessageApiResponse = unknown;
+export type DeleteShowMessageApiArg = {
+  id: string;
+  messageId: string;
+};
+export type RemoveShowViewerApiResponse = unknown;
+export type RemoveShowViewerApiArg = {
+  id: string;
+  userId: string;
+};
+export type GetShowSharePageApiResponse = unknown;
+export type GetShowSharePageApiArg = {
+  shareSlug: string;
+};
+export type GetAndroidAppLinksApiResponse = unknown;
+export type GetAndroidAppLinksApiArg = void;
+export type GetIosUniversalLinksApiResponse = unknown;
+export type GetIosUniversalLinksApiArg = void;
 export type ErrorBody = {
   code: string;
   message: string;
@@ -1272,6 +1519,66 @@ export type OfferQuote = {
   protectionMinor: number;
   totalMinor: number;
 };
+export type ShowPreview = {
+  id: string;
+  hostId: string;
+  host: User;
+  title: string;
+  status: "scheduled" | "live" | "ended";
+  coverPhoto: Photo | null;
+  itemCount: number;
+  viewerCount: number;
+  scheduledAt: string | null;
+  startedAt: string | null;
+};
+export type ShowEndReason = "host" | "moderator" | "timeout";
+export type LiveShow = {
+  id: string;
+  hostId: string;
+  host: User;
+  title: string;
+  status: "scheduled" | "live" | "ended";
+  coverPhoto: Photo | null;
+  itemCount: number;
+  viewerCount: number;
+  scheduledAt: string | null;
+  startedAt: string | null;
+  /** Plays while the show is live. */
+  playbackUrl: string;
+  shareSlug: string;
+  shareUrl: string;
+  items: Item[];
+  pinnedItemIds: string[];
+  endedAt: string | null;
+  endReason: ShowEndReason | null;
+  /** The host removed the caller, or one has blocked the other. */
+  isViewerExcluded: boolean;
+};
+export type ShowBody = {
+  title: string;
+  itemIds: string[];
+  isAdultConfirmed: boolean;
+  scheduledAt?: string;
+};
+export type ShowSummary = {
+  durationSeconds: number;
+  totalViewerCount: number;
+  peakViewerCount: number;
+  messageCount: number;
+  soldItemCount: number;
+  salesMinor: number;
+};
+export type ShowIngest = {
+  url: string;
+  streamKey: string;
+};
+export type ShowMessage = {
+  id: string;
+  showId: string;
+  sender: User;
+  text: string;
+  createdAt: string;
+};
 export const {
   useGetHealthQuery,
   useUploadPhotoMutation,
@@ -1330,4 +1637,22 @@ export const {
   useCounterOfferMutation,
   useListThreadOffersQuery,
   useGetOfferQuoteQuery,
+  useListShowsQuery,
+  useCreateShowMutation,
+  useGetShowQuery,
+  useGetSharedShowQuery,
+  useStartShowMutation,
+  useEndShowMutation,
+  usePinShowItemMutation,
+  useUnpinShowItemMutation,
+  useGetShowSummaryQuery,
+  useGetShowIngestQuery,
+  useAuthorizeStreamAccessMutation,
+  useListShowMessagesQuery,
+  useSendShowMessageMutation,
+  useDeleteShowMessageMutation,
+  useRemoveShowViewerMutation,
+  useGetShowSharePageQuery,
+  useGetAndroidAppLinksQuery,
+  useGetIosUniversalLinksQuery,
 } = injectedRtkApi;
