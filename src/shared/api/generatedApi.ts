@@ -7,12 +7,14 @@ export const addTagTypes = [
   "Addresses",
   "Items",
   "Cards",
+  "Wallet",
   "Blocks",
   "Threads",
   "Offers",
   "Favourites",
   "Follows",
   "Messages",
+  "PayoutAccount",
   "Shows",
   "ShowIngest",
   "ShowMessages",
@@ -274,6 +276,43 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Cards"],
       }),
+      getWallet: build.query<GetWalletApiResponse, GetWalletApiArg>({
+        query: () => ({ url: `/wallet` }),
+        providesTags: ["Wallet"],
+      }),
+      listWalletTransactions: build.query<
+        ListWalletTransactionsApiResponse,
+        ListWalletTransactionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/wallet/transactions`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Wallet"],
+      }),
+      createStatementLink: build.mutation<
+        CreateStatementLinkApiResponse,
+        CreateStatementLinkApiArg
+      >({
+        query: () => ({ url: `/wallet/statement-links`, method: "POST" }),
+        invalidatesTags: [],
+      }),
+      downloadStatement: build.query<
+        DownloadStatementApiResponse,
+        DownloadStatementApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/media/statement/${encodeURIComponent(String(queryArg.id))}/statement.csv`,
+          params: {
+            expires: queryArg.expires,
+            signature: queryArg.signature,
+          },
+        }),
+        providesTags: [],
+      }),
       listBlockedUsers: build.query<
         ListBlockedUsersApiResponse,
         ListBlockedUsersApiArg
@@ -512,6 +551,45 @@ const injectedRtkApi = api
           method: "PUT",
         }),
         invalidatesTags: ["Threads", "Items"],
+      }),
+      getPayoutAccount: build.query<
+        GetPayoutAccountApiResponse,
+        GetPayoutAccountApiArg
+      >({
+        query: () => ({ url: `/payout-account` }),
+        providesTags: ["PayoutAccount"],
+      }),
+      createOnboardingLink: build.mutation<
+        CreateOnboardingLinkApiResponse,
+        CreateOnboardingLinkApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payout-account/onboarding-links`,
+          method: "POST",
+          body: queryArg.onboardingBody,
+        }),
+        invalidatesTags: ["PayoutAccount"],
+      }),
+      refreshPayoutAccount: build.mutation<
+        RefreshPayoutAccountApiResponse,
+        RefreshPayoutAccountApiArg
+      >({
+        query: () => ({ url: `/payout-account/refresh`, method: "POST" }),
+        invalidatesTags: ["PayoutAccount", "Account"],
+      }),
+      createWithdrawal: build.mutation<
+        CreateWithdrawalApiResponse,
+        CreateWithdrawalApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/withdrawals`,
+          method: "POST",
+          body: queryArg.withdrawalBody,
+          headers: {
+            "idempotency-key": queryArg["idempotency-key"],
+          },
+        }),
+        invalidatesTags: ["Wallet"],
       }),
       makeOffer: build.mutation<MakeOfferApiResponse, MakeOfferApiArg>({
         query: (queryArg) => ({
@@ -893,6 +971,26 @@ export type RemoveCardApiResponse = unknown;
 export type RemoveCardApiArg = {
   id: string;
 };
+export type GetWalletApiResponse = /** status 200 Default Response */ Wallet;
+export type GetWalletApiArg = void;
+export type ListWalletTransactionsApiResponse =
+  /** status 200 Default Response */ {
+    items: WalletTransaction[];
+    nextCursor: string | null;
+  };
+export type ListWalletTransactionsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type CreateStatementLinkApiResponse =
+  /** status 201 Default Response */ StatementLink;
+export type CreateStatementLinkApiArg = void;
+export type DownloadStatementApiResponse = unknown;
+export type DownloadStatementApiArg = {
+  expires?: number;
+  signature?: string;
+  id: string;
+};
 export type ListBlockedUsersApiResponse = /** status 200 Default Response */ {
   items: User[];
   nextCursor: string | null;
@@ -1047,6 +1145,24 @@ export type ReserveForBuyerApiResponse =
   /** status 200 Default Response */ ThreadDetail;
 export type ReserveForBuyerApiArg = {
   id: string;
+};
+export type GetPayoutAccountApiResponse =
+  /** status 200 `bankLast4` is null until the user finishes onboarding. */ PayoutAccount;
+export type GetPayoutAccountApiArg = void;
+export type CreateOnboardingLinkApiResponse =
+  /** status 201 Default Response */ OnboardingLink;
+export type CreateOnboardingLinkApiArg = {
+  /** `password` is required to replace existing bank details. */
+  onboardingBody: OnboardingBody;
+};
+export type RefreshPayoutAccountApiResponse =
+  /** status 200 `bankLast4` is null until the user finishes onboarding. */ PayoutAccount;
+export type RefreshPayoutAccountApiArg = void;
+export type CreateWithdrawalApiResponse =
+  /** status 201 Default Response */ Withdrawal;
+export type CreateWithdrawalApiArg = {
+  "idempotency-key": string;
+  withdrawalBody: WithdrawalBody;
 };
 export type MakeOfferApiResponse = /** status 201 Default Response */ Offer;
 export type MakeOfferApiArg = {
@@ -1407,6 +1523,31 @@ export type CardSetupResult = {
     expiryYear: number;
   } | null;
 };
+export type Wallet = {
+  availableMinor: number;
+  pendingMinor: number;
+};
+export type WalletTransactionStatus =
+  | "sale_pending"
+  | "sale_released"
+  | "sale_refunded"
+  | "withdrawal_pending"
+  | "withdrawal_paid"
+  | "withdrawal_failed";
+export type WalletTransaction = {
+  id: string;
+  status: WalletTransactionStatus;
+  /** Always positive. */
+  amountMinor: number;
+  title: string;
+  photo: Photo | null;
+  orderId: string | null;
+  createdAt: string;
+};
+export type StatementLink = {
+  /** Signed, and valid for 15 to 30 minutes. */
+  url: string;
+};
 export type ResultCount = {
   count: number;
   isCapped: boolean;
@@ -1488,6 +1629,25 @@ export type ChatThread = {
   lastMessage: Message | null;
   lastMessageAt: string | null;
   unreadCount: number;
+};
+export type PayoutAccount = {
+  bankLast4: string | null;
+};
+export type OnboardingLink = {
+  url: string;
+};
+export type OnboardingBody = {
+  password?: string;
+};
+export type Withdrawal = {
+  id: string;
+  amountMinor: number;
+  status: "pending" | "paid" | "failed";
+  createdAt: string;
+};
+export type WithdrawalBody = {
+  amountMinor: number;
+  password: string;
 };
 export type OfferStatus =
   | "pending"
@@ -1608,6 +1768,10 @@ export const {
   useStartCardSetupMutation,
   useCompleteCardSetupMutation,
   useRemoveCardMutation,
+  useGetWalletQuery,
+  useListWalletTransactionsQuery,
+  useCreateStatementLinkMutation,
+  useDownloadStatementQuery,
   useListBlockedUsersQuery,
   useGetBlockStatusQuery,
   useBlockUserMutation,
@@ -1631,6 +1795,10 @@ export const {
   useGetThreadQuery,
   useListMessagesQuery,
   useReserveForBuyerMutation,
+  useGetPayoutAccountQuery,
+  useCreateOnboardingLinkMutation,
+  useRefreshPayoutAccountMutation,
+  useCreateWithdrawalMutation,
   useMakeOfferMutation,
   useAcceptOfferMutation,
   useDeclineOfferMutation,
