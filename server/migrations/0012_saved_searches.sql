@@ -4,7 +4,7 @@ CREATE TABLE saved_searches (
   query text,
   filters jsonb NOT NULL,
   -- `query` and `filters`, compiled as for a search.
-  term_query tsquery NOT NULL,
+  term_query tsquery,
   min_price_minor integer,
   max_price_minor integer,
   -- Every matching item has one of these terms: the search's rarest requirement.
