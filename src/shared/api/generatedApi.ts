@@ -11,10 +11,11 @@ export const addTagTypes = [
   "Blocks",
   "Threads",
   "Offers",
-  "Favourites",
   "Follows",
+  "Favourites",
   "Messages",
   "PayoutAccount",
+  "SavedSearches",
   "Shows",
   "ShowIngest",
   "ShowMessages",
@@ -372,6 +373,7 @@ const injectedRtkApi = api
             excludedMaterial: queryArg.excludedMaterial,
             minPriceMinor: queryArg.minPriceMinor,
             maxPriceMinor: queryArg.maxPriceMinor,
+            sellerId: queryArg.sellerId,
           },
         }),
         providesTags: ["Items"],
@@ -409,6 +411,34 @@ const injectedRtkApi = api
           body: queryArg.body,
         }),
         invalidatesTags: [],
+      }),
+      getPersonalizedFeed: build.query<
+        GetPersonalizedFeedApiResponse,
+        GetPersonalizedFeedApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/feeds/personalized`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            category: queryArg.category,
+          },
+        }),
+        providesTags: ["Items"],
+      }),
+      getFollowingFeed: build.query<
+        GetFollowingFeedApiResponse,
+        GetFollowingFeedApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/feeds/following`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            category: queryArg.category,
+          },
+        }),
+        providesTags: ["Items", "Follows"],
       }),
       addFavourite: build.mutation<AddFavouriteApiResponse, AddFavouriteApiArg>(
         {
@@ -645,6 +675,47 @@ const injectedRtkApi = api
           providesTags: ["Offers"],
         },
       ),
+      saveSearch: build.mutation<SaveSearchApiResponse, SaveSearchApiArg>({
+        query: (queryArg) => ({
+          url: `/saved-searches`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["SavedSearches"],
+      }),
+      listSavedSearches: build.query<
+        ListSavedSearchesApiResponse,
+        ListSavedSearchesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/saved-searches`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["SavedSearches"],
+      }),
+      markSavedSearchSeen: build.mutation<
+        MarkSavedSearchSeenApiResponse,
+        MarkSavedSearchSeenApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/saved-searches/${encodeURIComponent(String(queryArg.id))}/seen`,
+          method: "POST",
+        }),
+        invalidatesTags: ["SavedSearches"],
+      }),
+      removeSavedSearch: build.mutation<
+        RemoveSavedSearchApiResponse,
+        RemoveSavedSearchApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/saved-searches/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["SavedSearches"],
+      }),
       listShows: build.query<ListShowsApiResponse, ListShowsApiArg>({
         query: (queryArg) => ({
           url: `/shows`,
@@ -1032,6 +1103,7 @@ export type CountSearchResultsApiArg = {
   excludedMaterial?: string[];
   minPriceMinor?: number;
   maxPriceMinor?: number;
+  sellerId?: string;
 };
 export type ListSearchSuggestionsApiResponse =
   /** status 200 Default Response */ {
@@ -1053,6 +1125,25 @@ export type SuggestListingDetailsApiArg = {
   body: {
     title: string;
   };
+};
+export type GetPersonalizedFeedApiResponse =
+  /** status 200 Default Response */ {
+    items: Item[];
+    nextCursor: string | null;
+  };
+export type GetPersonalizedFeedApiArg = {
+  cursor?: string;
+  limit?: number;
+  category?: Category;
+};
+export type GetFollowingFeedApiResponse = /** status 200 Default Response */ {
+  items: Item[];
+  nextCursor: string | null;
+};
+export type GetFollowingFeedApiArg = {
+  cursor?: string;
+  limit?: number;
+  category?: Category;
 };
 export type AddFavouriteApiResponse = /** status 200 Default Response */ {
   favouriteCount: number;
@@ -1195,6 +1286,31 @@ export type GetOfferQuoteApiResponse =
   /** status 200 Default Response */ OfferQuote;
 export type GetOfferQuoteApiArg = {
   amountMinor: number;
+  id: string;
+};
+export type SaveSearchApiResponse =
+  /** status 201 Default Response */ SavedSearch;
+export type SaveSearchApiArg = {
+  body: {
+    query?: string;
+    filters: SearchFilters;
+  };
+};
+export type ListSavedSearchesApiResponse = /** status 200 Default Response */ {
+  items: SavedSearch[];
+  nextCursor: string | null;
+};
+export type ListSavedSearchesApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type MarkSavedSearchSeenApiResponse =
+  /** status 200 Default Response */ SavedSearch;
+export type MarkSavedSearchSeenApiArg = {
+  id: string;
+};
+export type RemoveSavedSearchApiResponse = unknown;
+export type RemoveSavedSearchApiArg = {
   id: string;
 };
 export type ListShowsApiResponse = /** status 200 Default Response */ {
@@ -1679,6 +1795,16 @@ export type OfferQuote = {
   protectionMinor: number;
   totalMinor: number;
 };
+export type SavedSearch = {
+  id: string;
+  userId: string;
+  title: string;
+  query: string | null;
+  filters: SearchFilters;
+  newItemCount: number;
+  lastNotifiedAt: string | null;
+  createdAt: string;
+};
 export type ShowPreview = {
   id: string;
   hostId: string;
@@ -1780,6 +1906,8 @@ export const {
   useListSearchSuggestionsQuery,
   useInterpretQueryMutation,
   useSuggestListingDetailsMutation,
+  useGetPersonalizedFeedQuery,
+  useGetFollowingFeedQuery,
   useAddFavouriteMutation,
   useRemoveFavouriteMutation,
   useListFavouritesQuery,
@@ -1805,6 +1933,10 @@ export const {
   useCounterOfferMutation,
   useListThreadOffersQuery,
   useGetOfferQuoteQuery,
+  useSaveSearchMutation,
+  useListSavedSearchesQuery,
+  useMarkSavedSearchSeenMutation,
+  useRemoveSavedSearchMutation,
   useListShowsQuery,
   useCreateShowMutation,
   useGetShowQuery,

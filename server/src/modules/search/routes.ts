@@ -4,10 +4,10 @@ import type { App } from '../../module.ts';
 import { deriveAttributes } from '../taxonomy/attributes.ts';
 import { getCompletions } from '../taxonomy/suggestions.ts';
 import {
+  CountQuerySchema,
   InterpretationSchema,
   ListingSuggestionSchema,
   ResultCountSchema,
-  SearchFiltersSchema,
   SearchPageSchema,
   SearchQuerySchema,
   SearchTextSchema,
@@ -38,7 +38,7 @@ export function registerSearchRoutes(app: App, context: Context): void {
       schema: {
         operationId: 'countSearchResults',
         tags: ['Items'],
-        querystring: Type.Object(SearchFiltersSchema.properties),
+        querystring: CountQuerySchema,
         response: { 200: ResultCountSchema },
       },
     },

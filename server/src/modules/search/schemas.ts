@@ -79,9 +79,15 @@ const SearchSortSchema = createEnumSchema(
 
 export type SearchSort = Static<typeof SearchSortSchema>;
 
-export const SearchQuerySchema = Type.Object({
+export const CountQuerySchema = Type.Object({
   ...SearchFiltersSchema.properties,
   sellerId: Type.Optional(IdSchema),
+});
+
+export type CountQuery = Static<typeof CountQuerySchema>;
+
+export const SearchQuerySchema = Type.Object({
+  ...CountQuerySchema.properties,
   /** Listed first when sorting by relevance. */
   suggestedItemType: ItemTypesSchema,
   sort: Type.Optional(SearchSortSchema),

@@ -2,7 +2,6 @@ import type { Context } from '../../context.ts';
 import { createPage, getRowLimit } from '../../http/pagination.ts';
 import { toItem } from '../items/presenter.ts';
 import type { ItemRow } from '../items/queries.ts';
-import type { SearchFilters } from '../taxonomy/searchFilters.ts';
 import {
   createCriteria,
   formatRelevanceTiers,
@@ -14,7 +13,12 @@ import {
   type Keyset,
   selectMatchingItems,
 } from './queries.ts';
-import type { ResultCount, SearchPage, SearchQuery } from './schemas.ts';
+import type {
+  CountQuery,
+  ResultCount,
+  SearchPage,
+  SearchQuery,
+} from './schemas.ts';
 
 const MAX_RESULT_COUNT = 500;
 
@@ -103,11 +107,11 @@ export async function searchItems(
 
 export async function countResults(
   context: Context,
-  filters: SearchFilters,
+  query: CountQuery,
 ): Promise<ResultCount> {
   const count = await countMatchingItems(
     context.pool,
-    { ...filters, termQuery: formatTermQuery(createCriteria(filters)) },
+    { ...query, termQuery: formatTermQuery(createCriteria(query)) },
     MAX_RESULT_COUNT + 1,
   );
 

@@ -72,7 +72,7 @@ test('members cannot follow themselves', async () => {
 test('a block refuses a follow', async () => {
   const { seller, follower, path } = await createScenario();
 
-  await seller.put(`/blocks/${follower.id}`);
+  await seller.put(`/users/${follower.id}/block`);
 
   expect((await follower.put(path)).status).toBe(403);
 });

@@ -85,7 +85,7 @@ describe('alerts', () => {
     const { user } = await createSubscriber();
     const { seller } = await createListings(server, ['Red skirt']);
 
-    await user.put(`/blocks/${seller.id}`);
+    await user.put(`/users/${seller.id}/block`);
     await server.runJobs();
 
     expect(await getAlerts(user)).toEqual([]);

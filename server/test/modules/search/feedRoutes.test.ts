@@ -111,7 +111,7 @@ describe('the following feed', () => {
   test('omits a seller who blocked the follower', async () => {
     const { follower, sellers } = await createFollower(['Skirt']);
 
-    await sellers[0].put(`/blocks/${follower.id}`);
+    await sellers[0].put(`/users/${follower.id}/block`);
 
     expect(await getTitles(follower, PATH)).toEqual([]);
   });
