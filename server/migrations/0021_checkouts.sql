@@ -18,7 +18,7 @@ CREATE TABLE checkouts (
     cancellation_reason IN ('buyer_cancelled', 'expired', 'capture_refused')
   ),
   -- The provider's token, copied so that removing the card cannot strand the checkout.
-  provider_card_id text NOT NULL,
+  card_token text NOT NULL,
   action_url text,
   -- NULL once the checkout has ended: the order then holds the only copy.
   delivery_address jsonb,

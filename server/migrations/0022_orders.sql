@@ -44,6 +44,8 @@ CREATE INDEX orders_to_send ON orders (seller_id, id) WHERE status IN ('paid', '
 CREATE INDEX orders_due ON orders (next_attempt_at) WHERE next_attempt_at IS NOT NULL;
 CREATE INDEX orders_reminder_due ON orders (reminder_at) WHERE reminder_at IS NOT NULL;
 
+ALTER TABLE wallet_entries ADD FOREIGN KEY (order_id) REFERENCES orders;
+
 CREATE TABLE order_items (
   order_id bigint NOT NULL REFERENCES orders,
   item_id bigint NOT NULL REFERENCES items,
@@ -73,11 +75,24 @@ CREATE TABLE order_events (
   UNIQUE (order_id, status)
 );
 
+CREATE TABLE shipments (
+  order_id bigint PRIMARY KEY REFERENCES orders,
+  status text NOT NULL CHECK (status IN ('requested', 'refused', 'tracking', 'voiding', 'closed')),
+  -- Part of the label's idempotency key. It rises only after a definite refusal.
+  attempt_number integer NOT NULL DEFAULT 1,
+  requested_at timestamptz NOT NULL,
+  -- When the job next calls the courier.
+  next_attempt_at timestamptz,
+  CHECK ((next_attempt_at IS NULL) = (status IN ('refused', 'closed')))
+);
+
+CREATE INDEX shipments_due ON shipments (next_attempt_at) WHERE next_attempt_at IS NOT NULL;
+
 CREATE TABLE tracking_events (
   order_id bigint NOT NULL REFERENCES orders,
   type text NOT NULL,
   occurred_at timestamptz NOT NULL,
-  PRIMARY KEY (order_id, occurred_at, type)
+  PRIMARY KEY (order_id, type)
 );
 
 CREATE TABLE refunds (

@@ -15,10 +15,15 @@ export const addTagTypes = [
   "Favourites",
   "Messages",
   "PayoutAccount",
+  "Orders",
   "SavedSearches",
   "Shows",
   "ShowIngest",
   "ShowMessages",
+  "Checkouts",
+  "BundleDiscounts",
+  "Moderation",
+  "Reviews",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -675,6 +680,65 @@ const injectedRtkApi = api
           providesTags: ["Offers"],
         },
       ),
+      listOrders: build.query<ListOrdersApiResponse, ListOrdersApiArg>({
+        query: (queryArg) => ({
+          url: `/orders`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            role: queryArg.role,
+            filter: queryArg.filter,
+          },
+        }),
+        providesTags: ["Orders"],
+      }),
+      getOrderCounts: build.query<
+        GetOrderCountsApiResponse,
+        GetOrderCountsApiArg
+      >({
+        query: () => ({ url: `/orders/counts` }),
+        providesTags: ["Orders"],
+      }),
+      getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["Orders"],
+      }),
+      createOrderLabel: build.mutation<
+        CreateOrderLabelApiResponse,
+        CreateOrderLabelApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.id))}/label`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Orders"],
+      }),
+      shipOrder: build.mutation<ShipOrderApiResponse, ShipOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.id))}/ship`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Orders"],
+      }),
+      confirmOrder: build.mutation<ConfirmOrderApiResponse, ConfirmOrderApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/orders/${encodeURIComponent(String(queryArg.id))}/confirm`,
+            method: "POST",
+          }),
+          invalidatesTags: ["Orders", "Items", "Wallet"],
+        },
+      ),
+      cancelOrder: build.mutation<CancelOrderApiResponse, CancelOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.id))}/cancel`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Orders", "Items", "Wallet"],
+      }),
       saveSearch: build.mutation<SaveSearchApiResponse, SaveSearchApiArg>({
         query: (queryArg) => ({
           url: `/saved-searches`,
@@ -870,6 +934,153 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/.well-known/apple-app-site-association` }),
         providesTags: [],
+      }),
+      createCheckoutQuote: build.mutation<
+        CreateCheckoutQuoteApiResponse,
+        CreateCheckoutQuoteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/checkout-quotes`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      startCheckout: build.mutation<
+        StartCheckoutApiResponse,
+        StartCheckoutApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/checkouts`,
+          method: "POST",
+          body: queryArg.checkoutBody,
+          headers: {
+            "idempotency-key": queryArg["idempotency-key"],
+          },
+        }),
+        invalidatesTags: ["Checkouts", "Orders", "Items"],
+      }),
+      getCheckout: build.query<GetCheckoutApiResponse, GetCheckoutApiArg>({
+        query: (queryArg) => ({
+          url: `/checkouts/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["Checkouts"],
+      }),
+      cancelCheckout: build.mutation<
+        CancelCheckoutApiResponse,
+        CancelCheckoutApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/checkouts/${encodeURIComponent(String(queryArg.id))}/cancel`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Checkouts", "Items"],
+      }),
+      getSellerBundleDiscounts: build.query<
+        GetSellerBundleDiscountsApiResponse,
+        GetSellerBundleDiscountsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/users/${encodeURIComponent(String(queryArg.id))}/bundle-discounts`,
+        }),
+        providesTags: ["BundleDiscounts"],
+      }),
+      getOwnBundleDiscounts: build.query<
+        GetOwnBundleDiscountsApiResponse,
+        GetOwnBundleDiscountsApiArg
+      >({
+        query: () => ({ url: `/me/bundle-discounts` }),
+        providesTags: ["BundleDiscounts"],
+      }),
+      replaceBundleDiscounts: build.mutation<
+        ReplaceBundleDiscountsApiResponse,
+        ReplaceBundleDiscountsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/bundle-discounts`,
+          method: "PUT",
+          body: queryArg.bundleDiscounts,
+        }),
+        invalidatesTags: ["BundleDiscounts"],
+      }),
+      openClaim: build.mutation<OpenClaimApiResponse, OpenClaimApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.id))}/claims`,
+          method: "POST",
+          body: queryArg.claimBody,
+        }),
+        invalidatesTags: ["Orders"],
+      }),
+      getClaim: build.query<GetClaimApiResponse, GetClaimApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.id))}/claim`,
+        }),
+        providesTags: ["Orders"],
+      }),
+      respondToClaim: build.mutation<
+        RespondToClaimApiResponse,
+        RespondToClaimApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.id))}/claim/response`,
+          method: "POST",
+          body: queryArg.claimResponseBody,
+        }),
+        invalidatesTags: ["Orders"],
+      }),
+      withdrawClaim: build.mutation<
+        WithdrawClaimApiResponse,
+        WithdrawClaimApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.id))}/claim/withdraw`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Orders", "Items", "Wallet"],
+      }),
+      decideClaim: build.mutation<DecideClaimApiResponse, DecideClaimApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.id))}/claim/decision`,
+          method: "POST",
+          body: queryArg.claimDecisionBody,
+        }),
+        invalidatesTags: ["Orders", "Moderation"],
+      }),
+      listOpenClaims: build.query<
+        ListOpenClaimsApiResponse,
+        ListOpenClaimsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/claims`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Moderation"],
+      }),
+      createReview: build.mutation<CreateReviewApiResponse, CreateReviewApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/orders/${encodeURIComponent(String(queryArg.id))}/reviews`,
+            method: "POST",
+            body: queryArg.reviewBody,
+          }),
+          invalidatesTags: ["Reviews", "Orders", "Users"],
+        },
+      ),
+      listUserReviews: build.query<
+        ListUserReviewsApiResponse,
+        ListUserReviewsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/users/${encodeURIComponent(String(queryArg.id))}/reviews`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Reviews"],
       }),
     }),
     overrideExisting: false,
@@ -1288,6 +1499,44 @@ export type GetOfferQuoteApiArg = {
   amountMinor: number;
   id: string;
 };
+export type ListOrdersApiResponse = /** status 200 Default Response */ {
+  items: Order[];
+  nextCursor: string | null;
+};
+export type ListOrdersApiArg = {
+  cursor?: string;
+  limit?: number;
+  role?: OrderRole;
+  /** The seller's unshipped orders, earliest deadline first. */
+  filter?: "to_send";
+};
+export type GetOrderCountsApiResponse =
+  /** status 200 Default Response */ OrderCounts;
+export type GetOrderCountsApiArg = void;
+export type GetOrderApiResponse = /** status 200 Default Response */ Order;
+export type GetOrderApiArg = {
+  id: string;
+};
+export type CreateOrderLabelApiResponse =
+  /** status 200 Default Response */ Order;
+export type CreateOrderLabelApiArg = {
+  id: string;
+  body: {
+    senderAddressId?: string;
+  };
+};
+export type ShipOrderApiResponse = /** status 200 Default Response */ Order;
+export type ShipOrderApiArg = {
+  id: string;
+};
+export type ConfirmOrderApiResponse = /** status 200 Default Response */ Order;
+export type ConfirmOrderApiArg = {
+  id: string;
+};
+export type CancelOrderApiResponse = /** status 200 Default Response */ Order;
+export type CancelOrderApiArg = {
+  id: string;
+};
 export type SaveSearchApiResponse =
   /** status 201 Default Response */ SavedSearch;
 export type SaveSearchApiArg = {
@@ -1402,6 +1651,89 @@ export type GetAndroidAppLinksApiResponse = unknown;
 export type GetAndroidAppLinksApiArg = void;
 export type GetIosUniversalLinksApiResponse = unknown;
 export type GetIosUniversalLinksApiArg = void;
+export type CreateCheckoutQuoteApiResponse =
+  /** status 200 Default Response */ CheckoutQuote;
+export type CreateCheckoutQuoteApiArg = {
+  body: {
+    itemIds: string[];
+  };
+};
+export type StartCheckoutApiResponse =
+  | /** status 201 Default Response */ Checkout
+  | /** status 202 Default Response */ Checkout;
+export type StartCheckoutApiArg = {
+  "idempotency-key": string;
+  checkoutBody: CheckoutBody;
+};
+export type GetCheckoutApiResponse =
+  /** status 200 Default Response */ Checkout;
+export type GetCheckoutApiArg = {
+  id: string;
+};
+export type CancelCheckoutApiResponse =
+  /** status 200 Default Response */ Checkout;
+export type CancelCheckoutApiArg = {
+  id: string;
+};
+export type GetSellerBundleDiscountsApiResponse =
+  /** status 200 Default Response */ BundleDiscounts;
+export type GetSellerBundleDiscountsApiArg = {
+  id: string;
+};
+export type GetOwnBundleDiscountsApiResponse =
+  /** status 200 Default Response */ BundleDiscounts;
+export type GetOwnBundleDiscountsApiArg = void;
+export type ReplaceBundleDiscountsApiResponse =
+  /** status 200 Default Response */ BundleDiscounts;
+export type ReplaceBundleDiscountsApiArg = {
+  bundleDiscounts: BundleDiscounts;
+};
+export type OpenClaimApiResponse = /** status 201 Default Response */ Claim;
+export type OpenClaimApiArg = {
+  id: string;
+  claimBody: ClaimBody;
+};
+export type GetClaimApiResponse = /** status 200 Default Response */ Claim;
+export type GetClaimApiArg = {
+  id: string;
+};
+export type RespondToClaimApiResponse =
+  /** status 200 Default Response */ Claim;
+export type RespondToClaimApiArg = {
+  id: string;
+  claimResponseBody: ClaimResponseBody;
+};
+export type WithdrawClaimApiResponse = /** status 200 Default Response */ Claim;
+export type WithdrawClaimApiArg = {
+  id: string;
+};
+export type DecideClaimApiResponse = /** status 200 Default Response */ Claim;
+export type DecideClaimApiArg = {
+  id: string;
+  claimDecisionBody: ClaimDecisionBody;
+};
+export type ListOpenClaimsApiResponse = /** status 200 Default Response */ {
+  items: Claim[];
+  nextCursor: string | null;
+};
+export type ListOpenClaimsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type CreateReviewApiResponse = /** status 201 Default Response */ Review;
+export type CreateReviewApiArg = {
+  id: string;
+  reviewBody: ReviewBody;
+};
+export type ListUserReviewsApiResponse = /** status 200 Default Response */ {
+  items: Review[];
+  nextCursor: string | null;
+};
+export type ListUserReviewsApiArg = {
+  cursor?: string;
+  limit?: number;
+  id: string;
+};
 export type ErrorBody = {
   code: string;
   message: string;
@@ -1795,6 +2127,125 @@ export type OfferQuote = {
   protectionMinor: number;
   totalMinor: number;
 };
+export type OrderStatus =
+  | "paid"
+  | "label_created"
+  | "shipped"
+  | "delivered"
+  | "completed"
+  | "disputed"
+  | "refunded"
+  | "cancelled";
+export type OrderLine = {
+  itemId: string;
+  /** Before the bundle discount. */
+  priceMinor: number;
+  title: string;
+  description: string;
+  brand: string | null;
+  size: string | null;
+  condition: Condition | null;
+  photos: Photo[];
+};
+export type OrderEvent = {
+  type:
+    | "paid"
+    | "label_created"
+    | "seller_shipped"
+    | "courier_scanned"
+    | "courier_delivered"
+    | "buyer_confirmed"
+    | "buyer_cancelled"
+    | "seller_cancelled"
+    | "shipping_deadline_passed"
+    | "delivery_deadline_passed"
+    | "confirmation_deadline_passed"
+    | "claim_opened"
+    | "claim_withdrawn"
+    | "claim_refunded"
+    | "claim_released";
+  status: OrderStatus;
+  createdAt: string;
+};
+export type TrackingEvent = {
+  type: "scanned" | "delivered";
+  occurredAt: string;
+};
+export type OrderRole = "buyer" | "seller";
+export type PostalAddress = {
+  fullName: string;
+  line1: string;
+  line2: string | null;
+  city: string;
+  postcode: string;
+};
+export type NextStep = {
+  title: string;
+  body: string;
+  deadlineAt: string | null;
+  /** The part of `body` that is the deadline. */
+  deadlineText: string | null;
+};
+export type OrderAction =
+  | "get_label"
+  | "open_label"
+  | "ship"
+  | "cancel"
+  | "confirm"
+  | "report_problem"
+  | "view_claim"
+  | "review";
+export type ClaimReason = "not_arrived" | "not_as_described" | "damaged";
+export type OrderReview = {
+  id: string;
+  authorId: string;
+  stars: number;
+  text: string;
+  createdAt: string;
+};
+export type Order = {
+  id: string;
+  itemId: string;
+  buyerId: string;
+  sellerId: string;
+  status: OrderStatus;
+  /** After the bundle discount. */
+  itemMinor: number;
+  discountMinor: number;
+  shippingMinor: number;
+  protectionMinor: number;
+  totalMinor: number;
+  parcelSize: ParcelSize;
+  trackingNo: string | null;
+  paidAt: string;
+  shippedAt: string | null;
+  deliveredAt: string | null;
+  completedAt: string | null;
+  refundStatus: ("pending" | "succeeded" | null) | null;
+  items: OrderLine[];
+  events: OrderEvent[];
+  trackingEvents: TrackingEvent[];
+  paymentIntentId: string;
+  role: OrderRole;
+  otherParty: User;
+  threadId: string | null;
+  deliveryAddress: PostalAddress | null;
+  senderAddress: PostalAddress | null;
+  labelUrl: string | null;
+  /** The steps of the timeline that are still to come. */
+  remainingStatuses: OrderStatus[];
+  nextStep: NextStep;
+  isActionNeeded: boolean;
+  availableActions: OrderAction[];
+  availableClaimReasons: ClaimReason[];
+  reviews: OrderReview[];
+};
+export type OrderCounts = {
+  actionNeededCount: number;
+  buyerActionNeededCount: number;
+  sellerActionNeededCount: number;
+  toSendCount: number;
+};
 export type SavedSearch = {
   id: string;
   userId: string;
@@ -1865,6 +2316,141 @@ export type ShowMessage = {
   text: string;
   createdAt: string;
 };
+export type QuoteLine = {
+  itemId: string;
+  title: string;
+  brand: string | null;
+  size: string | null;
+  photos: Photo[];
+  listedPriceMinor: number;
+  /** Below the listed price when an accepted offer applies. */
+  priceMinor: number;
+};
+export type CheckoutStatus =
+  "processing" | "requires_action" | "succeeded" | "failed" | "cancelled";
+export type Checkout = {
+  id: string;
+  status: CheckoutStatus;
+  orderId: string | null;
+  actionUrl: string | null;
+  /** Why it failed or was cancelled. */
+  failureMessage: string | null;
+  itemIds: string[];
+  totalMinor: number;
+  expiresAt: string;
+};
+export type CheckoutQuote = {
+  /** After the bundle discount. */
+  itemMinor: number;
+  discountMinor: number;
+  shippingMinor: number;
+  protectionMinor: number;
+  totalMinor: number;
+  parcelSize: ParcelSize;
+  /** The sum of the lines. */
+  subtotalMinor: number;
+  discountPercent: number;
+  /** The total of buying each item in an order of its own. */
+  separateTotalMinor: number;
+  savingMinor: number;
+  items: QuoteLine[];
+  seller: User;
+  openCheckout: Checkout | null;
+};
+export type CheckoutBody = {
+  itemIds: string[];
+  addressId: string;
+  cardId: string;
+  expectedTotalMinor: number;
+};
+export type BundleDiscount = {
+  minItemCount: 2 | 3 | 5;
+  percent: number;
+};
+export type BundleDiscounts = {
+  discounts: BundleDiscount[];
+};
+export type ClaimStatus = "open" | "resolved_refund" | "resolved_release";
+export type OrderRecord = {
+  id: string;
+  itemId: string;
+  buyerId: string;
+  sellerId: string;
+  status: OrderStatus;
+  /** After the bundle discount. */
+  itemMinor: number;
+  discountMinor: number;
+  shippingMinor: number;
+  protectionMinor: number;
+  totalMinor: number;
+  parcelSize: ParcelSize;
+  trackingNo: string | null;
+  paidAt: string;
+  shippedAt: string | null;
+  deliveredAt: string | null;
+  completedAt: string | null;
+  refundStatus: ("pending" | "succeeded" | null) | null;
+  items: OrderLine[];
+  events: OrderEvent[];
+  trackingEvents: TrackingEvent[];
+};
+export type ClaimAction = "respond" | "withdraw" | "decide";
+export type Claim = {
+  id: string;
+  orderId: string;
+  status: ClaimStatus;
+  reason: ClaimReason;
+  details: string;
+  photos: string[];
+  /** The same photos as `photos`, in every size. */
+  evidencePhotos: Photo[];
+  /** Opened by the delivery deadline instead of the buyer. */
+  isAutomatic: boolean;
+  createdAt: string;
+  response: {
+    text: string;
+    evidencePhotos: Photo[];
+    createdAt: string;
+  } | null;
+  decision: {
+    outcome: "refund" | "release" | "withdrawn";
+    reason: string | null;
+    createdAt: string;
+  } | null;
+  order: OrderRecord;
+  buyer: User;
+  seller: User;
+  role: "buyer" | "seller" | "moderator";
+  availableActions: ClaimAction[];
+};
+export type ClaimBody = {
+  reason: ClaimReason;
+  details: string;
+  photos?: string[];
+};
+export type ClaimResponseBody = {
+  text: string;
+  photos?: string[];
+};
+export type ClaimDecisionBody = {
+  outcome: "refund" | "release";
+  reason: string;
+};
+export type Review = {
+  id: string;
+  orderId: string;
+  authorId: string;
+  subjectId: string;
+  stars: number;
+  text: string;
+  createdAt: string;
+  author: User;
+  authorRole: OrderRole;
+};
+export type ReviewBody = {
+  stars: number;
+  text?: string;
+};
 export const {
   useGetHealthQuery,
   useUploadPhotoMutation,
@@ -1933,6 +2519,13 @@ export const {
   useCounterOfferMutation,
   useListThreadOffersQuery,
   useGetOfferQuoteQuery,
+  useListOrdersQuery,
+  useGetOrderCountsQuery,
+  useGetOrderQuery,
+  useCreateOrderLabelMutation,
+  useShipOrderMutation,
+  useConfirmOrderMutation,
+  useCancelOrderMutation,
   useSaveSearchMutation,
   useListSavedSearchesQuery,
   useMarkSavedSearchSeenMutation,
@@ -1955,4 +2548,19 @@ export const {
   useGetShowSharePageQuery,
   useGetAndroidAppLinksQuery,
   useGetIosUniversalLinksQuery,
+  useCreateCheckoutQuoteMutation,
+  useStartCheckoutMutation,
+  useGetCheckoutQuery,
+  useCancelCheckoutMutation,
+  useGetSellerBundleDiscountsQuery,
+  useGetOwnBundleDiscountsQuery,
+  useReplaceBundleDiscountsMutation,
+  useOpenClaimMutation,
+  useGetClaimQuery,
+  useRespondToClaimMutation,
+  useWithdrawClaimMutation,
+  useDecideClaimMutation,
+  useListOpenClaimsQuery,
+  useCreateReviewMutation,
+  useListUserReviewsQuery,
 } = injectedRtkApi;

@@ -1,3 +1,8 @@
 import type { Module } from '../../module.ts';
+import { registerClaimRoutes } from './routes.ts';
+import { openLostParcelClaims } from './service.ts';
 
-export const claimsModule: Module = {};
+export const claimsModule: Module = {
+  routes: [registerClaimRoutes],
+  recurringJobs: [openLostParcelClaims],
+};
