@@ -1,0 +1,18 @@
+import { createRoot } from 'react-dom/client';
+import './preview.css';
+
+const MIN_WORKBENCH_WIDTH = 760;
+
+const root = createRoot(document.querySelector('#root') as HTMLElement);
+
+// The workbench loads this page again in a phone-sized frame, where it shows the app.
+if (window.self === window.top && window.innerWidth >= MIN_WORKBENCH_WIDTH) {
+  const { renderWorkbench } = await import('./panel/Workbench');
+  root.render(renderWorkbench());
+} else {
+  // NetInfo would follow this API, whose change event Chromium omits when it goes offline.
+  Reflect.deleteProperty(Navigator.prototype, 'connection');
+
+  const { renderApp } = await import('./renderApp');
+  root.render(await renderApp());
+}

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function renderWorkbench(): ReactElement {
+  return <iframe title="Rehang" src={location.href} />;
+}

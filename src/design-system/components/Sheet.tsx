@@ -1,0 +1,162 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useRef,
+} from 'react';
+import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStylesHook } from '../theme';
+import { MOTION, RADIUS, SCREEN_MARGIN, SPACING } from '../tokens';
+import { IconButton } from './IconButton';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+export const IsInSheetContext = createContext(false);
+
+export interface SheetState {
+  isOpen: boolean;
+  onClose(): void;
+}
+
+interface SheetProps extends SheetState {
+  title: string;
+  children: ReactNode;
+  /** Keeps a constant height, for content that changes as the user types. */
+  isTall?: boolean;
+}
+
+const TALL_SNAP_POINTS = ['88%'];
+const ANIMATION = { duration: MOTION.transitionMs };
+
+function renderBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessible={false}
+    />
+  );
+}
+
+/** Its children are mounted only while it is on screen. */
+export function Sheet({
+  isOpen,
+  onClose,
+  title,
+  children,
+  isTall,
+}: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+
+  useEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+      modalRef.current?.present();
+    } else if (isPresentedRef.current) {
+      modalRef.current?.dismiss();
+    }
+
+    isPresentedRef.current = isOpen;
+  }, [isOpen]);
+
+  useEffect(() => {
+    if (!isOpen || Platform.OS !== 'android') {
+      return undefined;
+    }
+
+    return BackHandler.addEventListener('hardwareBackPress', () => {
+      modalRef.current?.dismiss();
+      return true;
+    }).remove;
+  }, [isOpen]);
+
+  function handleDismiss(): void {
+    // The owner already knows of a dismissal that it asked for through `isOpen`.
+    if (isPresentedRef.current) {
+      isPresentedRef.current = false;
+      onClose();
+    }
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      stackBehavior="push"
+      keyboardBlurBehavior="restore"
+      topInset={insets.top + SPACING.lg}
+      snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+      enableDynamicSizing={!isTall}
+      animationConfigs={ANIMATION}
+      backdropComponent={renderBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={[
+            styles.content,
+            { paddingBottom: insets.bottom + SPACING.lg },
+          ]}
+        >
+          <Row justify="space-between" gap="sm">
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            <IconButton
+              icon={X}
+              accessibilityLabel="Close"
+              variant="plain"
+              onPress={onClose}
+            />
+          </Row>
+          <IsInSheetContext value>{children}</IsInSheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+// The library's own background and handle announce themselves as sliders.
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function SheetHandle(): ReactElement {
+  return <View style={useStyles().handle} />;
+}
+
+const useStyles = createStylesHook(colors => ({
+  background: {
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.card,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: SPACING.md,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.borderStrong,
+  },
+  content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN },
+}));

@@ -1,0 +1,13 @@
+import { useState } from 'react';
+import type { SheetState } from './Sheet';
+
+/** Spread the result onto a sheet, and call `open` to show it. */
+export function useSheet(): SheetState & { open(): void } {
+  const [isOpen, setIsOpen] = useState(false);
+
+  return {
+    isOpen,
+    open: () => setIsOpen(true),
+    onClose: () => setIsOpen(false),
+  };
+}

@@ -1,0 +1,24 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-root-toast';
+import { DARK_COLORS, RADIUS, SPACING, TYPOGRAPHY } from './tokens';
+
+/** A negative position is measured from the bottom. This clears the tab bar. */
+const TOAST_POSITION = -120;
+
+export function showToast(message: string): void {
+  AccessibilityInfo.announceForAccessibility(message);
+  Toast.show(message, {
+    position: TOAST_POSITION,
+    duration: Toast.durations.LONG,
+    opacity: 1,
+    shadow: false,
+    backgroundColor: DARK_COLORS.skeleton,
+    textColor: DARK_COLORS.text,
+    textStyle: TYPOGRAPHY.label,
+    containerStyle: {
+      borderRadius: RADIUS.control,
+      paddingHorizontal: SPACING.lg,
+      paddingVertical: SPACING.md,
+    },
+  });
+}

@@ -1,0 +1,30 @@
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
+import { type Colors, DARK_COLORS, LIGHT_COLORS } from './tokens';
+
+export type ColorScheme = 'light' | 'dark';
+
+export const COLORS_BY_SCHEME: Record<ColorScheme, Colors> = {
+  light: LIGHT_COLORS,
+  dark: DARK_COLORS,
+};
+
+export const ColorSchemeContext = createContext<ColorScheme>('light');
+
+export function useColors(): Colors {
+  return COLORS_BY_SCHEME[useContext(ColorSchemeContext)];
+}
+
+/** Builds the style sheet of both themes once, and returns a hook that picks one. */
+export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
+  createStyles: (colors: Colors) => Styles,
+): () => Styles {
+  const stylesByScheme = {
+    light: StyleSheet.create(createStyles(LIGHT_COLORS)),
+    dark: StyleSheet.create(createStyles(DARK_COLORS)),
+  };
+
+  return function useStyles() {
+    return stylesByScheme[useContext(ColorSchemeContext)];
+  };
+}

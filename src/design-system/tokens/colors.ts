@@ -1,0 +1,67 @@
+/** Colours that are the same in both themes: hero cards and controls over photos. */
+const FIXED_COLORS = {
+  heroStart: '#172E6E',
+  heroEnd: '#254AB0',
+  heroDeep: '#132559',
+  heroFill: 'rgba(255, 255, 255, 0.14)',
+  onHero: '#FFFFFF',
+  onHeroSecondary: '#D6E0F5',
+  accent: '#F5C451',
+  onAccent: '#040814',
+  live: '#DC2626',
+  favourite: '#E11D48',
+  star: '#F59E0B',
+  photoControl: 'rgba(255, 255, 255, 0.95)',
+  onPhotoControl: '#0F172A',
+  scrim: 'rgba(4, 8, 20, 0.66)',
+  mediaCanvas: '#040814',
+};
+
+export const LIGHT_COLORS = {
+  ...FIXED_COLORS,
+  canvas: '#F8FAFC',
+  card: '#FFFFFF',
+  tint: '#EFF6FF',
+  skeleton: '#E6ECF3',
+  border: 'rgba(15, 23, 42, 0.08)',
+  borderStrong: 'rgba(15, 23, 42, 0.2)',
+  text: '#0F172A',
+  textSecondary: '#475569',
+  textTertiary: '#64748B',
+  primary: '#1E3A8A',
+  onPrimary: '#FFFFFF',
+  link: '#1E3A8A',
+  success: '#15803D',
+  successTint: '#F0FDF4',
+  warning: '#9A5B04',
+  warningTint: '#FFFBEB',
+  danger: '#DC2626',
+  dangerTint: '#FFF8F8',
+  onDanger: '#FFFFFF',
+};
+
+export type Colors = typeof LIGHT_COLORS;
+export type ColorRole = keyof Colors;
+
+export const DARK_COLORS: Colors = {
+  ...FIXED_COLORS,
+  canvas: '#040814',
+  card: '#0D1730',
+  tint: '#132040',
+  skeleton: '#182647',
+  border: 'rgba(148, 163, 184, 0.16)',
+  borderStrong: 'rgba(148, 163, 184, 0.4)',
+  text: '#F8FAFC',
+  textSecondary: '#CBD5E1',
+  textTertiary: '#8B9BB4',
+  primary: '#F5C451',
+  onPrimary: '#040814',
+  link: '#93C5FD',
+  success: '#4ADE80',
+  successTint: '#0B2A22',
+  warning: '#FCD34D',
+  warningTint: '#2B2412',
+  danger: '#F87171',
+  dangerTint: '#2E1320',
+  onDanger: '#040814',
+};

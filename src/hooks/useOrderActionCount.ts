@@ -1,0 +1,3 @@
+export function useOrderActionCount(): number {
+  return 0;
+}

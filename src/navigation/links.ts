@@ -1,0 +1,43 @@
+import {
+  getStateFromPath,
+  type NavigationContainerRef,
+  StackActions,
+} from '@react-navigation/native';
+import { shallowEqual } from 'react-redux';
+import type { StackParamList } from './routes';
+import { SCREENS } from './screens';
+
+const LINK_CONFIG = {
+  screens: Object.fromEntries(
+    SCREENS.flatMap(({ name, path }) => (path ? [[name, path]] : [])),
+  ),
+};
+
+/** Takes an in-app path, a `rehang://` link or a web link. */
+export function findLinkedRoute(
+  link: string,
+): { name: string; params?: object } | undefined {
+  const path = link.replace(/^(rehang:\/\/|https?:\/\/[^/]+)/, '');
+  return getStateFromPath(path, LINK_CONFIG)?.routes.find(
+    route => route.name in LINK_CONFIG.screens,
+  );
+}
+
+/** Does nothing when the link names no screen, or the one that is showing. */
+export function openLink(
+  navigation: NavigationContainerRef<StackParamList>,
+  link: string,
+): void {
+  const route = findLinkedRoute(link);
+  const currentRoute = navigation.getCurrentRoute();
+
+  if (
+    route &&
+    !(
+      route.name === currentRoute?.name &&
+      shallowEqual(route.params, currentRoute.params)
+    )
+  ) {
+    navigation.dispatch(StackActions.push(route.name, route.params));
+  }
+}

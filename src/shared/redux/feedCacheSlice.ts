@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const feedCacheSlice = createSlice({
+  name: 'feedCache',
+  initialState: {},
+  reducers: {},
+});

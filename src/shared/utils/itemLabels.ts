@@ -1,0 +1,48 @@
+import type {
+  Category,
+  Condition,
+  DisplayStatus,
+  Item,
+} from '../api/generatedApi';
+import { joinDetails } from './text';
+
+export const CATEGORY_LABELS: Record<Category, string> = {
+  clothing: 'Clothing',
+  shoes: 'Shoes',
+  bags: 'Bags',
+  accessories: 'Accessories',
+};
+
+export const CONDITION_LABELS: Record<Condition, string> = {
+  new_with_tags: 'New with tags',
+  like_new: 'Like new',
+  good: 'Good',
+  fair: 'Fair',
+};
+
+export const ITEM_STATUS_LABELS: Record<DisplayStatus, string> = {
+  active: 'Active',
+  reserved: 'Reserved',
+  sold: 'Sold',
+  removed: 'Removed',
+};
+
+export function toOptions<Value extends string>(
+  labels: Record<Value, string>,
+): { value: Value; label: string }[] {
+  return (Object.keys(labels) as Value[]).map(value => ({
+    value,
+    label: labels[value],
+  }));
+}
+
+/** "Monsoon · UK 12 · Like new", or the category when the seller gave no details. */
+export function formatItemDetails(
+  item: Pick<Item, 'brand' | 'size' | 'condition' | 'category'>,
+): string {
+  const condition = item.condition && CONDITION_LABELS[item.condition];
+  return (
+    joinDetails([item.brand, item.size, condition]) ||
+    CATEGORY_LABELS[item.category]
+  );
+}

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import type { Item } from '../../shared/api/generatedApi';
+
+export function FavouriteButton(_props: { item: Item }): ReactElement | null {
+  return null;
+}

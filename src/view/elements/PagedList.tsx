@@ -1,0 +1,120 @@
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import { type ReactElement, type Ref, useMemo } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import {
+  Button,
+  SCREEN_MARGIN,
+  SkeletonRows,
+  SPACING,
+  useColors,
+} from '../../design-system';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import type { Page } from '../../shared/api/pagedQuery';
+import { QueryView } from './QueryView';
+
+/** The result of an infinite query hook. */
+export interface PagedQuery<Item> {
+  currentData?: { pages: Page<Item>[] };
+  error?: unknown;
+  isFetching: boolean;
+  hasNextPage: boolean;
+  fetchNextPage(): unknown;
+  refetch(): unknown;
+}
+
+export interface PagedListProps<Item> extends Omit<
+  FlashListProps<Item>,
+  'data'
+> {
+  query: PagedQuery<Item>;
+  emptyState: ReactElement;
+  skeleton?: ReactElement;
+  /** Shown after the last page. */
+  endNotice?: ReactElement;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+// New rows at the top should come into view, not push the list's offset down.
+const SCROLL_ANCHORING = { disabled: true };
+
+function NextPageStatus({
+  query,
+}: {
+  query: PagedQuery<unknown>;
+}): ReactElement {
+  const colors = useColors();
+
+  return query.error && !query.isFetching ? (
+    <Button
+      label="Couldn't load more. Retry"
+      variant="plain"
+      onPress={query.fetchNextPage}
+    />
+  ) : (
+    <ActivityIndicator
+      aria-label="Loading more"
+      color={colors.textTertiary}
+      style={styles.spinner}
+    />
+  );
+}
+
+/** A list with pull to refresh, infinite scroll, and its loading, empty and error states. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  emptyState,
+  skeleton = <SkeletonRows />,
+  endNotice,
+  contentContainerStyle,
+  ...listProps
+}: PagedListProps<Item>): ReactElement {
+  const bottomInset = useBottomInset();
+  const refreshControl = useRefreshControl(query.refetch);
+  const pages = query.currentData?.pages;
+  const items = useMemo(
+    () => pages?.flatMap(page => page.items) ?? [],
+    [pages],
+  );
+  const footer = query.hasNextPage ? (
+    <NextPageStatus query={query} />
+  ) : (
+    endNotice
+  );
+
+  function handleEndReached(): void {
+    if (query.hasNextPage && !query.isFetching && !query.error) {
+      query.fetchNextPage();
+    }
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={item => item.id}
+      onEndReached={handleEndReached}
+      onEndReachedThreshold={1.5}
+      refreshControl={refreshControl}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      ListEmptyComponent={
+        <QueryView query={query} skeleton={skeleton}>
+          {() => emptyState}
+        </QueryView>
+      }
+      ListFooterComponent={items.length > 0 ? footer : null}
+      contentContainerStyle={StyleSheet.flatten([
+        { paddingHorizontal: SCREEN_MARGIN, paddingBottom: bottomInset },
+        contentContainerStyle,
+      ])}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ spinner: { padding: SPACING.lg } });

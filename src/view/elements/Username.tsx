@@ -1,0 +1,28 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon, Row, Text, type TextProps } from '../../design-system';
+import type { User } from '../../shared/api/generatedApi';
+
+interface UsernameProps extends Pick<TextProps, 'variant' | 'color' | 'role'> {
+  user: Pick<User, 'username' | 'verified'>;
+}
+
+export function Username({ user, ...textProps }: UsernameProps): ReactElement {
+  return (
+    <Row gap="xs" style={{ flexShrink: 1 }}>
+      <Text weight="bold" numberOfLines={1} {...textProps}>
+        {user.username}
+      </Text>
+      {user.verified && (
+        <View accessible role="img" aria-label="Verified">
+          <Icon
+            icon={BadgeCheck}
+            size={textProps.variant === 'title' ? 22 : 17}
+            color={textProps.color ?? 'link'}
+          />
+        </View>
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import {
+  type FieldValues,
+  useController,
+  type UseControllerProps,
+} from 'react-hook-form';
+import { ChoiceRow, Field } from '../../../design-system';
+
+export function FormCheckbox<Values extends FieldValues>({
+  label,
+  ...controllerProps
+}: UseControllerProps<Values> & { label: string }): ReactElement {
+  const { field, fieldState } = useController(controllerProps);
+
+  return (
+    <Field error={fieldState.error?.message}>
+      <ChoiceRow
+        role="checkbox"
+        label={label}
+        isChecked={field.value}
+        onPress={() => field.onChange(!field.value)}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,109 @@
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import { Button, Row, Text } from '../../../design-system';
+import { useSubmit } from '../../../hooks/useSubmit';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useSignUpMutation } from '../../../shared/api/generatedApi';
+import { useAppDispatch } from '../../../shared/redux/hooks';
+import { signedIn } from '../../../shared/redux/sessionSlice';
+import { FormCheckbox } from '../../elements/form/FormCheckbox';
+import { FormPasswordField } from '../../elements/form/FormPasswordField';
+import { FormTextField } from '../../elements/form/FormTextField';
+import { SubmitButton } from '../../elements/form/SubmitButton';
+import { ScrollScreen } from '../../elements/Screen';
+import { getDeviceName } from './getDeviceName';
+
+export function SignUpScreen({
+  navigation,
+}: ScreenProps<'SignUp'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const [signUp] = useSignUpMutation();
+  const form = useForm({
+    defaultValues: {
+      email: '',
+      username: '',
+      password: '',
+      isAgeConfirmed: false,
+      hasAcceptedTerms: false,
+    },
+  });
+
+  const submission = useSubmit(form, async ({ email, username, password }) => {
+    const body = { email, username, password, deviceName: getDeviceName() };
+    dispatch(signedIn(await signUp({ body }).unwrap()));
+  });
+
+  return (
+    <ScrollScreen
+      footer={<SubmitButton label="Create account" submission={submission} />}
+    >
+      <Text role="heading" variant="display">
+        Join Rehang
+      </Text>
+      <Text color="textSecondary">It's free, and so is selling.</Text>
+      <FormTextField
+        control={form.control}
+        name="email"
+        rules={{ required: 'Enter your email address.' }}
+        label="Email"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('username')}
+      />
+      <FormTextField
+        control={form.control}
+        name="username"
+        rules={{ required: 'Choose a username.' }}
+        label="Username"
+        hint="3 to 20 letters, numbers or underscores. Everyone can see it."
+        autoComplete="username-new"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormPasswordField
+        control={form.control}
+        name="password"
+        rules={{ required: 'Choose a password.' }}
+        hint="At least 8 characters."
+        autoComplete="new-password"
+        returnKeyType="done"
+      />
+      <View>
+        <FormCheckbox
+          control={form.control}
+          name="isAgeConfirmed"
+          rules={{ required: 'You need to be 13 or over to join.' }}
+          label="I'm 13 or over"
+        />
+        <FormCheckbox
+          control={form.control}
+          name="hasAcceptedTerms"
+          rules={{ required: 'Accept the terms to join.' }}
+          label="I accept the terms of use"
+        />
+        <Row isWrapping justify="center">
+          <Button
+            label="Terms of use"
+            variant="plain"
+            size="small"
+            onPress={() => navigation.navigate('Legal', { document: 'terms' })}
+          />
+          <Button
+            label="Privacy notice"
+            variant="plain"
+            size="small"
+            onPress={() =>
+              navigation.navigate('Legal', { document: 'privacy' })
+            }
+          />
+        </Row>
+      </View>
+    </ScrollScreen>
+  );
+}
