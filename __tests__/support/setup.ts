@@ -3,9 +3,16 @@ import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 import { setUpTests } from 'react-native-reanimated';
 
-jest.mock('@gorhom/bottom-sheet', () =>
-  jest.requireActual('@gorhom/bottom-sheet/mock'),
-);
+jest.mock('@gorhom/bottom-sheet', () => ({
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+  ...jest.requireActual('./BottomSheetModal'),
+}));
+// One ref for the whole file lets a test open any screen of the real navigator.
+jest.mock('@react-navigation/native', () => {
+  const navigation = jest.requireActual('@react-navigation/native');
+  const navigationRef = navigation.createNavigationContainerRef();
+  return { ...navigation, useNavigationContainerRef: () => navigationRef };
+});
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual(
     '@react-native-async-storage/async-storage/jest/async-storage-mock',

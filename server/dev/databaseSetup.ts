@@ -1,12 +1,14 @@
+import { randomBytes } from 'node:crypto';
 import { userInfo } from 'node:os';
 import { Client, DatabaseError, defaults, escapeIdentifier } from 'pg';
+import { DEFAULT_DATABASE_URL } from './devConfig.ts';
 
 const UNDEFINED_DATABASE = '3D000';
 
 // As psql does; pg reads $USER alone, which containers and CI often lack.
 defaults.user = userInfo().username;
 
-export function replaceDatabaseName(
+function replaceDatabaseName(
   databaseUrl: string,
   databaseName: string,
 ): string {
@@ -88,17 +90,10 @@ export function dropDatabase(databaseUrl: string): Promise<void> {
   return executeAdminStatement(databaseUrl, statement);
 }
 
-/** Empties the tables of the application, the job queue and the fakes. */
-export const TRUNCATE_ALL_TABLES = `
-  DO $$
-  BEGIN
-    EXECUTE (
-      SELECT coalesce('TRUNCATE ' || string_agg(relid::regclass::text, ', ') || ' CASCADE', '')
-      FROM pg_stat_user_tables
-      WHERE schemaname <> 'dev'
-        AND relname NOT IN ('migrations', '_private_tasks')
-        AND pg_relation_size(relid) > 0
-    );
-  END
-  $$
-`;
+/** Names a throwaway database on the PostgreSQL server of `DATABASE_URL`. */
+export function createTestDatabaseUrl(): string {
+  return replaceDatabaseName(
+    process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL,
+    `rehang_test_${randomBytes(6).toString('hex')}`,
+  );
+}

@@ -8,7 +8,11 @@ import { MODULES } from '../src/modules/index.ts';
 import { createQueryInterpreter } from '../src/providers/interpreter/createQueryInterpreter.ts';
 import { stopServer } from '../src/stopServer.ts';
 import { buildDevApp } from './buildDevApp.ts';
-import { createDatabaseIfMissing, createTestDatabaseUrl, dropDatabase } from './databaseSetup.ts';
+import {
+  createDatabaseIfMissing,
+  createTestDatabaseUrl,
+  dropDatabase,
+} from './databaseSetup.ts';
 import { loadDevConfig } from './devConfig.ts';
 import { createDevDependencies } from './devDependencies.ts';
 import { resetDevContext } from './resetDevContext.ts';

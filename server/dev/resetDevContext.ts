@@ -15,7 +15,12 @@ const TRUNCATE_ALL_TABLES = `
 `;
 
 /** Empties the tables of the application, the job queue and the fakes, and resets the fakes. */
-export async function resetDevContext({ clock, mailer, providers, pool }: DevContext): Promise<void> {
+export async function resetDevContext({
+  clock,
+  mailer,
+  providers,
+  pool,
+}: DevContext): Promise<void> {
   clock.offsetMs = 0;
   mailer.outbox = [];
   providers.reset();

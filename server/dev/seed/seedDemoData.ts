@@ -1,8 +1,8 @@
 import { runDueJobs } from '../../src/jobs/jobRunner.ts';
 import { MODULES } from '../../src/modules/index.ts';
 import type { DevApp } from '../buildDevApp.ts';
-import { TRUNCATE_ALL_TABLES } from '../databaseSetup.ts';
 import { loadDevState, updateDevState } from '../devState.ts';
+import { resetDevContext } from '../resetDevContext.ts';
 import { getIllustratedSources, readPhotoSources } from './listingSources.ts';
 import { seedChats } from './seedChats.ts';
 import { setHoursAgo } from './seedContext.ts';
@@ -58,7 +58,7 @@ export async function seedDemoDataOnce(
     'Creating the demo data, which takes a moment on the first start…',
   );
   await updateDevState(pool, { seedStatus: 'started' });
-  await pool.query(TRUNCATE_ALL_TABLES);
+  await resetDevContext(devApp.context);
   await seedDemoData(devApp, photoDirectory);
   await updateDevState(pool, { seedStatus: 'finished', clockOffsetMs: 0 });
 }

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { Item } from '../../src/modules/items/schemas.ts';
 import { type Member, postPhoto, unwrapResponse } from '../apiClient.ts';
 import type { DevApp } from '../buildDevApp.ts';
@@ -34,13 +35,11 @@ export async function seedListings(
   members: SeedContext['members'],
   sources: ListingSource[],
 ): Promise<Item[]> {
-  const listings = await Promise.all(
-    sources.map(async (source, index) => {
-      const seller = getSeller(members, index);
-      const photoUrls = await uploadPhotos(seller, source);
-      return { index, seller, body: { ...source.listing, photoUrls } };
-    }),
-  );
+  const listings = await pLimit(3).map(sources, async (source, index) => {
+    const seller = getSeller(members, index);
+    const photoUrls = await uploadPhotos(seller, source);
+    return { index, seller, body: { ...source.listing, photoUrls } };
+  });
   const items: Item[] = [];
 
   for (const { index, seller, body } of listings.toReversed()) {

@@ -1,9 +1,9 @@
 import {
   createDatabaseIfMissing,
+  createTestDatabaseUrl,
   dropDatabase,
 } from '../../dev/databaseSetup.ts';
 import { migrateDatabase } from '../../src/database/migrateDatabase.ts';
-import { createTestDatabaseUrl } from './databases.ts';
 
 /** Migrates one template database, which each test file copies. */
 export default async function createTemplateDatabase(project) {

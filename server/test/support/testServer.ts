@@ -12,17 +12,17 @@ import {
 import { type ApiClient, createApiClient } from '../../dev/apiClient.ts';
 import { buildDevApp, type DevApp } from '../../dev/buildDevApp.ts';
 import {
+  createTestDatabaseUrl,
   dropDatabase,
   executeAdminStatement,
   getDatabaseIdentifier,
-  TRUNCATE_ALL_TABLES,
 } from '../../dev/databaseSetup.ts';
 import { loadDevConfig } from '../../dev/devConfig.ts';
 import { createDevDependencies } from '../../dev/devDependencies.ts';
+import { resetDevContext } from '../../dev/resetDevContext.ts';
 import { runDueJobs } from '../../src/jobs/jobRunner.ts';
 import { MODULES } from '../../src/modules/index.ts';
 import { stopServer } from '../../src/stopServer.ts';
-import { createTestDatabaseUrl } from './databases.ts';
 
 export interface TestServer extends DevApp {
   /** The loopback address that the server listens on. */
@@ -79,13 +79,7 @@ export function useTestServer({
     Object.assign(server, await startServer(config, dependencies));
   });
 
-  beforeEach(async () => {
-    const { clock, mailer, providers, pool } = server.context;
-    clock.offsetMs = 0;
-    mailer.outbox = [];
-    providers.reset();
-    await pool.query(TRUNCATE_ALL_TABLES);
-  });
+  beforeEach(() => resetDevContext(server.context));
 
   afterAll(async () => {
     const { DATABASE_URL, MEDIA_DIRECTORY } = server.context.config;

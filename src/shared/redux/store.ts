@@ -63,7 +63,8 @@ export function createStore(
         createSessionMiddleware(environment.services.tokenStorage),
       ),
     enhancers: getDefaultEnhancers =>
-      getDefaultEnhancers().concat(
+      // Outermost, so that the middleware sees its rehydration action.
+      getDefaultEnhancers().prepend(
         rememberEnhancer(
           AsyncStorage,
           PERSISTED_SLICES.map(slice => slice.name),

@@ -65,16 +65,17 @@ async function createBlurhash(image: Sharp): Promise<string> {
 
 export async function processPhoto(content: Buffer): Promise<ProcessedPhoto> {
   const image = await decodePhoto(content);
-  const files = await Promise.all(
-    VARIANTS.map(async ({ fileName, width, height, quality }) => ({
-      fileName,
-      content: await image
-        .clone()
-        .resize(width, height, { fit: 'inside', withoutEnlargement: true })
-        .webp({ quality, effort: 2 })
-        .toBuffer(),
-    })),
-  );
+  const files: ProcessedPhoto['files'] = [];
+
+  for (const { fileName, width, height, quality } of VARIANTS) {
+    const variant = await image
+      .clone()
+      .resize(width, height, { fit: 'inside', withoutEnlargement: true })
+      .webp({ quality, effort: 2 })
+      .toBuffer();
+
+    files.push({ fileName, content: variant });
+  }
 
   return { blurhash: await createBlurhash(image), files };
 }

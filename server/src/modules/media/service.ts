@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { subDays } from 'date-fns';
+import pLimit from 'p-limit';
 import type { Context } from '../../context.ts';
 import {
   type Transaction,
@@ -17,13 +18,16 @@ import { parsePhotoId, toPhoto } from './urls.ts';
 
 const UNATTACHED_RETENTION_DAYS = 7;
 
+/** Leaves half of libuv's four threads to file reads, DNS and password hashing. */
+const limitProcessing = pLimit(2);
+
 export async function uploadPhoto(
   context: Context,
   ownerId: string,
   purpose: PhotoPurpose,
   content: Buffer,
 ): Promise<Photo> {
-  const { blurhash, files } = await processPhoto(content);
+  const { blurhash, files } = await limitProcessing(processPhoto, content);
   const id = randomBytes(16).toString('hex');
 
   // The row comes first, so that deleteExpiredUploads finds the files of an interrupted upload.
