@@ -38,6 +38,15 @@ export function createTitleTerm(keyword: string): string {
   return `title:${keyword}`;
 }
 
+/** Each band spans prices up to 1.5 times those of the band before it. */
+export function getPriceBand(priceMinor: number): number {
+  return Math.floor(Math.log(priceMinor) / Math.log(1.5));
+}
+
+export function createPriceBandTerm(priceBand: number): string {
+  return `priceBand:${priceBand}`;
+}
+
 /** Quotes `term` for the text form of a tsvector or tsquery. */
 export function quoteTerm(term: string): string {
   return `'${term.replace(/['\\]/g, '$&$&')}'`;
@@ -88,6 +97,7 @@ export function createSearchTerms(listing: SearchableListing): string {
   );
   const terms = new Set([
     ...facetTerms,
+    createPriceBandTerm(getPriceBand(listing.priceMinor)),
     ...titleKeywords,
     ...titleKeywords.map(createTitleTerm),
     ...getKeywords(listing.description),

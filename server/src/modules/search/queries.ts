@@ -6,7 +6,13 @@ import {
   type Sql,
   sql,
 } from '../../database/query.ts';
+import { MAX_PRICE_MINOR, MIN_PRICE_MINOR } from '../items/pricing.ts';
 import { ITEM_COLUMNS, type ItemRow } from '../items/queries.ts';
+import {
+  createPriceBandTerm,
+  getPriceBand,
+  quoteTerm,
+} from '../items/searchTerms.ts';
 import {
   buildPriceCondition,
   buildTermCondition,
@@ -69,26 +75,79 @@ function buildColumnCondition(selection: ItemSelection): Sql {
   `;
 }
 
-function selectItemsInOrder(
+function selectItemsById(
   database: Database,
-  candidates: Sql,
-  condition: Sql,
-  { sort, rowLimit }: ItemRange,
+  idQuery: Sql,
+  sort: ItemOrder,
 ): Promise<ItemRow[]> {
   return queryRows(
     database,
     sql`
       SELECT ${ITEM_COLUMNS}
       FROM items
-      WHERE id = ANY(ARRAY(
-        SELECT id FROM (${candidates}) AS items
-        WHERE ${condition}
-        ORDER BY ${ORDERS[sort]}
-        LIMIT ${rowLimit}
-      ))
+      WHERE id = ANY(ARRAY(${idQuery}))
       ORDER BY ${ORDERS[sort]}
     `,
   );
+}
+
+function buildWindowScan(
+  condition: Sql,
+  termQuery: string | null,
+  { sort, rowLimit }: ItemRange,
+): Sql {
+  return sql`
+    SELECT id
+    FROM (
+      SELECT id, price_minor, search_terms FROM items
+      WHERE ${condition}
+      ORDER BY ${ORDERS[sort]}
+      LIMIT ${SCAN_WINDOW_SIZE}
+    ) AS items
+    WHERE ${buildTermCondition(termQuery)}
+    ORDER BY ${ORDERS[sort]}
+    LIMIT ${rowLimit}
+  `;
+}
+
+/** Sorts the matches of each of `termQueries` in turn, until the page is full. */
+function buildTermIndexScan(
+  condition: Sql,
+  termQueries: string[],
+  { sort, rowLimit }: ItemRange,
+): Sql {
+  // OFFSET 0 hides the outer order and limit from the subquery's plan.
+  return sql`
+    SELECT items.id
+    FROM unnest(${termQueries}::tsquery[]) WITH ORDINALITY AS queries (term_query, ordinal),
+      LATERAL (
+        SELECT id, price_minor FROM items
+        WHERE ${condition} AND search_terms @@ term_query
+        OFFSET 0
+      ) AS items
+    ORDER BY ordinal, ${ORDERS[sort]}
+    LIMIT ${rowLimit}
+  `;
+}
+
+/**
+ * A common term can be absent at one end of the price range, as coats are at £1.
+ * Reading it band by band avoids sorting all of its matches.
+ */
+function splitByPriceBand(
+  termQuery: string,
+  { minPriceMinor = 0, maxPriceMinor = Infinity }: ItemSelection,
+  sort: ItemOrder,
+): string[] {
+  const firstBand = getPriceBand(Math.max(minPriceMinor, MIN_PRICE_MINOR));
+  const lastBand = getPriceBand(Math.min(maxPriceMinor, MAX_PRICE_MINOR));
+  const termQueries = Array.from(
+    { length: lastBand - firstBand + 1 },
+    (_, index) =>
+      `${termQuery} & ${quoteTerm(createPriceBandTerm(firstBand + index))}`,
+  );
+
+  return sort === 'price_desc' ? termQueries.toReversed() : termQueries;
 }
 
 /**
@@ -101,30 +160,25 @@ export async function selectMatchingItems(
   selection: ItemSelection,
   range: ItemRange,
 ): Promise<ItemRow[]> {
-  const termCondition = buildTermCondition(selection.termQuery);
-  const candidates = sql`
-    SELECT id, price_minor, search_terms
-    FROM items
-    WHERE ${buildColumnCondition(selection)} ${buildKeysetClause(range)}
-  `;
+  const { termQuery } = selection;
+  const { sort, rowLimit } = range;
+  const condition = sql`${buildColumnCondition(selection)} ${buildKeysetClause(range)}`;
+  const windowScan = buildWindowScan(condition, termQuery, range);
+  const rows = await selectItemsById(database, windowScan, sort);
 
-  const rows = await selectItemsInOrder(
-    database,
-    sql`${candidates} ORDER BY ${ORDERS[range.sort]} LIMIT ${SCAN_WINDOW_SIZE}`,
-    termCondition,
-    range,
-  );
-
-  if (rows.length === range.rowLimit || selection.termQuery === null) {
+  if (rows.length === rowLimit || termQuery === null) {
     return rows;
   }
 
-  // OFFSET 0 hides the outer order and limit from the subquery's plan.
-  return selectItemsInOrder(
+  const termQueries =
+    sort === 'newest'
+      ? [termQuery]
+      : splitByPriceBand(termQuery, selection, sort);
+
+  return selectItemsById(
     database,
-    sql`${candidates} AND ${termCondition} OFFSET 0`,
-    sql`true`,
-    range,
+    buildTermIndexScan(condition, termQueries, range),
+    sort,
   );
 }
 
