@@ -1,3 +1,5 @@
+import { useGetUnreadMessageCountQuery } from '../shared/api/generatedApi';
+
 export function useUnreadMessageCount(): number {
-  return 0;
+  return useGetUnreadMessageCountQuery().data?.unreadCount ?? 0;
 }

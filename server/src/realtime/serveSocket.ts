@@ -90,5 +90,6 @@ export function serveSocket(
 
   context.sockets.subscribe(connection, `user:${session.userId}`);
   context.sockets.subscribe(connection, `session:${session.id}`);
+  context.sockets.subscribe(connection, 'show:all');
   sendFrame(connection, { type: 'ready', data: {} });
 }

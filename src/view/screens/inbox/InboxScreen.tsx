@@ -1,10 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
+import { Divider, EmptyState } from '../../../design-system';
+import { useThreadsInfiniteQuery } from '../../../shared/api/chatApi';
+import { PagedList } from '../../elements/PagedList';
 import { Screen } from '../../elements/Screen';
+import { ThreadRow } from './ThreadRow';
 
 export function InboxScreen(): ReactElement {
+  const navigation = useNavigation();
+  const query = useThreadsInfiniteQuery({});
+
   return (
     <Screen variant="tab" title="Inbox">
-      {null}
+      <PagedList
+        query={query}
+        ItemSeparatorComponent={Divider}
+        renderItem={({ item: thread }) => (
+          <ThreadRow
+            thread={thread}
+            onPress={() => navigation.navigate('Chat', { threadId: thread.id })}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon={MessageCircle}
+            title="No messages yet"
+            message="Ask a seller a question or make an offer, and your chat will be here."
+            action={{
+              label: 'Browse items',
+              onPress: () => navigation.navigate('Tabs', { screen: 'Home' }),
+            }}
+          />
+        }
+      />
     </Screen>
   );
 }

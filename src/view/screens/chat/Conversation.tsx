@@ -1,0 +1,106 @@
+import { type ReactElement, useState } from 'react';
+import {
+  ActionBar,
+  Button,
+  ConfirmSheet,
+  Text,
+  useSheet,
+} from '../../../design-system';
+import { useBlockUser } from '../../../hooks/useBlockUser';
+import {
+  type Message,
+  type Offer,
+  type ThreadDetail,
+  useListThreadOffersQuery,
+} from '../../../shared/api/generatedApi';
+import { MakeOfferSheet } from '../../elements/MakeOfferSheet';
+import { Screen } from '../../elements/Screen';
+import { ChatHeader } from './ChatHeader';
+import { Composer } from './Composer';
+import { MessageList } from './MessageList';
+import { PinnedItem } from './PinnedItem';
+import { useMarkRead } from './useMarkRead';
+import { useMessageActions } from './useMessageActions';
+
+interface ConversationProps {
+  thread: ThreadDetail;
+  messages: Message[];
+}
+
+export function Conversation({
+  thread,
+  messages,
+}: ConversationProps): ReactElement {
+  const offers = useListThreadOffersQuery({ id: thread.id }).currentData ?? [];
+  const block = useBlockUser(thread.otherUser);
+  const messageActions = useMessageActions();
+  const offerSheet = useSheet();
+  const [counteredOffer, setCounteredOffer] = useState<Offer>();
+
+  useMarkRead(thread.id, messages);
+
+  function openOfferSheet(offer?: Offer): void {
+    setCounteredOffer(offer);
+    offerSheet.open();
+  }
+
+  const onMakeOffer = thread.availableActions.includes('offer')
+    ? () => openOfferSheet()
+    : undefined;
+  const hasOpenOffer = offers.some(
+    ({ status }) => status === 'pending' || status === 'accepted',
+  );
+
+  return (
+    <Screen
+      header={
+        <ChatHeader
+          user={thread.otherUser}
+          blockAction={block.menuAction}
+          onMakeOffer={onMakeOffer}
+        />
+      }
+    >
+      <PinnedItem thread={thread} />
+      <MessageList
+        thread={thread}
+        messages={messages}
+        offers={offers}
+        onCounter={openOfferSheet}
+        onOpenMenu={messageActions.openMenu}
+        onOpenPhoto={messageActions.openPhoto}
+      />
+      <ActionBar>
+        {thread.readOnlyReason === null ? (
+          <Composer
+            threadId={thread.id}
+            onMakeOffer={hasOpenOffer ? undefined : onMakeOffer}
+          />
+        ) : (
+          <>
+            <Text variant="detail" color="textSecondary" align="center">
+              {block.isBlocked
+                ? `You've blocked ${thread.otherUser.username}.`
+                : thread.readOnlyReason}
+            </Text>
+            {block.isBlocked && (
+              <Button
+                label="Unblock"
+                variant="secondary"
+                size="small"
+                onPress={block.menuAction.onPress}
+              />
+            )}
+          </>
+        )}
+      </ActionBar>
+      <MakeOfferSheet
+        {...offerSheet}
+        item={thread.item}
+        counteredOffer={counteredOffer}
+      />
+      <ConfirmSheet {...block.confirmSheet} />
+      {messageActions.overlays}
+    </Screen>
+  );
+}

@@ -1,0 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  Button,
+  Card,
+  Column,
+  SCREEN_MARGIN,
+  SPACING,
+  Text,
+  Touchable,
+} from '../../../design-system';
+import type { ThreadDetail } from '../../../shared/api/generatedApi';
+import { formatPrice, formatShortPrice } from '../../../shared/utils/price';
+import { Thumbnail } from '../../elements/PhotoView';
+import { ReservationButton } from './ReservationButton';
+
+const STATUS_LABELS = {
+  active: undefined,
+  reserved: 'Reserved',
+  sold: 'Sold',
+  removed: 'Removed',
+};
+
+function getStatusLabel({
+  item,
+  isReservedForBuyer,
+  buyerId,
+  otherUser,
+}: ThreadDetail): string | undefined {
+  return isReservedForBuyer
+    ? `Reserved for ${otherUser.id === buyerId ? otherUser.username : 'you'}`
+    : STATUS_LABELS[item.displayStatus];
+}
+
+function ItemAction({ thread }: { thread: ThreadDetail }): ReactElement | null {
+  const navigation = useNavigation();
+  const { availableActions, itemId, orderId } = thread;
+
+  if (orderId) {
+    return (
+      <Button
+        label="View order"
+        variant="secondary"
+        size="small"
+        onPress={() => navigation.navigate('OrderDetail', { orderId })}
+      />
+    );
+  }
+
+  if (availableActions.includes('buy')) {
+    return (
+      <Button
+        label="Buy"
+        size="small"
+        onPress={() => navigation.navigate('Checkout', { itemIds: [itemId] })}
+      />
+    );
+  }
+
+  return availableActions.includes('reserve') ||
+    availableActions.includes('unreserve') ? (
+    <ReservationButton thread={thread} />
+  ) : null;
+}
+
+export function PinnedItem({ thread }: { thread: ThreadDetail }): ReactElement {
+  const navigation = useNavigation();
+  const { item } = thread;
+  const statusLabel = getStatusLabel(thread);
+
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        disabled={item.status === 'removed'}
+        onPress={() =>
+          navigation.navigate('ItemDetail', { itemId: item.id, preview: item })
+        }
+        style={styles.item}
+      >
+        <Thumbnail photo={item.photos[0]} size={52} />
+        <Column isFlexible>
+          <Text variant="label" weight="bold" numberOfLines={1}>
+            {item.title}
+          </Text>
+          {item.displayStatus !== 'sold' &&
+            item.displayStatus !== 'removed' && (
+              <Text variant="caption" color="textSecondary">
+                {formatShortPrice(item.priceMinor)} ·{' '}
+                {formatPrice(item.totalMinor)} delivered
+              </Text>
+            )}
+          {statusLabel !== undefined && (
+            <Text
+              variant="caption"
+              weight="semibold"
+              color="link"
+              numberOfLines={1}
+            >
+              {statusLabel}
+            </Text>
+          )}
+        </Column>
+      </Touchable>
+      <ItemAction thread={thread} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginHorizontal: SCREEN_MARGIN,
+    padding: SPACING.sm,
+    paddingRight: SPACING.md,
+  },
+  item: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
+});

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { api, type Message } from '../../../shared/api/generatedApi';
+import { addToHistory } from '../../../shared/api/messageHistoryApi';
+import { useAppDispatch } from '../../../shared/redux/hooks';
+
+interface EarlierMessages {
+  hasEarlier: boolean;
+  hasFailed: boolean;
+  loadEarlier(): Promise<void>;
+}
+
+/** Extends a thread's history backwards, one page at a time. */
+export function useEarlierMessages(
+  firstMessage: Message | undefined,
+): EarlierMessages {
+  const dispatch = useAppDispatch();
+  const [hasFailed, setHasFailed] = useState(false);
+
+  async function loadEarlier(): Promise<void> {
+    if (!firstMessage?.previousId) {
+      return;
+    }
+
+    setHasFailed(false);
+    const { threadId, id: beforeId } = firstMessage;
+    const { data: page } = await dispatch(
+      api.endpoints.listMessages.initiate(
+        { id: threadId, beforeId },
+        { subscribe: false },
+      ),
+    );
+
+    if (page) {
+      dispatch(addToHistory(threadId, page.items));
+    } else {
+      setHasFailed(true);
+    }
+  }
+
+  return {
+    hasEarlier: Boolean(firstMessage?.previousId),
+    hasFailed,
+    loadEarlier,
+  };
+}
