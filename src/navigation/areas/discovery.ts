@@ -1,14 +1,24 @@
-import type { ScreenDefinition } from '../defineScreen';
+import type { SearchMode } from '../../shared/redux/searchSlice';
+import { FavouritesScreen } from '../../view/screens/favourites/FavouritesScreen';
+import { FollowingScreen } from '../../view/screens/following/FollowingScreen';
+import { defineScreen, type ScreenDefinition } from '../defineScreen';
 
 export type DiscoveryParamList = {
   Profile: { userId: string };
   Favourites: undefined;
   Following: undefined;
   SavedSearches: undefined;
+  SavedSearch: { savedSearchId: string };
 };
 
-export const DISCOVERY_SCREENS: ScreenDefinition[] = [];
+export const DISCOVERY_SCREENS: ScreenDefinition[] = [
+  defineScreen('Favourites', FavouritesScreen, { path: 'favourites' }),
+  defineScreen('Following', FollowingScreen, { path: 'following' }),
+];
 
 export interface SearchTabParams {
+  /** Starts a search for this brand. */
   brand?: string;
+  /** Focuses an empty search field in this mode. */
+  mode?: SearchMode;
 }

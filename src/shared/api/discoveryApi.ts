@@ -1,0 +1,69 @@
+import {
+  api,
+  type Category,
+  type Item,
+  type Review,
+  type SavedSearch,
+  type SearchItemsApiArg,
+  type SearchPage,
+  type User,
+} from './generatedApi';
+import { type Cursor, definePagedQuery, type Page } from './pagedQuery';
+
+const FEED_URLS = {
+  personalized: '/feeds/personalized',
+  following: '/feeds/following',
+  newest: '/items',
+};
+
+export interface FeedSelection {
+  feed: keyof typeof FEED_URLS;
+  category?: Category;
+}
+
+export const discoveryApi = api.injectEndpoints({
+  endpoints: build => ({
+    feedItems: build.infiniteQuery<Page<Item>, FeedSelection, Cursor>({
+      ...definePagedQuery(({ feed, category }: FeedSelection) => ({
+        url: FEED_URLS[feed],
+        params: { category },
+      })),
+      providesTags: (_result, _error, { feed }) =>
+        feed === 'following' ? ['Items', 'Follows'] : ['Items'],
+    }),
+    searchResults: build.infiniteQuery<SearchPage, SearchItemsApiArg, Cursor>({
+      ...definePagedQuery((params: SearchItemsApiArg) => ({
+        url: '/items',
+        params,
+      })),
+      providesTags: ['Items'],
+    }),
+    favouriteItems: build.infiniteQuery<Page<Item>, void, Cursor>({
+      ...definePagedQuery<void>(() => ({ url: '/favourites' })),
+      providesTags: ['Favourites', 'Items'],
+    }),
+    followedUsers: build.infiniteQuery<Page<User>, void, Cursor>({
+      ...definePagedQuery<void>(() => ({ url: '/follows' })),
+      providesTags: ['Follows'],
+    }),
+    savedSearches: build.infiniteQuery<Page<SavedSearch>, void, Cursor>({
+      ...definePagedQuery<void>(() => ({ url: '/saved-searches' })),
+      providesTags: ['SavedSearches'],
+    }),
+    userReviews: build.infiniteQuery<Page<Review>, string, Cursor>({
+      ...definePagedQuery((userId: string) => ({
+        url: `/users/${userId}/reviews`,
+      })),
+      providesTags: ['Reviews'],
+    }),
+  }),
+});
+
+export const {
+  useFavouriteItemsInfiniteQuery,
+  useFeedItemsInfiniteQuery,
+  useFollowedUsersInfiniteQuery,
+  useSavedSearchesInfiniteQuery,
+  useSearchResultsInfiniteQuery,
+  useUserReviewsInfiniteQuery,
+} = discoveryApi;
