@@ -1,10 +1,12 @@
-import { addDays, addMinutes, addSeconds } from 'date-fns';
+import { addDays, addMinutes } from 'date-fns';
 import type { Context } from '../../context.ts';
+import { sql } from '../../database/query.ts';
 import {
   type Transaction,
   withTransaction,
 } from '../../database/transaction.ts';
 import { formatPrice } from '../../formatting.ts';
+import { processDueRows } from '../../jobs/dueRows.ts';
 import { getProvider } from '../../providers/operatorProviders.ts';
 import type { Payout } from '../../providers/PayoutProvider.ts';
 import type { WebhookHint } from '../../providers/providerTypes.ts';
@@ -15,7 +17,6 @@ import { addWalletEntry } from '../wallet/entries.ts';
 import { describeWithdrawal } from './notifications.ts';
 import { refreshPayoutAccount } from './payoutAccounts.ts';
 import {
-  leaseDueWithdrawals,
   lockWithdrawal,
   selectWithdrawal,
   updateWithdrawal,
@@ -23,7 +24,6 @@ import {
 } from './queries.ts';
 import type { Withdrawal } from './schemas.ts';
 
-const RETRY_DELAY_SECONDS = 10;
 const PENDING_POLL_MINUTES = 5;
 /** A paid payout is read daily for this long, in case its return's webhook is lost. */
 const RETURN_WINDOW_DAYS = 14;
@@ -133,32 +133,21 @@ async function getOrCreatePayout(
 /** An unknown outcome leaves the withdrawal as it is, for the recurring job to retry. */
 export async function advanceWithdrawal(
   context: Context,
-  withdrawal: WithdrawalRow,
+  withdrawalId: string,
 ): Promise<WithdrawalRow> {
+  const withdrawal = await selectWithdrawal(context.pool, withdrawalId);
   const payout = await getOrCreatePayout(context, withdrawal).catch(
     (error: unknown) => {
-      context.logger.warn(
-        error,
-        `withdrawal ${withdrawal.id}: outcome unknown`,
-      );
+      context.logger.warn(error, `withdrawal ${withdrawalId}: outcome unknown`);
     },
   );
 
-  return payout ? recordPayout(context, withdrawal.id, payout) : withdrawal;
+  return payout ? recordPayout(context, withdrawalId, payout) : withdrawal;
 }
 
-export async function advanceDueWithdrawals(context: Context): Promise<void> {
-  const now = context.clock.now();
-  const retryAt = addSeconds(now, RETRY_DELAY_SECONDS);
-  let batch: WithdrawalRow[];
-
-  do {
-    batch = await leaseDueWithdrawals(context.pool, now, retryAt);
-
-    for (const withdrawal of batch) {
-      await advanceWithdrawal(context, withdrawal);
-    }
-  } while (batch.length > 0);
+export function advanceDueWithdrawals(context: Context): Promise<void> {
+  const source = { table: sql`withdrawals`, idColumn: sql`id` };
+  return processDueRows(context, source, advanceWithdrawal);
 }
 
 export async function handlePayoutWebhook(
@@ -172,7 +161,7 @@ export async function handlePayoutWebhook(
 
   const payout = await getProvider(context, 'payouts').getPayout(reference);
 
-  if (payout && (await selectWithdrawal(context.pool, reference))) {
+  if (payout) {
     await recordPayout(context, reference, payout);
   }
 }

@@ -3,7 +3,6 @@ import {
   executeStatement,
   queryOptionalRow,
   queryRow,
-  queryRows,
   sql,
 } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
@@ -20,13 +19,12 @@ export interface NewWithdrawal {
 }
 
 const WITHDRAWAL_COLUMNS = sql`id, user_id, amount_minor, status, created_at`;
-const BATCH_SIZE = 20;
 
 export function selectWithdrawal(
   database: Database,
   withdrawalId: string,
-): Promise<WithdrawalRow | undefined> {
-  return queryOptionalRow(
+): Promise<WithdrawalRow> {
+  return queryRow(
     database,
     sql`SELECT ${WITHDRAWAL_COLUMNS} FROM withdrawals WHERE id = ${withdrawalId}`,
   );
@@ -79,28 +77,6 @@ export async function updateWithdrawal(
   await executeStatement(
     database,
     sql`UPDATE withdrawals SET status = ${status}, next_attempt_at = ${nextAttemptAt} WHERE id = ${id}`,
-  );
-}
-
-/** Postpones a batch of due rows to `retryAt`, so that other processes skip them. */
-export function leaseDueWithdrawals(
-  database: Database,
-  now: Date,
-  retryAt: Date,
-): Promise<WithdrawalRow[]> {
-  return queryRows(
-    database,
-    sql`
-      UPDATE withdrawals SET next_attempt_at = ${retryAt}
-      WHERE id = ANY(ARRAY(
-        SELECT id FROM withdrawals
-        WHERE next_attempt_at <= ${now}
-        ORDER BY next_attempt_at
-        LIMIT ${BATCH_SIZE}
-        FOR NO KEY UPDATE SKIP LOCKED
-      ))
-      RETURNING ${WITHDRAWAL_COLUMNS}
-    `,
   );
 }
 

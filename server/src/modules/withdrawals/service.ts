@@ -27,6 +27,7 @@ async function assertCanWithdraw(
   context: Context,
   userId: string,
 ): Promise<void> {
+  // Without an adapter this throws, before the wallet is debited.
   getProvider(context, 'payouts');
   const { emailVerified, payoutReady } = await getAccount(context, userId);
 
@@ -106,7 +107,7 @@ export async function createWithdrawal(
   const request = { userId, amountMinor, idempotencyKey };
   const withdrawal = await findOrStartWithdrawal(context, request);
 
-  return advanceWithdrawal(context, withdrawal);
+  return advanceWithdrawal(context, withdrawal.id);
 }
 
 /**
