@@ -1,3 +1,6 @@
+import { useGetOrderCountsQuery } from '../shared/api/generatedApi';
+
+/** How many orders wait for the user, as buyer or seller. */
 export function useOrderActionCount(): number {
-  return 0;
+  return useGetOrderCountsQuery().data?.actionNeededCount ?? 0;
 }
