@@ -130,11 +130,12 @@ export async function seedChats(seed: SeedContext): Promise<void> {
     item => item.sellerId !== maya.id && item.sellerId !== jo.id,
   );
 
-  setHoursAgo(seed, 20);
-  await seedAnsweredQuestion(await openChat(seed, rosie, mayaItems.at(-1)));
-  setHoursAgo(seed, 5);
-  await seedUnreadReply(await openChat(seed, jo, otherItems.at(-1)));
+  // The inbox is in id order, so these chats are later than the demo orders' events.
   setHoursAgo(seed, 1);
+  await seedAnsweredQuestion(await openChat(seed, rosie, mayaItems.at(-1)));
+  setHoursAgo(seed, 0.75);
+  await seedUnreadReply(await openChat(seed, jo, otherItems.at(-1)));
+  setHoursAgo(seed, 0.5);
   await seedAcceptedOffer(await openChat(seed, jo, mayaItems.at(-1)));
   setHoursAgo(seed, 0.25);
   await seedPendingOffer(await openChat(seed, hana, mayaItems[0]));

@@ -18,19 +18,21 @@ export function ReservationButton({
   const [unreserveItem, unreserveRequest] = useUnreserveItemMutation();
   const { username } = thread.otherUser;
 
-  const { label, title, message, request, sendRequest } =
+  const { label, title, message, confirmLabel, request, sendRequest } =
     thread.isReservedForBuyer
       ? {
           label: 'Unreserve',
           title: 'Put it back on sale?',
           message: 'Anyone will be able to find and buy this item again.',
+          confirmLabel: 'Put back on sale',
           request: unreserveRequest,
           sendRequest: () => unreserveItem({ id: thread.itemId }),
         }
       : {
           label: 'Reserve',
-          title: `Reserve for ${username}?`,
+          title: 'Reserve this item?',
           message: `Only ${username} will be able to buy this item, until you undo it.`,
+          confirmLabel: `Reserve for ${username}`,
           request: reserveRequest,
           sendRequest: () => reserveForBuyer({ id: thread.id }),
         };
@@ -53,7 +55,7 @@ export function ReservationButton({
         {...sheet}
         title={title}
         message={message}
-        confirmLabel={label}
+        confirmLabel={confirmLabel}
         isLoading={request.isLoading}
         error={getErrorMessage(request.error)}
         onConfirm={confirmChange}

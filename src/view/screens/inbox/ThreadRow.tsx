@@ -1,9 +1,11 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Avatar,
   Column,
   CountBadge,
+  Icon,
   Row,
   SPACING,
   Text,
@@ -71,8 +73,12 @@ export function ThreadRow({ thread, onPress }: ThreadRowProps): ReactElement {
         <Text variant="caption" color="textTertiary" numberOfLines={1}>
           {item.title}
         </Text>
-        <Row justify="space-between" gap="sm">
+        <Row gap="xs">
+          {thread.lastMessage?.kind === 'system' && (
+            <Icon icon={ShieldCheck} size={14} color="link" />
+          )}
           <Text
+            style={styles.preview}
             variant={isUnread ? 'label' : 'detail'}
             color={hasRefusedMessage ? 'danger' : previewColor}
             numberOfLines={1}
@@ -94,5 +100,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.md,
   },
+  preview: { flex: 1 },
   time: { flexShrink: 0 },
 });
