@@ -1,5 +1,6 @@
 import { type ReactElement, useContext, useEffect, useState } from 'react';
 import { useChatSync } from '../hooks/useChatSync';
+import { useListingOptions } from '../hooks/useListingOptions';
 import { useNotificationSync } from '../hooks/useNotificationSync';
 import { useOrderSync } from '../hooks/useOrderSync';
 import type { PushMessage } from '../services/PushService';
@@ -19,6 +20,7 @@ export function SignedInOverlay({
   const openPath = useContext(OpenPathContext);
   const [message, setMessage] = useState<PushMessage>();
 
+  useListingOptions();
   useNotificationSync();
   useOrderSync();
   useChatSync();

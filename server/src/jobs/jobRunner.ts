@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import { Logger, run, runOnce, type RunnerOptions } from 'graphile-worker';
 import type { Context } from '../context.ts';
@@ -63,6 +64,8 @@ export async function startJobRunner(
     concurrency: 3,
   });
   const controller = new AbortController();
+  // Each recurring job listens for the abort.
+  setMaxListeners(Infinity, controller.signal);
   const loops = getRecurringJobs(modules).map(job =>
     repeatJob(context, job, controller.signal),
   );

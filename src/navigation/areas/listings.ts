@@ -1,13 +1,23 @@
-import type { ScreenDefinition } from '../defineScreen';
 import type { Item } from '../../shared/api/generatedApi';
+import { MyItemsScreen } from '../../view/screens/myItems/MyItemsScreen';
+import { NotificationsScreen } from '../../view/screens/notifications/NotificationsScreen';
+import { EditListingScreen } from '../../view/screens/sell/EditListingScreen';
+import { SellScreen } from '../../view/screens/sell/SellScreen';
+import { defineScreen } from '../defineScreen';
 
 export type ListingsParamList = {
+  /** Without `draftId`, the latest draft opens. An unknown id starts a new draft. */
   Sell: { draftId?: string } | undefined;
   EditListing: { itemId: string };
   /** `preview` is the list's copy of the item, painted while the detail loads. */
-  ItemDetail: { itemId: string; preview?: Item };
+  ItemDetail: { itemId: string; preview?: Item; isJustPublished?: boolean };
   MyItems: undefined;
   Notifications: undefined;
 };
 
-export const LISTINGS_SCREENS: ScreenDefinition[] = [];
+export const LISTINGS_SCREENS = [
+  defineScreen('Sell', SellScreen, { isModal: true }),
+  defineScreen('EditListing', EditListingScreen, { isModal: true }),
+  defineScreen('MyItems', MyItemsScreen),
+  defineScreen('Notifications', NotificationsScreen, { path: 'notifications' }),
+];

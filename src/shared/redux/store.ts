@@ -14,6 +14,7 @@ import { accountSlice } from './accountSlice';
 import { checkoutSlice } from './checkoutSlice';
 import { draftsSlice } from './draftsSlice';
 import { feedCacheSlice } from './feedCacheSlice';
+import { listingOptionsSlice } from './listingOptionsSlice';
 import { outboxSlice } from './outboxSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { searchSlice } from './searchSlice';
@@ -31,6 +32,7 @@ const PERSISTED_SLICES = [
   checkoutSlice,
   draftsSlice,
   feedCacheSlice,
+  listingOptionsSlice,
   outboxSlice,
   preferencesSlice,
   searchSlice,

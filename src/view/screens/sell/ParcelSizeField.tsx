@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import {
+  createStylesHook,
+  Field,
+  RADIUS,
+  Row,
+  SPACING,
+  Text,
+  Touchable,
+} from '../../../design-system';
+import type {
+  ListingOptions,
+  ParcelSize,
+} from '../../../shared/api/generatedApi';
+import { formatPrice } from '../../../shared/utils/price';
+import { chooseAttribute, type ListingForm } from './listingForm';
+
+const PARCEL_TEXTS: Record<ParcelSize, { label: string; examples: string }> = {
+  small: { label: 'Small', examples: 'T-shirt, dress' },
+  medium: { label: 'Medium', examples: 'Jeans, trainers' },
+  large: { label: 'Large', examples: 'Coat, boots' },
+};
+
+interface ParcelSizeFieldProps {
+  form: ListingForm;
+  parcelSizes: ListingOptions['parcelSizes'];
+}
+
+export function ParcelSizeField({
+  form,
+  parcelSizes,
+}: ParcelSizeFieldProps): ReactElement {
+  const styles = useStyles();
+  const { field, fieldState } = useController({
+    control: form.control,
+    name: 'parcelSize',
+    rules: { required: 'Choose a parcel size.' },
+  });
+
+  return (
+    <Field
+      label="Parcel size"
+      note="The buyer pays the postage"
+      error={fieldState.error?.message}
+    >
+      <Row role="radiogroup" aria-label="Parcel size" align="stretch" gap="sm">
+        {parcelSizes.map(({ value, shippingMinor }) => (
+          <Touchable
+            key={value}
+            role="radio"
+            aria-checked={value === field.value}
+            onPress={() => chooseAttribute(form, 'parcelSize', value)}
+            style={[styles.option, value === field.value && styles.selected]}
+          >
+            <Text variant="label" weight="bold">
+              {PARCEL_TEXTS[value].label}
+            </Text>
+            <Text variant="footnote" color="textSecondary">
+              {PARCEL_TEXTS[value].examples}
+            </Text>
+            <Text variant="footnote" color="textSecondary">
+              {formatPrice(shippingMinor)} postage
+            </Text>
+          </Touchable>
+        ))}
+      </Row>
+    </Field>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  option: {
+    flex: 1,
+    gap: 2,
+    padding: SPACING.md - 2,
+    borderRadius: RADIUS.control,
+    borderWidth: 1.5,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.tint },
+}));
