@@ -45,5 +45,7 @@ export function createFakeServices(token: string | null) {
     push: new FakePushService(),
     Pager: ({ children }) => <View>{children}</View>,
     PdfViewer: props => <View accessible {...props} />,
+    VideoPlayer: jest.fn(() => null),
+    Broadcaster: jest.fn(() => null),
   };
 }

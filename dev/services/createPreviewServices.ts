@@ -1,4 +1,5 @@
 import type { Services } from '../../src/services/Services';
+import { Broadcaster } from './Broadcaster';
 import { clipboard } from './clipboard';
 import { createPhotoStorage } from './createPhotoStorage';
 import { createSocket } from './createSocket';
@@ -10,6 +11,7 @@ import { permissions } from './permissions';
 import { photoPicker } from './photoPicker';
 import { sharing } from './sharing';
 import { tokenStorage } from './tokenStorage';
+import { VideoPlayer } from './VideoPlayer';
 
 export async function createPreviewServices(): Promise<Services> {
   return {
@@ -24,5 +26,7 @@ export async function createPreviewServices(): Promise<Services> {
     push: fakePushService,
     Pager,
     PdfViewer,
+    VideoPlayer,
+    Broadcaster,
   };
 }

@@ -1,3 +1,4 @@
+import type { Broadcaster } from './Broadcaster';
 import type { Clipboard } from './Clipboard';
 import type { HostedPages } from './HostedPages';
 import type { Pager } from './Pager';
@@ -9,6 +10,7 @@ import type { PushService } from './PushService';
 import type { Sharing } from './Sharing';
 import type { SocketFactory } from './SocketFactory';
 import type { TokenStorage } from './TokenStorage';
+import type { VideoPlayer } from './VideoPlayer';
 
 /** The device capabilities that an entry point injects into `<App>`. */
 export interface Services {
@@ -23,4 +25,6 @@ export interface Services {
   push: PushService;
   Pager: Pager;
   PdfViewer: PdfViewer;
+  VideoPlayer: VideoPlayer;
+  Broadcaster: Broadcaster;
 }

@@ -1,4 +1,5 @@
 import type { Services } from '../Services';
+import { Broadcaster } from './Broadcaster';
 import { clipboard } from './clipboard';
 import { createPushService } from './createPushService';
 import { createSocket } from './createSocket';
@@ -10,6 +11,7 @@ import { photoPicker } from './photoPicker';
 import { photoStorage } from './photoStorage';
 import { sharing } from './sharing';
 import { tokenStorage } from './tokenStorage';
+import { VideoPlayer } from './VideoPlayer';
 
 export const nativeServices: Services = {
   tokenStorage,
@@ -23,4 +25,6 @@ export const nativeServices: Services = {
   push: createPushService(),
   Pager,
   PdfViewer,
+  VideoPlayer,
+  Broadcaster,
 };

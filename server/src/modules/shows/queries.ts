@@ -142,7 +142,10 @@ export function selectShowPage(
   );
 }
 
-/** A sale is one of the show's items, paid for while it was live and not refunded. */
+/**
+ * A sale is one of the show's items, paid for while it was live and not refunded.
+ * It bears its share of its order's bundle discount.
+ */
 export function selectShowSummary(
   database: Database,
   showId: string,
@@ -157,7 +160,8 @@ export function selectShowSummary(
         (SELECT count(*) FROM show_messages WHERE show_id = shows.id AND NOT is_deleted)::integer AS message_count
       FROM shows, LATERAL (
         SELECT count(*)::integer AS sold_item_count,
-          coalesce(sum(order_items.price_minor), 0)::integer AS sales_minor
+          coalesce(sum(price_minor::numeric * item_minor / (item_minor + discount_minor)), 0)::integer
+            AS sales_minor
         FROM orders JOIN order_items ON order_items.order_id = orders.id
         WHERE orders.seller_id = shows.host_id
           AND order_items.item_id = ANY(shows.item_ids)

@@ -61,7 +61,7 @@ test('an ended show takes no messages', async () => {
 test('a viewer who blocked the host cannot send a message', async () => {
   const { host, viewer, sendMessage } = await createChat();
 
-  await viewer.put(`/blocks/${host.id}`);
+  await viewer.put(`/users/${host.id}/block`);
 
   expect((await sendMessage(viewer)).status).toBe(403);
 });
@@ -69,7 +69,7 @@ test('a viewer who blocked the host cannot send a message', async () => {
 test("a viewer neither receives nor lists a blocked viewer's message", async () => {
   const { host, show, viewer, sendMessage, listMessages } = await createChat();
   const blockedViewer = await createUser(server);
-  await viewer.put(`/blocks/${blockedViewer.id}`);
+  await viewer.put(`/users/${blockedViewer.id}/block`);
   const socket = await joinShow(server, viewer, show.id);
 
   await sendMessage(blockedViewer);

@@ -65,7 +65,7 @@ test('a viewer who left drops out of the count but stays in the summary', async 
 test('a user whom the host blocked cannot join', async () => {
   const { host, show } = await createLiveShow(server);
   const viewer = await createUser(server);
-  await host.put(`/blocks/${viewer.id}`);
+  await host.put(`/users/${viewer.id}/block`);
   const socket = await openSocket(server, viewer);
 
   socket.sendFrame('show.join', { showId: show.id });

@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns';
 import { expect, test } from 'vitest';
 import { createItem } from '../../support/items.ts';
-import { buyItems } from '../../support/orders.ts';
+import { createOrder } from '../../support/orders.ts';
 import {
   createLiveShow,
   createShow,
@@ -53,7 +53,7 @@ test("the list omits a blocked host's show", async () => {
   const { host } = await createLiveShow(server);
   const viewer = await createUser(server);
 
-  await viewer.put(`/blocks/${host.id}`);
+  await viewer.put(`/users/${host.id}/block`);
 
   expect((await viewer.get('/shows')).body.items).toEqual([]);
 });
@@ -114,10 +114,10 @@ test('a deleted listing leaves the show', async () => {
 });
 
 test('a bought item turns sold for other viewers', async () => {
-  const { items, show } = await createTwoItemShow();
+  const { host, items, show } = await createTwoItemShow();
   const socket = await joinShow(server, await createUser(server), show.id);
 
-  await buyItems(server, [items[0]]);
+  await createOrder(server, { seller: host, item: items[0] });
 
   const frame = await socket.waitForFrame('show.pinned');
   expect(frame.items.map(item => item.displayStatus)).toEqual([
@@ -128,9 +128,9 @@ test('a bought item turns sold for other viewers', async () => {
 
 test('the summary counts only the sales made during the show', async () => {
   const { host, items, show } = await createTwoItemShow();
-  await buyItems(server, [items[0]]);
+  await createOrder(server, { seller: host, item: items[0] });
   await host.post(`/shows/${show.id}/end`);
-  await buyItems(server, [items[1]]);
+  await createOrder(server, { seller: host, item: items[1] });
 
   const { body } = await host.get(`/shows/${show.id}/summary`);
 

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  mediaDevices,
+  type MediaStream,
+  RTCPeerConnection,
+  RTCView,
+} from 'react-native-webrtc';
+import {
+  useWebRtcBroadcast,
+  type WebRtcPlatform,
+} from '../broadcast/useWebRtcBroadcast';
+import type { BroadcasterProps } from '../Broadcaster';
+
+const nativeWebRtc: WebRtcPlatform<MediaStream> = {
+  openStream: constraints => mediaDevices.getUserMedia(constraints),
+
+  // Stopping a track only disables it. Releasing frees the camera.
+  closeStream: stream => stream.release(),
+
+  createConnection(stream) {
+    const connection = new RTCPeerConnection({ bundlePolicy: 'max-bundle' });
+
+    for (const track of stream.getTracks()) {
+      connection.addTransceiver(track, { direction: 'sendonly' });
+    }
+
+    return connection;
+  },
+};
+
+export function Broadcaster(props: BroadcasterProps): ReactElement {
+  const stream = useWebRtcBroadcast(nativeWebRtc, props);
+
+  return stream ? (
+    <RTCView
+      streamURL={stream.toURL()}
+      mirror={props.facingMode === 'user'}
+      objectFit="cover"
+      style={props.style}
+    />
+  ) : (
+    <View style={props.style} />
+  );
+}

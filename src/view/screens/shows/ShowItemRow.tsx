@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Column, Row, Tag, Text } from '../../../design-system';
+import type { Item } from '../../../shared/api/generatedApi';
+import { ITEM_STATUS_LABELS } from '../../../shared/utils/itemLabels';
+import { Thumbnail } from '../../elements/PhotoView';
+import { PriceLine } from '../../elements/PriceLine';
+
+interface ShowItemRowProps {
+  item: Item;
+  caption?: string;
+  /** Shown while the item is on sale. Its status replaces it afterwards. */
+  action?: ReactNode;
+}
+
+export function ShowItemRow({
+  item,
+  caption,
+  action,
+}: ShowItemRowProps): ReactElement {
+  return (
+    <Row gap="md">
+      <Thumbnail photo={item.photos[0]} size={64} />
+      <Column isFlexible>
+        {caption !== undefined && (
+          <Text variant="footnote" color="textSecondary">
+            {caption}
+          </Text>
+        )}
+        <Text weight="bold" numberOfLines={1}>
+          {item.size ? `${item.title}, ${item.size}` : item.title}
+        </Text>
+        <PriceLine item={item} />
+      </Column>
+      {item.displayStatus === 'active' ? (
+        action
+      ) : (
+        <Tag
+          label={ITEM_STATUS_LABELS[item.displayStatus]}
+          tone="neutral"
+          style={styles.status}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ status: { alignSelf: 'center' } });

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { ConfirmSheet, type SheetState } from '../../../../design-system';
+import { getErrorMessage } from '../../../../shared/api/apiError';
+import {
+  type LiveShow,
+  useEndShowMutation,
+} from '../../../../shared/api/generatedApi';
+
+const END_WORDING = {
+  title: 'End your show?',
+  message: "The video stops for everyone, and you can't restart it.",
+  confirmLabel: 'End show',
+  cancelLabel: 'Stay live',
+};
+
+const CANCEL_WORDING = {
+  title: 'Cancel this show?',
+  message: 'It leaves the list of shows. Your items stay on sale.',
+  confirmLabel: 'Cancel show',
+  cancelLabel: 'Keep it',
+};
+
+interface EndShowSheetProps extends SheetState {
+  show: LiveShow;
+  /** Stops the video at once, even when the request then fails. */
+  onConfirm(): void;
+}
+
+export function EndShowSheet({
+  show,
+  onConfirm,
+  ...sheet
+}: EndShowSheetProps): ReactElement {
+  const [endShow, { isLoading, error }] = useEndShowMutation();
+
+  async function confirmEnd(): Promise<void> {
+    onConfirm();
+    const { data } = await endShow({ id: show.id });
+
+    if (data) {
+      sheet.onClose();
+    }
+  }
+
+  return (
+    <ConfirmSheet
+      {...sheet}
+      {...(show.status === 'live' ? END_WORDING : CANCEL_WORDING)}
+      isDestructive
+      isLoading={isLoading}
+      error={getErrorMessage(error)}
+      onConfirm={confirmEnd}
+    />
+  );
+}

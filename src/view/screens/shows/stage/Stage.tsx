@@ -1,0 +1,94 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement, ReactNode } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  ColorSchemeContext,
+  createStylesHook,
+  SCREEN_MARGIN,
+  SPACING,
+  useColors,
+} from '../../../../design-system';
+import { LightStatusBar } from '../../../elements/LightStatusBar';
+
+interface StageProps {
+  video: ReactNode;
+  header: ReactNode;
+  /** Centred over the video. */
+  notice?: ReactNode;
+  /** At the bottom, above the keyboard. */
+  children: ReactNode;
+  isOverlayHidden?: boolean;
+}
+
+/** Full-screen video under controls, with gradients that keep white text readable. */
+export function Stage({
+  video,
+  header,
+  notice,
+  children,
+  isOverlayHidden,
+}: StageProps): ReactElement {
+  const styles = useStyles();
+  const { scrim, mediaCanvas } = useColors();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View style={styles.stage}>
+      <LightStatusBar />
+      {video}
+      <View style={[styles.overlay, isOverlayHidden && styles.hidden]}>
+        <LinearGradient
+          colors={[scrim, scrim, `${mediaCanvas}00`]}
+          style={[styles.header, { paddingTop: insets.top + SPACING.sm }]}
+        >
+          <ColorSchemeContext value="dark">{header}</ColorSchemeContext>
+        </LinearGradient>
+        <View style={styles.middle}>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={Keyboard.dismiss}
+            style={StyleSheet.absoluteFill}
+          />
+          {notice}
+        </View>
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <LinearGradient
+            colors={[`${mediaCanvas}00`, scrim, mediaCanvas]}
+            locations={[0, 0.22, 1]}
+            style={[
+              styles.footer,
+              { paddingBottom: insets.bottom + SPACING.md },
+            ]}
+          >
+            {children}
+          </LinearGradient>
+        </KeyboardStickyView>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  stage: { flex: 1, overflow: 'hidden', backgroundColor: colors.mediaCanvas },
+  overlay: { flex: 1 },
+  hidden: { display: 'none' },
+  header: {
+    gap: SPACING.sm,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: SPACING.xxxl,
+  },
+  middle: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SCREEN_MARGIN,
+  },
+  footer: {
+    gap: SPACING.md,
+    paddingTop: SPACING.xxxl + SPACING.lg,
+    paddingHorizontal: SCREEN_MARGIN,
+  },
+}));

@@ -1,0 +1,103 @@
+import Flag from 'lucide-react-native/icons/flag';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import { type ReactElement, useState } from 'react';
+import {
+  Button,
+  type MenuAction,
+  MenuSheet,
+  Sheet,
+  Text,
+  useSheet,
+} from '../../../../design-system';
+import { useIsOnline } from '../../../../hooks/useIsOnline';
+import type { Item, LiveShow } from '../../../../shared/api/generatedApi';
+import { ShareSheet } from '../ShareSheet';
+import { ShowItemRow } from '../ShowItemRow';
+import { ShowOverview } from './ShowOverview';
+import { ViewerStage } from './ViewerStage';
+
+/** The sheets live here, so that a checkout outlasts the end of the show. */
+export function ViewerShow({ show }: { show: LiveShow }): ReactElement {
+  const isOnline = useIsOnline();
+  const shareSheet = useSheet();
+  const itemsSheet = useSheet();
+  const menuSheet = useSheet();
+  const checkoutSheet = useSheet();
+  const [checkoutItemIds, setCheckoutItemIds] = useState<string[]>([]);
+  const [isMuted, setIsMuted] = useState(false);
+  const [isInPictureInPicture, setIsInPictureInPicture] = useState(false);
+  const isWatching = show.status === 'live' && !show.isViewerExcluded;
+
+  function openCheckout(item: Item): void {
+    setCheckoutItemIds([item.id]);
+    itemsSheet.onClose();
+    checkoutSheet.open();
+  }
+
+  function renderBuyButton(item: Item): ReactElement {
+    return (
+      <Button
+        label="Buy"
+        accessibilityLabel={`Buy ${item.title}`}
+        size="small"
+        isDisabled={!isOnline}
+        onPress={() => openCheckout(item)}
+      />
+    );
+  }
+
+  const itemRows = show.items.map(item => (
+    <ShowItemRow key={item.id} item={item} action={renderBuyButton(item)} />
+  ));
+  const soundAction: MenuAction = {
+    title: isMuted ? 'Turn sound on' : 'Mute',
+    icon: isMuted ? Volume2 : VolumeX,
+    onPress: () => setIsMuted(!isMuted),
+  };
+  const reportAction: MenuAction = {
+    title: 'Report show',
+    icon: Flag,
+    isDestructive: true,
+    onPress: () => undefined,
+  };
+
+  return (
+    <>
+      {/* The player must stay mounted for as long as its floating window is open. */}
+      {isWatching || isInPictureInPicture ? (
+        <ViewerStage
+          show={show}
+          isMuted={isMuted || !isWatching}
+          isCheckoutOpen={checkoutSheet.isOpen}
+          isInPictureInPicture={isInPictureInPicture}
+          onPictureInPictureChange={setIsInPictureInPicture}
+          renderBuyButton={renderBuyButton}
+          onShare={shareSheet.open}
+          onOpenItems={itemsSheet.open}
+          onOpenMenu={menuSheet.open}
+        />
+      ) : (
+        <ShowOverview
+          show={show}
+          itemRows={itemRows}
+          onShare={shareSheet.open}
+          onOpenMenu={menuSheet.open}
+        />
+      )}
+      <Sheet {...itemsSheet} title="In this show">
+        {itemRows.length > 0 ? (
+          itemRows
+        ) : (
+          <Text color="textSecondary">Nothing is on sale right now.</Text>
+        )}
+      </Sheet>
+      <MenuSheet
+        {...menuSheet}
+        title={show.title}
+        actions={isWatching ? [soundAction, reportAction] : [reportAction]}
+      />
+      <ShareSheet {...shareSheet} show={show} />
+    </>
+  );
+}

@@ -1,0 +1,134 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Share from 'lucide-react-native/icons/share';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Column, IconButton, Row } from '../../../../design-system';
+import { useIsOnline } from '../../../../hooks/useIsOnline';
+import { useServices } from '../../../../services/ServicesContext';
+import type { Item, LiveShow } from '../../../../shared/api/generatedApi';
+import { PhotoView } from '../../../elements/PhotoView';
+import { ChatComposer } from '../stage/ChatComposer';
+import { ChatList } from '../stage/ChatList';
+import { LiveBadge } from '../stage/LiveBadge';
+import { PinnedItems } from '../stage/PinnedItems';
+import { Stage } from '../stage/Stage';
+import { StageNotice } from '../stage/StageNotice';
+import { HostIdentity } from './HostIdentity';
+import { usePlayback } from './usePlayback';
+
+interface ViewerStageProps {
+  show: LiveShow;
+  isMuted: boolean;
+  isCheckoutOpen: boolean;
+  isInPictureInPicture: boolean;
+  onPictureInPictureChange(isActive: boolean): void;
+  renderBuyButton(item: Item): ReactNode;
+  onShare(): void;
+  onOpenItems(): void;
+  onOpenMenu(): void;
+}
+
+export function ViewerStage({
+  show,
+  isInPictureInPicture,
+  ...props
+}: ViewerStageProps): ReactElement {
+  const { VideoPlayer } = useServices();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
+  const { playerRef, status, handleProgress, handleError } =
+    usePlayback(isInPictureInPicture);
+
+  const notices = {
+    starting: <StageNotice title="Joining…" />,
+    playing: null,
+    interrupted: (
+      <StageNotice
+        title="Reconnecting…"
+        message={
+          isOnline
+            ? "We'll pick the show up as soon as it's back."
+            : "You're offline. We'll rejoin as soon as you're back."
+        }
+      />
+    ),
+  };
+
+  return (
+    <Stage
+      isOverlayHidden={isInPictureInPicture}
+      video={
+        <>
+          <PhotoView
+            photo={show.coverPhoto}
+            size="card"
+            style={styles.poster}
+          />
+          {isFocused && (
+            <VideoPlayer
+              ref={playerRef}
+              url={show.playbackUrl}
+              isMuted={props.isMuted}
+              // Opening the bank's card challenge counts as leaving the app.
+              isPictureInPictureEnabled={
+                status === 'playing' && !props.isCheckoutOpen
+              }
+              onProgress={handleProgress}
+              onError={handleError}
+              onPictureInPictureChange={props.onPictureInPictureChange}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </>
+      }
+      header={
+        <Row gap="sm">
+          <HostIdentity host={show.host} surface="media" />
+          {/* The server's count can lag this viewer's arrival by a few seconds. */}
+          <LiveBadge viewerCount={Math.max(show.viewerCount, 1)} />
+          <IconButton
+            icon={X}
+            variant="scrim"
+            accessibilityLabel="Leave show"
+            onPress={navigation.goBack}
+          />
+        </Row>
+      }
+      notice={notices[status]}
+    >
+      <Row align="flex-end" gap="md">
+        <ChatList show={show} />
+        <Column gap="md">
+          <IconButton
+            icon={Share}
+            variant="scrim"
+            accessibilityLabel="Share"
+            onPress={props.onShare}
+          />
+          <IconButton
+            icon={ShoppingBag}
+            variant="scrim"
+            accessibilityLabel="All items"
+            onPress={props.onOpenItems}
+          />
+          <IconButton
+            icon={Ellipsis}
+            variant="scrim"
+            accessibilityLabel="More"
+            onPress={props.onOpenMenu}
+          />
+        </Column>
+      </Row>
+      <PinnedItems show={show} renderAction={props.renderBuyButton} />
+      <ChatComposer showId={show.id} />
+    </Stage>
+  );
+}
+
+const styles = StyleSheet.create({
+  poster: { ...StyleSheet.absoluteFill, opacity: 0.35 },
+});
