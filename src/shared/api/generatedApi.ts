@@ -1082,6 +1082,16 @@ const injectedRtkApi = api
         }),
         providesTags: ["Reviews"],
       }),
+      createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/reports`,
+            method: "POST",
+            body: queryArg.reportBody,
+          }),
+          invalidatesTags: ["Moderation"],
+        },
+      ),
     }),
     overrideExisting: false,
   });
@@ -1733,6 +1743,10 @@ export type ListUserReviewsApiArg = {
   cursor?: string;
   limit?: number;
   id: string;
+};
+export type CreateReportApiResponse = unknown;
+export type CreateReportApiArg = {
+  reportBody: ReportBody;
 };
 export type ErrorBody = {
   code: string;
@@ -2451,6 +2465,24 @@ export type ReviewBody = {
   stars: number;
   text?: string;
 };
+export type ReportTargetType =
+  "item" | "user" | "review" | "message" | "show" | "show_message";
+export type ReportReason =
+  | "scam"
+  | "counterfeit"
+  | "prohibited_item"
+  | "misleading"
+  | "harassment"
+  | "inappropriate"
+  | "spam"
+  | "underage"
+  | "other";
+export type ReportBody = {
+  targetType: ReportTargetType;
+  targetId: string;
+  reason: ReportReason;
+  details?: string;
+};
 export const {
   useGetHealthQuery,
   useUploadPhotoMutation,
@@ -2563,4 +2595,5 @@ export const {
   useListOpenClaimsQuery,
   useCreateReviewMutation,
   useListUserReviewsQuery,
+  useCreateReportMutation,
 } = injectedRtkApi;

@@ -1,3 +1,4 @@
 import type { Module } from '../../module.ts';
+import { registerReportRoutes } from './reportRoutes.ts';
 
-export const moderationModule: Module = {};
+export const moderationModule: Module = { routes: [registerReportRoutes] };
