@@ -2,12 +2,15 @@ import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "Account",
   "Users",
+  "NotificationPreferences",
   "Notifications",
   "UnreadNotificationCount",
+  "Devices",
   "Addresses",
   "Items",
   "Cards",
   "Wallet",
+  "Identity",
   "Blocks",
   "Threads",
   "Offers",
@@ -60,6 +63,35 @@ const injectedRtkApi = api
       getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
         query: () => ({ url: `/me` }),
         providesTags: ["Account"],
+      }),
+      updateProfile: build.mutation<
+        UpdateProfileApiResponse,
+        UpdateProfileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Account", "Users"],
+      }),
+      getNotificationPreferences: build.query<
+        GetNotificationPreferencesApiResponse,
+        GetNotificationPreferencesApiArg
+      >({
+        query: () => ({ url: `/me/notification-preferences` }),
+        providesTags: ["NotificationPreferences"],
+      }),
+      updateNotificationPreference: build.mutation<
+        UpdateNotificationPreferenceApiResponse,
+        UpdateNotificationPreferenceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/notification-preferences`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["NotificationPreferences"],
       }),
       getUser: build.query<GetUserApiResponse, GetUserApiArg>({
         query: (queryArg) => ({
@@ -117,6 +149,83 @@ const injectedRtkApi = api
       signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
         query: () => ({ url: `/auth/logout`, method: "POST" }),
         invalidatesTags: [],
+      }),
+      requestEmailVerification: build.mutation<
+        RequestEmailVerificationApiResponse,
+        RequestEmailVerificationApiArg
+      >({
+        query: () => ({ url: `/me/email/codes`, method: "POST" }),
+        invalidatesTags: [],
+      }),
+      verifyEmail: build.mutation<VerifyEmailApiResponse, VerifyEmailApiArg>({
+        query: (queryArg) => ({
+          url: `/me/email/verification`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Account"],
+      }),
+      changeEmail: build.mutation<ChangeEmailApiResponse, ChangeEmailApiArg>({
+        query: (queryArg) => ({
+          url: `/me/email`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Account"],
+      }),
+      requestPasswordReset: build.mutation<
+        RequestPasswordResetApiResponse,
+        RequestPasswordResetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/password-reset/codes`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      resetPassword: build.mutation<
+        ResetPasswordApiResponse,
+        ResetPasswordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/password-reset`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
+      changePassword: build.mutation<
+        ChangePasswordApiResponse,
+        ChangePasswordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/password`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Devices"],
+      }),
+      listDevices: build.query<ListDevicesApiResponse, ListDevicesApiArg>({
+        query: () => ({ url: `/me/devices` }),
+        providesTags: ["Devices"],
+      }),
+      signOutOtherDevices: build.mutation<
+        SignOutOtherDevicesApiResponse,
+        SignOutOtherDevicesApiArg
+      >({
+        query: () => ({ url: `/me/devices`, method: "DELETE" }),
+        invalidatesTags: ["Devices"],
+      }),
+      signOutDevice: build.mutation<
+        SignOutDeviceApiResponse,
+        SignOutDeviceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/devices/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Devices"],
       }),
       listAddresses: build.query<ListAddressesApiResponse, ListAddressesApiArg>(
         {
@@ -318,6 +427,27 @@ const injectedRtkApi = api
           },
         }),
         providesTags: [],
+      }),
+      getIdentityState: build.query<
+        GetIdentityStateApiResponse,
+        GetIdentityStateApiArg
+      >({
+        query: () => ({ url: `/me/identity` }),
+        providesTags: ["Identity"],
+      }),
+      startVerification: build.mutation<
+        StartVerificationApiResponse,
+        StartVerificationApiArg
+      >({
+        query: () => ({ url: `/me/identity/verifications`, method: "POST" }),
+        invalidatesTags: ["Identity"],
+      }),
+      refreshIdentityState: build.mutation<
+        RefreshIdentityStateApiResponse,
+        RefreshIdentityStateApiArg
+      >({
+        query: () => ({ url: `/me/identity/refresh`, method: "POST" }),
+        invalidatesTags: ["Identity", "Account", "Users"],
       }),
       listBlockedUsers: build.query<
         ListBlockedUsersApiResponse,
@@ -1116,6 +1246,25 @@ export type DownloadMediaApiArg = {
 };
 export type GetAccountApiResponse = /** status 200 Default Response */ Account;
 export type GetAccountApiArg = void;
+export type UpdateProfileApiResponse =
+  /** status 200 Default Response */ Account;
+export type UpdateProfileApiArg = {
+  body: {
+    avatarUrl?: string | null;
+    bio?: string;
+  };
+};
+export type GetNotificationPreferencesApiResponse =
+  /** status 200 Default Response */ NotificationPreferences;
+export type GetNotificationPreferencesApiArg = void;
+export type UpdateNotificationPreferenceApiResponse = unknown;
+export type UpdateNotificationPreferenceApiArg = {
+  body: {
+    channel: "push" | "email";
+    topic: NotificationTopic;
+    isEnabled: boolean;
+  };
+};
 export type GetUserApiResponse = /** status 200 Default Response */ User;
 export type GetUserApiArg = {
   id: string;
@@ -1159,6 +1308,54 @@ export type SignInApiArg = {
 };
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
+export type RequestEmailVerificationApiResponse = unknown;
+export type RequestEmailVerificationApiArg = void;
+export type VerifyEmailApiResponse = /** status 200 Default Response */ Account;
+export type VerifyEmailApiArg = {
+  body: {
+    code: string;
+  };
+};
+export type ChangeEmailApiResponse = /** status 200 Default Response */ Account;
+export type ChangeEmailApiArg = {
+  body: {
+    email: string;
+    password: string;
+  };
+};
+export type RequestPasswordResetApiResponse = unknown;
+export type RequestPasswordResetApiArg = {
+  body: {
+    email: string;
+  };
+};
+export type ResetPasswordApiResponse =
+  /** status 200 Default Response */ AuthResult;
+export type ResetPasswordApiArg = {
+  body: {
+    email: string;
+    code: string;
+    newPassword: string;
+    deviceName?: string;
+  };
+};
+export type ChangePasswordApiResponse = unknown;
+export type ChangePasswordApiArg = {
+  body: {
+    password: string;
+    newPassword: string;
+  };
+};
+export type ListDevicesApiResponse = /** status 200 Default Response */ {
+  items: Device[];
+};
+export type ListDevicesApiArg = void;
+export type SignOutOtherDevicesApiResponse = unknown;
+export type SignOutOtherDevicesApiArg = void;
+export type SignOutDeviceApiResponse = unknown;
+export type SignOutDeviceApiArg = {
+  id: string;
+};
 export type ListAddressesApiResponse = /** status 200 Default Response */ {
   items: Address[];
   nextCursor: string | null;
@@ -1283,6 +1480,16 @@ export type DownloadStatementApiArg = {
   signature?: string;
   id: string;
 };
+export type GetIdentityStateApiResponse =
+  /** status 200 Default Response */ IdentityState;
+export type GetIdentityStateApiArg = void;
+export type StartVerificationApiResponse = /** status 200 Default Response */ {
+  url: string;
+};
+export type StartVerificationApiArg = void;
+export type RefreshIdentityStateApiResponse =
+  /** status 200 Default Response */ IdentityState;
+export type RefreshIdentityStateApiArg = void;
 export type ListBlockedUsersApiResponse = /** status 200 Default Response */ {
   items: User[];
   nextCursor: string | null;
@@ -1774,6 +1981,11 @@ export type Account = {
   role: "user" | "moderator";
   payoutReady: boolean;
 };
+export type NotificationTopic = "messages" | "saved_searches" | "shows";
+export type NotificationPreferences = {
+  mutedPushTopics: NotificationTopic[];
+  mutedEmailTopics: NotificationTopic[];
+};
 export type User = {
   id: string;
   username: string;
@@ -1809,6 +2021,13 @@ export type Notification = {
 export type AuthResult = {
   token: string;
   user: Account;
+};
+export type Device = {
+  id: string;
+  name: string | null;
+  isCurrent: boolean;
+  signedInAt: string;
+  lastUsedAt: string;
 };
 export type Address = {
   id: string;
@@ -2009,6 +2228,12 @@ export type WalletTransaction = {
 export type StatementLink = {
   /** Signed, and valid for 15 to 30 minutes. */
   url: string;
+};
+export type IdentityStatus =
+  "not_started" | "processing" | "in_review" | "passed" | "failed";
+export type IdentityState = {
+  status: IdentityStatus;
+  reason: string | null;
 };
 export type ResultCount = {
   count: number;
@@ -2488,6 +2713,9 @@ export const {
   useUploadPhotoMutation,
   useDownloadMediaQuery,
   useGetAccountQuery,
+  useUpdateProfileMutation,
+  useGetNotificationPreferencesQuery,
+  useUpdateNotificationPreferenceMutation,
   useGetUserQuery,
   useListNotificationsQuery,
   useGetUnreadNotificationCountQuery,
@@ -2495,6 +2723,15 @@ export const {
   useSignUpMutation,
   useSignInMutation,
   useSignOutMutation,
+  useRequestEmailVerificationMutation,
+  useVerifyEmailMutation,
+  useChangeEmailMutation,
+  useRequestPasswordResetMutation,
+  useResetPasswordMutation,
+  useChangePasswordMutation,
+  useListDevicesQuery,
+  useSignOutOtherDevicesMutation,
+  useSignOutDeviceMutation,
   useListAddressesQuery,
   useCreateAddressMutation,
   useReplaceAddressMutation,
@@ -2516,6 +2753,9 @@ export const {
   useListWalletTransactionsQuery,
   useCreateStatementLinkMutation,
   useDownloadStatementQuery,
+  useGetIdentityStateQuery,
+  useStartVerificationMutation,
+  useRefreshIdentityStateMutation,
   useListBlockedUsersQuery,
   useGetBlockStatusQuery,
   useBlockUserMutation,

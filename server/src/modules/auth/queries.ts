@@ -1,5 +1,6 @@
 import {
   type Database,
+  executeStatement,
   queryOptionalRow,
   queryRow,
   sql,
@@ -50,5 +51,43 @@ export function selectCredentialsById(
   return queryOptionalRow(
     database,
     sql`${SELECT_CREDENTIALS} AND id = ${userId}`,
+  );
+}
+
+export async function updatePasswordHash(
+  database: Database,
+  userId: string,
+  passwordHash: string,
+): Promise<void> {
+  await executeStatement(
+    database,
+    sql`UPDATE users SET password_hash = ${passwordHash} WHERE id = ${userId} AND deleted_at IS NULL`,
+  );
+}
+
+export async function updateEmail(
+  database: Database,
+  userId: string,
+  email: string,
+): Promise<void> {
+  await executeStatement(
+    database,
+    sql`
+      UPDATE users
+      SET email = ${email}, email_verified = false
+      WHERE id = ${userId} AND deleted_at IS NULL
+    `,
+  );
+}
+
+/** Does nothing if the user's address is no longer `email`. */
+export async function updateEmailVerified(
+  database: Database,
+  userId: string,
+  email: string,
+): Promise<void> {
+  await executeStatement(
+    database,
+    sql`UPDATE users SET email_verified = true WHERE id = ${userId} AND email = ${email}`,
   );
 }

@@ -1,17 +1,22 @@
 import { type Static, Type } from 'typebox';
-import { createTextSchema } from '../../http/schemas.ts';
+import {
+  createNullableSchema,
+  createTextSchema,
+  IdSchema,
+  TimestampSchema,
+} from '../../http/schemas.ts';
 import { AccountSchema } from '../users/schemas.ts';
 
 const CASE_INSENSITIVE = { transform: ['trim', 'toLowerCase'] };
 
-export const EmailSchema = Type.String({
+const EmailSchema = Type.String({
   ...CASE_INSENSITIVE,
   format: 'email',
   maxLength: 254,
   errorMessage: 'Enter an email address like sam@example.com.',
 });
 
-export const NewPasswordSchema = Type.String({ minLength: 8, maxLength: 128 });
+const NewPasswordSchema = Type.String({ minLength: 8, maxLength: 128 });
 
 export const CurrentPasswordSchema = Type.String({
   minLength: 1,
@@ -52,3 +57,48 @@ export const AuthResultSchema = Type.Object(
 );
 
 export type AuthResult = Static<typeof AuthResultSchema>;
+
+const CodeSchema = createTextSchema({
+  pattern: '^[0-9]([\\s-]?[0-9]){5}$',
+  errorMessage: 'Enter the 6 digits from the email.',
+});
+
+export const EmailVerificationBodySchema = Type.Object({ code: CodeSchema });
+
+export const EmailChangeBodySchema = Type.Object({
+  email: EmailSchema,
+  password: CurrentPasswordSchema,
+});
+
+export type EmailChangeBody = Static<typeof EmailChangeBodySchema>;
+
+export const PasswordChangeBodySchema = Type.Object({
+  password: CurrentPasswordSchema,
+  newPassword: NewPasswordSchema,
+});
+
+export type PasswordChangeBody = Static<typeof PasswordChangeBodySchema>;
+
+export const PasswordResetCodeBodySchema = Type.Object({ email: EmailSchema });
+
+export const PasswordResetBodySchema = Type.Object({
+  email: EmailSchema,
+  code: CodeSchema,
+  newPassword: NewPasswordSchema,
+  deviceName: DeviceNameSchema,
+});
+
+export type PasswordResetBody = Static<typeof PasswordResetBodySchema>;
+
+export const DeviceSchema = Type.Object(
+  {
+    id: IdSchema,
+    name: createNullableSchema(Type.String()),
+    isCurrent: Type.Boolean(),
+    signedInAt: TimestampSchema,
+    lastUsedAt: TimestampSchema,
+  },
+  { title: 'Device' },
+);
+
+export type Device = Static<typeof DeviceSchema>;

@@ -98,8 +98,11 @@ export async function signIn(
   return startSession(context, credentials.userId, body.deviceName);
 }
 
-export function signOut(context: Context, session: Session): Promise<void> {
-  return withTransaction(context.pool, transaction =>
+export async function signOut(
+  context: Context,
+  session: Session,
+): Promise<void> {
+  await withTransaction(context.pool, transaction =>
     revokeSessions(context, transaction, {
       userId: session.userId,
       onlyId: session.id,

@@ -7,6 +7,7 @@ import {
   sql,
 } from '../../database/query.ts';
 import type { Session } from '../../http/session.ts';
+import type { Device } from './schemas.ts';
 
 export interface SessionSelection {
   userId: string;
@@ -86,5 +87,24 @@ export async function deleteSessionsUsedBefore(
   await executeStatement(
     database,
     sql`DELETE FROM sessions WHERE last_used_at <= ${usedBefore}`,
+  );
+}
+
+/** The current session comes first, and then the most recently used. */
+export function selectDevices(
+  database: Database,
+  currentSession: Session,
+  rowLimit: number,
+): Promise<Device[]> {
+  return queryRows(
+    database,
+    sql`
+      SELECT id, device_name AS name, id = ${currentSession.id} AS is_current,
+        created_at AS signed_in_at, last_used_at
+      FROM sessions
+      WHERE user_id = ${currentSession.userId}
+      ORDER BY is_current DESC, last_used_at DESC
+      LIMIT ${rowLimit}
+    `,
   );
 }

@@ -61,17 +61,21 @@ export async function findSession(
   return session ?? null;
 }
 
-/** Deletes the selected sessions and closes their sockets on every process. */
+/** Deletes the selected sessions, closes their sockets on every process and returns their count. */
 export async function revokeSessions(
   context: Context,
   transaction: Transaction,
   selection: SessionSelection,
-): Promise<void> {
-  for (const { id } of await deleteSessions(transaction, selection)) {
+): Promise<number> {
+  const sessions = await deleteSessions(transaction, selection);
+
+  for (const { id } of sessions) {
     publishAfterCommit(context, transaction, 'session_revoked', {
       sessionId: id,
     });
   }
+
+  return sessions.length;
 }
 
 export function closeSessionSockets(

@@ -92,3 +92,40 @@ export async function isEitherBlocked(
 
   return isBlocked;
 }
+
+export async function updateBio(
+  database: Database,
+  userId: string,
+  bio: string,
+): Promise<void> {
+  await executeStatement(
+    database,
+    sql`UPDATE users SET bio = ${bio} WHERE id = ${userId}`,
+  );
+}
+
+export async function updateAvatar(
+  database: Database,
+  userId: string,
+  photoId: string | null,
+): Promise<void> {
+  await executeStatement(
+    database,
+    sql`UPDATE users SET avatar_id = ${photoId} WHERE id = ${userId}`,
+  );
+}
+
+/** The job that expires unattached uploads then deletes the photo's files. */
+export async function detachAvatar(
+  database: Database,
+  userId: string,
+): Promise<void> {
+  await executeStatement(
+    database,
+    sql`
+      UPDATE photos
+      SET is_attached = false
+      WHERE id = (SELECT avatar_id FROM users WHERE id = ${userId})
+    `,
+  );
+}

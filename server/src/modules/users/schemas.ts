@@ -2,9 +2,12 @@ import { type Static, Type } from 'typebox';
 import {
   createEnumSchema,
   createNullableSchema,
+  createTextSchema,
   IdSchema,
   TimestampSchema,
 } from '../../http/schemas.ts';
+import { PhotoUrlSchema } from '../media/schemas.ts';
+import { NOTIFICATION_TOPICS } from '../notifications/schemas.ts';
 
 const BadgeSchema = createEnumSchema(
   ['verified', 'fast_shipper', 'top_rated'],
@@ -48,3 +51,37 @@ export const AccountSchema = Type.Object(
 );
 
 export type Account = Static<typeof AccountSchema>;
+
+/** An absent field keeps its value. A null `avatarUrl` removes the photo. */
+export const ProfileBodySchema = Type.Object({
+  avatarUrl: Type.Optional(createNullableSchema(PhotoUrlSchema)),
+  bio: Type.Optional(createTextSchema({ maxLength: 300 })),
+});
+
+export type ProfileBody = Static<typeof ProfileBodySchema>;
+
+const NotificationTopicSchema = createEnumSchema(NOTIFICATION_TOPICS, {
+  title: 'NotificationTopic',
+});
+
+export const NotificationPreferencesSchema = Type.Object(
+  {
+    mutedPushTopics: Type.Array(NotificationTopicSchema),
+    mutedEmailTopics: Type.Array(NotificationTopicSchema),
+  },
+  { title: 'NotificationPreferences' },
+);
+
+export type NotificationPreferences = Static<
+  typeof NotificationPreferencesSchema
+>;
+
+export const NotificationPreferenceBodySchema = Type.Object({
+  channel: createEnumSchema(['push', 'email']),
+  topic: NotificationTopicSchema,
+  isEnabled: Type.Boolean(),
+});
+
+export type NotificationPreferenceBody = Static<
+  typeof NotificationPreferenceBodySchema
+>;
