@@ -37,3 +37,6 @@ body,
 #phone textarea {
   outline: none;
 }
+
+/* A phone's multiline input starts at one line and grows. */
+#phone textarea { field-sizing: content; }

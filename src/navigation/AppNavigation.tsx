@@ -44,7 +44,7 @@ export function AppNavigation({
         <BottomSheetModalProvider>
           <RootNavigator isSignedIn={isSignedIn} />
         </BottomSheetModalProvider>
-        {isSignedIn && isReady && <SignedInOverlay pendingLink={pendingLink} />}
+        {isSignedIn && isReady && <SignedInOverlay navigation={navigationRef} pendingLink={pendingLink} />}
       </OpenPathContext>
     </NavigationContainer>
   );

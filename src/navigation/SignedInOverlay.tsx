@@ -1,5 +1,7 @@
+import type { NavigationContainerRef } from '@react-navigation/native';
 import { type ReactElement, useContext, useEffect, useState } from 'react';
 import { useChatSync } from '../hooks/useChatSync';
+import { useDiscoverySync } from '../hooks/useDiscoverySync';
 import { useListingOptions } from '../hooks/useListingOptions';
 import { useNotificationSync } from '../hooks/useNotificationSync';
 import { useOrderSync } from '../hooks/useOrderSync';
@@ -7,15 +9,18 @@ import type { PushMessage } from '../services/PushService';
 import { useServices } from '../services/ServicesContext';
 import { pushSource } from '../shared/realtime/pushSource';
 import { PushBanner } from '../view/elements/PushBanner';
+import { isLinkShowing } from './links';
 import { OpenPathContext } from './OpenPathContext';
+import type { StackParamList } from './routes';
 import type { PendingLink } from './usePendingLink';
 
-/** Runs what outlives any one screen: live updates, push messages and incoming links. */
-export function SignedInOverlay({
-  pendingLink,
-}: {
+interface SignedInOverlayProps {
+  navigation: NavigationContainerRef<StackParamList>;
   pendingLink: PendingLink;
-}): ReactElement | null {
+}
+
+/** Runs what outlives any one screen: live updates, push messages and incoming links. */
+export function SignedInOverlay({ navigation, pendingLink }: SignedInOverlayProps): ReactElement | null {
   const { push } = useServices();
   const openPath = useContext(OpenPathContext);
   const [message, setMessage] = useState<PushMessage>();
@@ -24,9 +29,18 @@ export function SignedInOverlay({
   useNotificationSync();
   useOrderSync();
   useChatSync();
+  useDiscoverySync();
 
   useEffect(() => push.register(pushSource), [push]);
-  useEffect(() => push.onMessage(setMessage), [push]);
+  useEffect(
+    () =>
+      push.onMessage(newMessage => {
+        if (!isLinkShowing(navigation, newMessage.path)) {
+          setMessage(newMessage);
+        }
+      }),
+    [push, navigation],
+  );
   useEffect(() => push.onOpen(({ path }) => openPath(path)), [push, openPath]);
 
   useEffect(() => {

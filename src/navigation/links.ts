@@ -23,21 +23,18 @@ export function findLinkedRoute(
   );
 }
 
-/** Does nothing when the link names no screen, or the one that is showing. */
-export function openLink(
-  navigation: NavigationContainerRef<StackParamList>,
-  link: string,
-): void {
+export function isLinkShowing(navigation: NavigationContainerRef<StackParamList>, link: string): boolean {
   const route = findLinkedRoute(link);
   const currentRoute = navigation.getCurrentRoute();
 
-  if (
-    route &&
-    !(
-      route.name === currentRoute?.name &&
-      shallowEqual(route.params, currentRoute.params)
-    )
-  ) {
+  return route?.name === currentRoute?.name && shallowEqual(route?.params, currentRoute?.params);
+}
+
+/** Does nothing when the link names no screen, or the one that is showing. */
+export function openLink(navigation: NavigationContainerRef<StackParamList>, link: string): void {
+  const route = findLinkedRoute(link);
+
+  if (route && !isLinkShowing(navigation, link)) {
     navigation.dispatch(StackActions.push(route.name, route.params));
   }
 }

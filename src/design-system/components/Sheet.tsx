@@ -33,6 +33,8 @@ interface SheetProps extends SheetState {
   children: ReactNode;
   /** Keeps a constant height, for content that changes as the user types. */
   isTall?: boolean;
+  /** Stays visible under the scrolling content of a tall sheet. */
+  footer?: ReactNode;
 }
 
 const TALL_SNAP_POINTS = ['88%'];
@@ -55,8 +57,7 @@ export function Sheet({
   onClose,
   title,
   children,
-  isTall,
-}: SheetProps): ReactElement {
+  isTall, footer }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -131,6 +132,9 @@ export function Sheet({
           <IsInSheetContext value>{children}</IsInSheetContext>
         </View>
       </BottomSheetScrollView>
+      {Boolean(footer) && (
+        <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}>{footer}</View>
+      )}
     </BottomSheetModal>
   );
 }
@@ -158,5 +162,6 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.borderStrong,
   },
+  footer: { paddingTop: SPACING.md, paddingHorizontal: SCREEN_MARGIN, borderTopWidth: 1, borderColor: colors.border },
   content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN },
 }));

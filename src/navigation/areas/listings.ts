@@ -1,4 +1,5 @@
 import type { Item } from '../../shared/api/generatedApi';
+import { ItemDetailScreen } from '../../view/screens/item/ItemDetailScreen';
 import { MyItemsScreen } from '../../view/screens/myItems/MyItemsScreen';
 import { NotificationsScreen } from '../../view/screens/notifications/NotificationsScreen';
 import { EditListingScreen } from '../../view/screens/sell/EditListingScreen';
@@ -18,6 +19,7 @@ export type ListingsParamList = {
 export const LISTINGS_SCREENS = [
   defineScreen('Sell', SellScreen, { isModal: true }),
   defineScreen('EditListing', EditListingScreen, { isModal: true }),
+  defineScreen('ItemDetail', ItemDetailScreen, { path: 'items/:itemId' }),
   defineScreen('MyItems', MyItemsScreen),
   defineScreen('Notifications', NotificationsScreen, { path: 'notifications' }),
 ];

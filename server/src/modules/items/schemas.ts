@@ -146,7 +146,7 @@ export const ItemSchema = Type.Object(
 export type Item = Static<typeof ItemSchema>;
 
 const ItemActionSchema = createEnumSchema(
-  ['buy', 'offer', 'message', 'edit', 'reserve', 'unreserve', 'delete'],
+  ['buy', 'resume_checkout', 'offer', 'message', 'edit', 'reserve', 'unreserve', 'delete'],
   { title: 'ItemAction' },
 );
 
@@ -156,6 +156,8 @@ export const ItemDetailSchema = Type.Object(
   {
     ...ItemSchema.properties,
     seller: UserSchema,
+    orderId: createNullableSchema(
+ Type.String({ description: "The item's order, for its buyer and seller alone." })),
     availableActions: Type.Array(ItemActionSchema),
   },
   { title: 'ItemDetail' },

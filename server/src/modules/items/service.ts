@@ -27,6 +27,7 @@ import {
   updateListing,
 } from './queries.ts';
 import type { Item, ItemDetail, ListingBody } from './schemas.ts';
+import { selectViewerPurchase } from './viewerQueries.ts';
 
 declare module '../../jobs/jobTypes.ts' {
   interface JobPayloads {
@@ -67,10 +68,17 @@ export async function getItem(
     throw createNotFoundError('item');
   }
 
+  const purchase =
+    item.checkoutId && viewerId
+      ? await selectViewerPurchase(context.pool, item, viewerId)
+      : undefined;
+  const actions = getItemActions(item, viewerId);
+
   return {
     ...toItem(context, item),
     seller: await getUser(context, item.sellerId),
-    availableActions: getItemActions(item, viewerId),
+    orderId: purchase?.orderId ?? null,
+    availableActions: purchase?.hasOpenCheckout ? ['resume_checkout', ...actions] : actions,
   };
 }
 

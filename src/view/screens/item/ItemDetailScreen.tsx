@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import {
+  ActionBar,
+  Button,
+  Column,
+  createStylesHook,
+  Icon,
+  Notice,
+  RADIUS,
+  Row,
+  SCREEN_MARGIN,
+  SkeletonCards,
+  Text,
+} from '../../../design-system';
+import { useAccount } from '../../../hooks/useAccount';
+import type { ScreenProps } from '../../../navigation/routes';
+import { toApiError } from '../../../shared/api/apiError';
+import { type ItemDetail, useGetItemQuery } from '../../../shared/api/generatedApi';
+import { ErrorState } from '../../elements/ErrorState';
+import { ScrollScreen } from '../../elements/Screen';
+import { BuyerActions } from './BuyerActions';
+import { ItemFacts } from './ItemFacts';
+import { ItemSummary } from './ItemSummary';
+import { ItemToolbar } from './ItemToolbar';
+import { PANEL_OVERLAP, PhotoCarousel } from './PhotoCarousel';
+import { PublishedNotice } from './PublishedNotice';
+import { SellerActions } from './SellerActions';
+import { SellerCard } from './SellerCard';
+
+function ItemActions({ item }: { item: ItemDetail }): ReactElement {
+  const navigation = useNavigation();
+  const isOwnItem = item.sellerId === useAccount().id;
+  const { orderId } = item;
+
+  if (orderId) {
+    return <Button label="View order" onPress={() => navigation.navigate('OrderDetail', { orderId })} />;
+  }
+
+  return isOwnItem ? <SellerActions item={item} /> : <BuyerActions item={item} />;
+}
+
+export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>): ReactElement {
+  const styles = useStyles();
+  const { itemId, preview, isJustPublished } = route.params;
+  const { currentData: detail, error, isFetching, refetch } = useGetItemQuery({ id: itemId });
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(event => scrollOffset.set(event.contentOffset.y));
+  const item = detail ?? preview;
+  const failure = error && !isFetching ? toApiError(error) : undefined;
+
+  if (!item || failure?.status === 404) {
+    return (
+      <ScrollScreen>
+        {failure ? <ErrorState error={failure} onRetry={refetch} /> : <SkeletonCards heights={[400, 64, 48, 72]} />}
+      </ScrollScreen>
+    );
+  }
+
+  const pendingActions = failure ? (
+    <>
+      <Notice tone="warning" message={failure.message} />
+      <Button label="Retry" variant="secondary" onPress={refetch} />
+    </>
+  ) : (
+    <SkeletonCards heights={[52]} />
+  );
+
+  return (
+    <View style={styles.screen}>
+      <Animated.ScrollView onScroll={handleScroll} scrollEventThrottle={16}>
+        <PhotoCarousel item={item} />
+        <Column gap="lg" style={styles.panel}>
+          {isJustPublished && <PublishedNotice />}
+          <ItemSummary item={item} />
+          {item.description !== '' && (
+            <Text color="textSecondary" selectable>
+              {item.description}
+            </Text>
+          )}
+          {detail && <SellerCard item={detail} />}
+          {!detail && !failure && <SkeletonCards heights={[70]} />}
+          <Row gap="sm">
+            <Icon icon={ShieldCheck} size={18} color="success" />
+            <Text variant="caption" color="textSecondary">
+              The seller is paid only after the order arrives.
+            </Text>
+          </Row>
+          <ItemFacts item={item} />
+        </Column>
+      </Animated.ScrollView>
+      <ItemToolbar item={item} scrollOffset={scrollOffset} />
+      <ActionBar>{detail ? <ItemActions item={detail} /> : pendingActions}</ActionBar>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  screen: { flex: 1, backgroundColor: colors.card },
+  panel: {
+    marginTop: -PANEL_OVERLAP,
+    padding: SCREEN_MARGIN,
+    borderTopLeftRadius: RADIUS.hero,
+    borderTopRightRadius: RADIUS.hero,
+    backgroundColor: colors.card,
+  },
+}));

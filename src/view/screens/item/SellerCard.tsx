@@ -1,0 +1,51 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import {
+  Avatar,
+  Button,
+  Card,
+  Column,
+  createStylesHook,
+  Row,
+  SPACING,
+  Touchable,
+} from '../../../design-system';
+import { useOpenChat } from '../../../hooks/useOpenChat';
+import type { ItemDetail } from '../../../shared/api/generatedApi';
+import { BadgeChips } from '../../elements/BadgeChips';
+import { RatingSummary } from '../../elements/RatingSummary';
+import { Username } from '../../elements/Username';
+
+export function SellerCard({ item }: { item: ItemDetail }): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { openItemChat, isOpening } = useOpenChat();
+  const { seller } = item;
+
+  return (
+    <Card style={styles.card}>
+      <Row gap="sm">
+        <Touchable
+          role="link"
+          onPress={() => navigation.dispatch(StackActions.push('Profile', { userId: seller.id }))}
+          style={styles.link}
+        >
+          <Avatar name={seller.username} imageUrl={seller.avatarUrl} />
+          <Column isFlexible>
+            <Username user={seller} />
+            <RatingSummary user={seller} />
+          </Column>
+        </Touchable>
+        {item.availableActions.includes('message') && (
+          <Button label="Message" variant="secondary" size="small" isLoading={isOpening} onPress={() => openItemChat(item.id)} />
+        )}
+      </Row>
+      <BadgeChips badges={seller.badges} />
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  card: { padding: SPACING.md, gap: SPACING.xs, backgroundColor: colors.canvas },
+  link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+}));
