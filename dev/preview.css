@@ -39,4 +39,6 @@ body,
 }
 
 /* A phone's multiline input starts at one line and grows. */
-#phone textarea { field-sizing: content; }
+#phone textarea {
+  field-sizing: content;
+}

@@ -34,7 +34,11 @@ function stopChildren(): void {
 }
 
 /** Resolves when the process prints a line that matches `readyPattern`. Its exit stops the others. */
-function startProcess(args: string[], readyPattern: RegExp, cwd = '.'): Promise<void> {
+function startProcess(
+  args: string[],
+  readyPattern: RegExp,
+  cwd = '.',
+): Promise<void> {
   const child = spawn(process.execPath, args, {
     cwd,
     stdio: ['ignore', 'pipe', 'inherit'],
@@ -54,15 +58,24 @@ function startProcess(args: string[], readyPattern: RegExp, cwd = '.'): Promise<
   });
 
   return new Promise(resolve => {
-    createInterface(child.stdout).on('line', line => (readyPattern.test(line) ? resolve() : console.log(line)));
+    createInterface(child.stdout).on('line', line =>
+      readyPattern.test(line) ? resolve() : console.log(line),
+    );
   });
 }
 
 async function startServers(): Promise<void> {
-  await startProcess(['--import', 'tsx', 'dev/main.ts'], /^API listening/, 'server');
+  await startProcess(
+    ['--import', 'tsx', 'dev/main.ts'],
+    /^API listening/,
+    'server',
+  );
 
   await Promise.all([
-    startProcess(['node_modules/vite/bin/vite.js', '--config', 'dev/vite.config.mts'], /Local|Network/),
+    startProcess(
+      ['node_modules/vite/bin/vite.js', '--config', 'dev/vite.config.mts'],
+      /Local|Network/,
+    ),
     startProcess(
       [
         // Metro binds the first address of "localhost", and adb forwards to IPv4.
@@ -87,7 +100,9 @@ Rehang is running. Press Ctrl-C to stop.
 }
 
 if (!existsSync('server/node_modules')) {
-  exitWithMessage("The server's packages are missing. Run: npm ci --prefix server");
+  exitWithMessage(
+    "The server's packages are missing. Run: npm ci --prefix server",
+  );
 }
 
 for (const [variableName, port] of Object.entries(ports)) {

@@ -104,3 +104,27 @@ export const LISTING_OPTIONS = {
     maxPriceMinor: 500_000,
   },
 };
+
+export function createItemDetail(fields = {}) {
+  return createItem({
+    seller: createUser(),
+    orderId: null,
+    availableActions: ['buy', 'offer', 'message'],
+    ...fields,
+  });
+}
+
+export function createNotification(fields = {}) {
+  return {
+    id: '1',
+    type: 'order_paid',
+    title: 'You made a sale',
+    body: 'Post it by Friday.',
+    path: '/orders/1',
+    photo: null,
+    isPushEnabled: true,
+    isRead: false,
+    createdAt: '2027-01-08T09:00:00.000Z',
+    ...fields,
+  };
+}

@@ -1,11 +1,22 @@
 import { nanoid } from '@reduxjs/toolkit';
 import type { ReactElement } from 'react';
 import type { PermissionName } from '../../src/services/Permissions';
-import { getPermissionStatus, setPermissionStatus } from '../services/permissions';
+import {
+  getPermissionStatus,
+  setPermissionStatus,
+} from '../services/permissions';
 
-const PERMISSION_NAMES: PermissionName[] = ['camera', 'microphone', 'notifications'];
+const PERMISSION_NAMES: PermissionName[] = [
+  'camera',
+  'microphone',
+  'notifications',
+];
 
-export function DeviceSection({ getAppWindow }: { getAppWindow(): Window | null | undefined }): ReactElement {
+export function DeviceSection({
+  getAppWindow,
+}: {
+  getAppWindow(): Window | null | undefined;
+}): ReactElement {
   function emitAlert(): void {
     getAppWindow()?.fakePushService.emitMessage({
       id: nanoid(),
@@ -24,7 +35,12 @@ export function DeviceSection({ getAppWindow }: { getAppWindow(): Window | null 
             <input
               type="checkbox"
               defaultChecked={getPermissionStatus(name) === 'denied'}
-              onChange={event => setPermissionStatus(name, event.target.checked ? 'denied' : 'granted')}
+              onChange={event =>
+                setPermissionStatus(
+                  name,
+                  event.target.checked ? 'denied' : 'granted',
+                )
+              }
             />
             Deny {name}
           </label>

@@ -15,10 +15,16 @@ export function LoginSection({ onSwitch }: { onSwitch(): void }): ReactElement {
   const logins = usePolledRoute<Login[]>('/dev/logins');
 
   async function switchUser({ username, password }: Login): Promise<void> {
-    const { data } = await devApi.post<{ token: string }>('/auth/login', { username, password });
+    const { data } = await devApi.post<{ token: string }>('/auth/login', {
+      username,
+      password,
+    });
 
     Object.keys(localStorage)
-      .filter(key => key.startsWith('rehang.state.') && !DEVICE_STATE_PATTERN.test(key))
+      .filter(
+        key =>
+          key.startsWith('rehang.state.') && !DEVICE_STATE_PATTERN.test(key),
+      )
       .forEach(key => localStorage.removeItem(key));
     await tokenStorage.setToken(data.token);
     onSwitch();
@@ -35,7 +41,11 @@ export function LoginSection({ onSwitch }: { onSwitch(): void }): ReactElement {
           </button>
         ))}
       </div>
-      <p>{logins ? `Each has the password ${logins[0]?.password}.` : 'The API is not answering.'}</p>
+      <p>
+        {logins
+          ? `Each has the password ${logins[0]?.password}.`
+          : 'The API is not answering.'}
+      </p>
     </section>
   );
 }

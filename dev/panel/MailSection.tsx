@@ -4,7 +4,10 @@ import { usePolledRoute } from './devApi';
 const VISIBLE_EMAIL_COUNT = 20;
 
 export function MailSection(): ReactElement {
-  const emails = usePolledRoute<{ to: string; subject: string; text: string }[]>('/dev/emails') ?? [];
+  const emails =
+    usePolledRoute<{ to: string; subject: string; text: string }[]>(
+      '/dev/emails',
+    ) ?? [];
   const rows = emails.map(({ to, subject, text }, index) => (
     <li key={index}>
       <details>

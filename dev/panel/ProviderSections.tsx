@@ -16,7 +16,12 @@ interface EventSectionProps {
   labelsByEventType: Record<string, string>;
 }
 
-function EventSection({ title, emptyText, rows, labelsByEventType }: EventSectionProps): ReactElement {
+function EventSection({
+  title,
+  emptyText,
+  rows,
+  labelsByEventType,
+}: EventSectionProps): ReactElement {
   return (
     <section>
       <h2>{title}</h2>
@@ -28,7 +33,11 @@ function EventSection({ title, emptyText, rows, labelsByEventType }: EventSectio
               {label} <small>{status}</small>
             </span>
             {Object.entries(labelsByEventType).map(([type, eventLabel]) => (
-              <button key={type} disabled={type === status} onClick={() => devApi.post(`${path}/events`, { type })}>
+              <button
+                key={type}
+                disabled={type === status}
+                onClick={() => devApi.post(`${path}/events`, { type })}
+              >
                 {eventLabel}
               </button>
             ))}
@@ -40,7 +49,10 @@ function EventSection({ title, emptyText, rows, labelsByEventType }: EventSectio
 }
 
 export function CourierSection(): ReactElement {
-  const shipments = usePolledRoute<{ trackingNo: string; status: string; description: string }[]>('/dev/shipments');
+  const shipments =
+    usePolledRoute<
+      { trackingNo: string; status: string; description: string }[]
+    >('/dev/shipments');
 
   return (
     <EventSection
@@ -59,7 +71,10 @@ export function CourierSection(): ReactElement {
 }
 
 export function PayoutSection(): ReactElement {
-  const payouts = usePolledRoute<{ id: string; amountMinor: number; status: string }[]>('/dev/payouts');
+  const payouts =
+    usePolledRoute<{ id: string; amountMinor: number; status: string }[]>(
+      '/dev/payouts',
+    );
 
   return (
     <EventSection

@@ -13,10 +13,19 @@ export function Workbench(): ReactElement {
   return (
     <main className="workbench">
       <div className="bezel">
-        <iframe ref={frameRef} title="Rehang" src={location.href} allow="camera; microphone; clipboard-write" />
+        <iframe
+          ref={frameRef}
+          title="Rehang"
+          src={location.href}
+          allow="camera; microphone; clipboard-write"
+        />
       </div>
       <aside aria-label="Dev panel">
-        <LoginSection onSwitch={() => frameRef.current?.contentWindow?.location.replace('/')} />
+        <LoginSection
+          onSwitch={() =>
+            frameRef.current?.contentWindow?.location.replace('/')
+          }
+        />
         <CourierSection />
         <ClockSection />
         <DeviceSection getAppWindow={() => frameRef.current?.contentWindow} />

@@ -44,7 +44,12 @@ export function AppNavigation({
         <BottomSheetModalProvider>
           <RootNavigator isSignedIn={isSignedIn} />
         </BottomSheetModalProvider>
-        {isSignedIn && isReady && <SignedInOverlay navigation={navigationRef} pendingLink={pendingLink} />}
+        {isSignedIn && isReady && (
+          <SignedInOverlay
+            navigation={navigationRef}
+            pendingLink={pendingLink}
+          />
+        )}
       </OpenPathContext>
     </NavigationContainer>
   );

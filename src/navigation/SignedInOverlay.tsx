@@ -20,7 +20,10 @@ interface SignedInOverlayProps {
 }
 
 /** Runs what outlives any one screen: live updates, push messages and incoming links. */
-export function SignedInOverlay({ navigation, pendingLink }: SignedInOverlayProps): ReactElement | null {
+export function SignedInOverlay({
+  navigation,
+  pendingLink,
+}: SignedInOverlayProps): ReactElement | null {
   const { push } = useServices();
   const openPath = useContext(OpenPathContext);
   const [message, setMessage] = useState<PushMessage>();

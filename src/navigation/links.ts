@@ -23,15 +23,24 @@ export function findLinkedRoute(
   );
 }
 
-export function isLinkShowing(navigation: NavigationContainerRef<StackParamList>, link: string): boolean {
+export function isLinkShowing(
+  navigation: NavigationContainerRef<StackParamList>,
+  link: string,
+): boolean {
   const route = findLinkedRoute(link);
   const currentRoute = navigation.getCurrentRoute();
 
-  return route?.name === currentRoute?.name && shallowEqual(route?.params, currentRoute?.params);
+  return (
+    route?.name === currentRoute?.name &&
+    shallowEqual(route?.params, currentRoute?.params)
+  );
 }
 
 /** Does nothing when the link names no screen, or the one that is showing. */
-export function openLink(navigation: NavigationContainerRef<StackParamList>, link: string): void {
+export function openLink(
+  navigation: NavigationContainerRef<StackParamList>,
+  link: string,
+): void {
   const route = findLinkedRoute(link);
 
   if (route && !isLinkShowing(navigation, link)) {

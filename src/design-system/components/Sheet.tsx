@@ -57,7 +57,9 @@ export function Sheet({
   onClose,
   title,
   children,
-  isTall, footer }: SheetProps): ReactElement {
+  isTall,
+  footer,
+}: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -133,7 +135,11 @@ export function Sheet({
         </View>
       </BottomSheetScrollView>
       {Boolean(footer) && (
-        <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}>{footer}</View>
+        <View
+          style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}
+        >
+          {footer}
+        </View>
       )}
     </BottomSheetModal>
   );
@@ -162,6 +168,11 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.borderStrong,
   },
-  footer: { paddingTop: SPACING.md, paddingHorizontal: SCREEN_MARGIN, borderTopWidth: 1, borderColor: colors.border },
+  footer: {
+    paddingTop: SPACING.md,
+    paddingHorizontal: SCREEN_MARGIN,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
   content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN },
 }));

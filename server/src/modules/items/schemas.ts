@@ -146,7 +146,16 @@ export const ItemSchema = Type.Object(
 export type Item = Static<typeof ItemSchema>;
 
 const ItemActionSchema = createEnumSchema(
-  ['buy', 'resume_checkout', 'offer', 'message', 'edit', 'reserve', 'unreserve', 'delete'],
+  [
+    'buy',
+    'resume_checkout',
+    'offer',
+    'message',
+    'edit',
+    'reserve',
+    'unreserve',
+    'delete',
+  ],
   { title: 'ItemAction' },
 );
 
@@ -157,7 +166,10 @@ export const ItemDetailSchema = Type.Object(
     ...ItemSchema.properties,
     seller: UserSchema,
     orderId: createNullableSchema(
- Type.String({ description: "The item's order, for its buyer and seller alone." })),
+      Type.String({
+        description: "The item's order, for its buyer and seller alone.",
+      }),
+    ),
     availableActions: Type.Array(ItemActionSchema),
   },
   { title: 'ItemDetail' },

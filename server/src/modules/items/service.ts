@@ -78,7 +78,9 @@ export async function getItem(
     ...toItem(context, item),
     seller: await getUser(context, item.sellerId),
     orderId: purchase?.orderId ?? null,
-    availableActions: purchase?.hasOpenCheckout ? ['resume_checkout', ...actions] : actions,
+    availableActions: purchase?.hasOpenCheckout
+      ? ['resume_checkout', ...actions]
+      : actions,
   };
 }
 

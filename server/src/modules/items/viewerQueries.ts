@@ -1,4 +1,9 @@
-import { type Database, prepareStatement, queryRow, sql } from '../../database/query.ts';
+import {
+  type Database,
+  prepareStatement,
+  queryRow,
+  sql,
+} from '../../database/query.ts';
 import type { ItemRow } from './queries.ts';
 
 /** The viewer's part in the purchase that holds an item. */

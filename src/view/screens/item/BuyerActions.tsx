@@ -20,7 +20,15 @@ export function BuyerActions({ item }: { item: ItemDetail }): ReactElement {
   }
 
   if (!actions.includes('buy')) {
-    return <Button label={item.displayStatus === 'sold' ? 'Sold' : 'Not for sale right now'} isDisabled onPress={openCheckout} />;
+    return (
+      <Button
+        label={
+          item.displayStatus === 'sold' ? 'Sold' : 'Not for sale right now'
+        }
+        isDisabled
+        onPress={openCheckout}
+      />
+    );
   }
 
   return (
@@ -37,9 +45,20 @@ export function BuyerActions({ item }: { item: ItemDetail }): ReactElement {
       )}
       <Row gap="sm">
         {actions.includes('offer') && (
-          <Button label="Make an offer" variant="secondary" isFlexible isDisabled={!isOnline} onPress={offerSheet.open} />
+          <Button
+            label="Make an offer"
+            variant="secondary"
+            isFlexible
+            isDisabled={!isOnline}
+            onPress={offerSheet.open}
+          />
         )}
-        <Button label="Buy" isFlexible isDisabled={!isOnline} onPress={openCheckout} />
+        <Button
+          label="Buy"
+          isFlexible
+          isDisabled={!isOnline}
+          onPress={openCheckout}
+        />
       </Row>
       <MakeOfferSheet {...offerSheet} item={item} />
     </>

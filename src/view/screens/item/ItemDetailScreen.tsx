@@ -2,7 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedScrollHandler,
+  useSharedValue,
+} from 'react-native-reanimated';
 import {
   ActionBar,
   Button,
@@ -19,7 +22,10 @@ import {
 import { useAccount } from '../../../hooks/useAccount';
 import type { ScreenProps } from '../../../navigation/routes';
 import { toApiError } from '../../../shared/api/apiError';
-import { type ItemDetail, useGetItemQuery } from '../../../shared/api/generatedApi';
+import {
+  type ItemDetail,
+  useGetItemQuery,
+} from '../../../shared/api/generatedApi';
 import { ErrorState } from '../../elements/ErrorState';
 import { ScrollScreen } from '../../elements/Screen';
 import { BuyerActions } from './BuyerActions';
@@ -37,25 +43,47 @@ function ItemActions({ item }: { item: ItemDetail }): ReactElement {
   const { orderId } = item;
 
   if (orderId) {
-    return <Button label="View order" onPress={() => navigation.navigate('OrderDetail', { orderId })} />;
+    return (
+      <Button
+        label="View order"
+        onPress={() => navigation.navigate('OrderDetail', { orderId })}
+      />
+    );
   }
 
-  return isOwnItem ? <SellerActions item={item} /> : <BuyerActions item={item} />;
+  return isOwnItem ? (
+    <SellerActions item={item} />
+  ) : (
+    <BuyerActions item={item} />
+  );
 }
 
-export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>): ReactElement {
+export function ItemDetailScreen({
+  route,
+}: ScreenProps<'ItemDetail'>): ReactElement {
   const styles = useStyles();
   const { itemId, preview, isJustPublished } = route.params;
-  const { currentData: detail, error, isFetching, refetch } = useGetItemQuery({ id: itemId });
+  const {
+    currentData: detail,
+    error,
+    isFetching,
+    refetch,
+  } = useGetItemQuery({ id: itemId });
   const scrollOffset = useSharedValue(0);
-  const handleScroll = useAnimatedScrollHandler(event => scrollOffset.set(event.contentOffset.y));
+  const handleScroll = useAnimatedScrollHandler(event =>
+    scrollOffset.set(event.contentOffset.y),
+  );
   const item = detail ?? preview;
   const failure = error && !isFetching ? toApiError(error) : undefined;
 
   if (!item || failure?.status === 404) {
     return (
       <ScrollScreen>
-        {failure ? <ErrorState error={failure} onRetry={refetch} /> : <SkeletonCards heights={[400, 64, 48, 72]} />}
+        {failure ? (
+          <ErrorState error={failure} onRetry={refetch} />
+        ) : (
+          <SkeletonCards heights={[400, 64, 48, 72]} />
+        )}
       </ScrollScreen>
     );
   }
@@ -93,7 +121,9 @@ export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>): ReactEle
         </Column>
       </Animated.ScrollView>
       <ItemToolbar item={item} scrollOffset={scrollOffset} />
-      <ActionBar>{detail ? <ItemActions item={detail} /> : pendingActions}</ActionBar>
+      <ActionBar>
+        {detail ? <ItemActions item={detail} /> : pendingActions}
+      </ActionBar>
     </View>
   );
 }

@@ -6,7 +6,10 @@ import { formatDay } from '../../../shared/utils/dates';
 import { CATEGORY_LABELS } from '../../../shared/utils/itemLabels';
 import { joinDetails } from '../../../shared/utils/text';
 
-function formatLabels(values: (string | null)[], options: VocabularyOption[] = []): string {
+function formatLabels(
+  values: (string | null)[],
+  options: VocabularyOption[] = [],
+): string {
   return options
     .filter(option => values.includes(option.value))
     .map(option => option.label)
@@ -16,7 +19,10 @@ function formatLabels(values: (string | null)[], options: VocabularyOption[] = [
 export function ItemFacts({ item }: { item: Item }): ReactElement {
   const options = useListingOptions().currentData;
   const facts = {
-    Category: joinDetails([CATEGORY_LABELS[item.category], formatLabels([item.itemType], options?.itemTypes)]),
+    Category: joinDetails([
+      CATEGORY_LABELS[item.category],
+      formatLabels([item.itemType], options?.itemTypes),
+    ]),
     Department: formatLabels([item.department], options?.departments),
     Colour: formatLabels([item.colour], options?.colours),
     Material: formatLabels([item.material], options?.materials),

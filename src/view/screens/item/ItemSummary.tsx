@@ -1,10 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
-import { Chip, Column, Row, SPACING, Tag, Text, type Tone, useSheet } from '../../../design-system';
+import {
+  Chip,
+  Column,
+  Row,
+  SPACING,
+  Tag,
+  Text,
+  type Tone,
+  useSheet,
+} from '../../../design-system';
 import { useAccount } from '../../../hooks/useAccount';
 import type { DisplayStatus, Item } from '../../../shared/api/generatedApi';
-import { CONDITION_LABELS, ITEM_STATUS_LABELS } from '../../../shared/utils/itemLabels';
+import {
+  CONDITION_LABELS,
+  ITEM_STATUS_LABELS,
+} from '../../../shared/utils/itemLabels';
 import { formatPrice } from '../../../shared/utils/price';
 import { joinDetails } from '../../../shared/utils/text';
 import { PriceSheet } from './PriceSheet';
@@ -21,12 +33,18 @@ export function ItemSummary({ item }: { item: Item }): ReactElement {
   const priceSheet = useSheet();
   const isOwnItem = item.sellerId === useAccount().id;
   const { brand, displayStatus } = item;
-  const details = joinDetails([item.size, item.condition && CONDITION_LABELS[item.condition]]);
+  const details = joinDetails([
+    item.size,
+    item.condition && CONDITION_LABELS[item.condition],
+  ]);
 
   return (
     <Column gap="xs">
       {(isOwnItem || displayStatus !== 'active') && (
-        <Tag label={ITEM_STATUS_LABELS[displayStatus]} tone={STATUS_TONES[displayStatus]} />
+        <Tag
+          label={ITEM_STATUS_LABELS[displayStatus]}
+          tone={STATUS_TONES[displayStatus]}
+        />
       )}
       <Text role="heading" variant="title">
         {item.title}
@@ -38,7 +56,13 @@ export function ItemSummary({ item }: { item: Item }): ReactElement {
               role="link"
               variant="label"
               color="link"
-              onPress={() => navigation.navigate('Tabs', { screen: 'Search', params: { brand } }, { pop: true })}
+              onPress={() =>
+                navigation.navigate(
+                  'Tabs',
+                  { screen: 'Search', params: { brand } },
+                  { pop: true },
+                )
+              }
             >
               {brand}
             </Text>

@@ -3,9 +3,19 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { interpolate, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, {
+  interpolate,
+  type SharedValue,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStylesHook, IconButton, Row, SCREEN_MARGIN, SPACING } from '../../../design-system';
+import {
+  createStylesHook,
+  IconButton,
+  Row,
+  SCREEN_MARGIN,
+  SPACING,
+} from '../../../design-system';
 import { useAccount } from '../../../hooks/useAccount';
 import type { Item } from '../../../shared/api/generatedApi';
 import { useReportSheet } from '../../elements/useReportSheet';
@@ -17,7 +27,10 @@ interface ItemToolbarProps {
 }
 
 /** Floats over the photo, and turns solid once the details scroll under it. */
-export function ItemToolbar({ item, scrollOffset }: ItemToolbarProps): ReactElement {
+export function ItemToolbar({
+  item,
+  scrollOffset,
+}: ItemToolbarProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
@@ -25,13 +38,28 @@ export function ItemToolbar({ item, scrollOffset }: ItemToolbarProps): ReactElem
   const isOwnItem = item.sellerId === useAccount().id;
   const solidOffset = useCarouselHeight() - top - 100;
   const backgroundStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(scrollOffset.get(), [solidOffset - 60, solidOffset], [0, 1], 'clamp'),
+    opacity: interpolate(
+      scrollOffset.get(),
+      [solidOffset - 60, solidOffset],
+      [0, 1],
+      'clamp',
+    ),
   }));
 
   return (
-    <Row justify="space-between" style={[styles.toolbar, { paddingTop: top + SPACING.sm }]}>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.background, backgroundStyle]} />
-      <IconButton icon={ChevronLeft} accessibilityLabel="Back" variant="photo" onPress={navigation.goBack} />
+    <Row
+      justify="space-between"
+      style={[styles.toolbar, { paddingTop: top + SPACING.sm }]}
+    >
+      <Animated.View
+        style={[StyleSheet.absoluteFill, styles.background, backgroundStyle]}
+      />
+      <IconButton
+        icon={ChevronLeft}
+        accessibilityLabel="Back"
+        variant="photo"
+        onPress={navigation.goBack}
+      />
       {!isOwnItem && (
         <IconButton
           icon={Flag}

@@ -1,6 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { createStylesHook, RADIUS, Row, SCREEN_MARGIN, SPACING } from '../../../design-system';
+import {
+  createStylesHook,
+  RADIUS,
+  Row,
+  SCREEN_MARGIN,
+  SPACING,
+} from '../../../design-system';
 import { useServices } from '../../../services/ServicesContext';
 import type { Item } from '../../../shared/api/generatedApi';
 import { FavouriteButton } from '../../elements/FavouriteButton';
@@ -33,21 +39,32 @@ export function PhotoCarousel({ item }: { item: Item }): ReactElement {
             onPress={() => setGalleryIndex(photoIndex)}
             style={styles.fill}
           >
-            <PhotoView photo={photo} size="detail" style={StyleSheet.absoluteFill} />
+            <PhotoView
+              photo={photo}
+              size="detail"
+              style={StyleSheet.absoluteFill}
+            />
           </Pressable>
         ))}
       </Pager>
       {photos.length > 1 && (
         <Row aria-hidden gap="xs" style={styles.dots}>
           {photos.map((photo, photoIndex) => (
-            <View key={photo.id} style={[styles.dot, photoIndex === index && styles.currentDot]} />
+            <View
+              key={photo.id}
+              style={[styles.dot, photoIndex === index && styles.currentDot]}
+            />
           ))}
         </Row>
       )}
       <View style={styles.favourite}>
         <FavouriteButton item={item} />
       </View>
-      <PhotoGallery photos={photos} openIndex={galleryIndex} onClose={() => setGalleryIndex(undefined)} />
+      <PhotoGallery
+        photos={photos}
+        openIndex={galleryIndex}
+        onClose={() => setGalleryIndex(undefined)}
+      />
     </View>
   );
 }
@@ -63,7 +80,17 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.scrim,
   },
-  dot: { width: 6, height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.onHero, opacity: 0.6 },
+  dot: {
+    width: 6,
+    height: 6,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.onHero,
+    opacity: 0.6,
+  },
   currentDot: { width: 16, opacity: 1 },
-  favourite: { position: 'absolute', right: SCREEN_MARGIN, bottom: PANEL_OVERLAP + SPACING.xs },
+  favourite: {
+    position: 'absolute',
+    right: SCREEN_MARGIN,
+    bottom: PANEL_OVERLAP + SPACING.xs,
+  },
 }));

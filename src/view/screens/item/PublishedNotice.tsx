@@ -2,7 +2,15 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { nanoid } from '@reduxjs/toolkit';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
-import { Button, createStylesHook, Icon, RADIUS, Row, SPACING, Text } from '../../../design-system';
+import {
+  Button,
+  createStylesHook,
+  Icon,
+  RADIUS,
+  Row,
+  SPACING,
+  Text,
+} from '../../../design-system';
 
 export function PublishedNotice(): ReactElement {
   const styles = useStyles();
@@ -18,7 +26,11 @@ export function PublishedNotice(): ReactElement {
         label="List another"
         variant="secondary"
         size="small"
-        onPress={() => navigation.dispatch(StackActions.replace('Sell', { draftId: nanoid() }))}
+        onPress={() =>
+          navigation.dispatch(
+            StackActions.replace('Sell', { draftId: nanoid() }),
+          )
+        }
       />
     </Row>
   );

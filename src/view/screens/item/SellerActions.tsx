@@ -1,9 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { Button, ConfirmSheet, IconButton, Row, showToast, Text, useSheet } from '../../../design-system';
+import {
+  Button,
+  ConfirmSheet,
+  IconButton,
+  Row,
+  showToast,
+  Text,
+  useSheet,
+} from '../../../design-system';
 import { getErrorMessage, toApiError } from '../../../shared/api/apiError';
-import { type ItemDetail, useRemoveItemMutation, useUnreserveItemMutation } from '../../../shared/api/generatedApi';
+import {
+  type ItemDetail,
+  useRemoveItemMutation,
+  useUnreserveItemMutation,
+} from '../../../shared/api/generatedApi';
 import { ReserveSheet } from '../../elements/ReserveSheet';
 
 export function SellerActions({ item }: { item: ItemDetail }): ReactElement {
@@ -30,20 +42,41 @@ export function SellerActions({ item }: { item: ItemDetail }): ReactElement {
   if (!availableActions.includes('edit')) {
     return (
       <Text variant="detail" color="textSecondary" align="center">
-        {item.displayStatus === 'removed' ? 'This listing has been removed.' : 'Someone is paying for this right now.'}
+        {item.displayStatus === 'removed'
+          ? 'This listing has been removed.'
+          : 'Someone is paying for this right now.'}
       </Text>
     );
   }
 
   return (
     <Row gap="sm">
-      <IconButton icon={Trash} accessibilityLabel="Delete" onPress={deleteSheet.open} />
+      <IconButton
+        icon={Trash}
+        accessibilityLabel="Delete"
+        onPress={deleteSheet.open}
+      />
       {availableActions.includes('unreserve') ? (
-        <Button label="Unreserve" variant="secondary" isFlexible isLoading={unreserveRequest.isLoading} onPress={endReservation} />
+        <Button
+          label="Unreserve"
+          variant="secondary"
+          isFlexible
+          isLoading={unreserveRequest.isLoading}
+          onPress={endReservation}
+        />
       ) : (
-        <Button label="Mark reserved" variant="secondary" isFlexible onPress={reserveSheet.open} />
+        <Button
+          label="Mark reserved"
+          variant="secondary"
+          isFlexible
+          onPress={reserveSheet.open}
+        />
       )}
-      <Button label="Edit" isFlexible onPress={() => navigation.navigate('EditListing', { itemId: id })} />
+      <Button
+        label="Edit"
+        isFlexible
+        onPress={() => navigation.navigate('EditListing', { itemId: id })}
+      />
       <ReserveSheet {...reserveSheet} itemId={id} />
       <ConfirmSheet
         {...deleteSheet}

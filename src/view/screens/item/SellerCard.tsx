@@ -27,7 +27,11 @@ export function SellerCard({ item }: { item: ItemDetail }): ReactElement {
       <Row gap="sm">
         <Touchable
           role="link"
-          onPress={() => navigation.dispatch(StackActions.push('Profile', { userId: seller.id }))}
+          onPress={() =>
+            navigation.dispatch(
+              StackActions.push('Profile', { userId: seller.id }),
+            )
+          }
           style={styles.link}
         >
           <Avatar name={seller.username} imageUrl={seller.avatarUrl} />
@@ -37,7 +41,13 @@ export function SellerCard({ item }: { item: ItemDetail }): ReactElement {
           </Column>
         </Touchable>
         {item.availableActions.includes('message') && (
-          <Button label="Message" variant="secondary" size="small" isLoading={isOpening} onPress={() => openItemChat(item.id)} />
+          <Button
+            label="Message"
+            variant="secondary"
+            size="small"
+            isLoading={isOpening}
+            onPress={() => openItemChat(item.id)}
+          />
         )}
       </Row>
       <BadgeChips badges={seller.badges} />
@@ -46,6 +56,15 @@ export function SellerCard({ item }: { item: ItemDetail }): ReactElement {
 }
 
 const useStyles = createStylesHook(colors => ({
-  card: { padding: SPACING.md, gap: SPACING.xs, backgroundColor: colors.canvas },
-  link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  card: {
+    padding: SPACING.md,
+    gap: SPACING.xs,
+    backgroundColor: colors.canvas,
+  },
+  link: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
 }));

@@ -1,0 +1,62 @@
+import { expect, test } from '@jest/globals';
+import { screen } from '@testing-library/react-native';
+import { createItem, createItemDetail } from '../../../support/fixtures';
+import { mockApi, navigationRef, pressButton, renderScreen, setOnline } from '../../../support/renderApp';
+
+function renderItem(fields = {}) {
+  mockApi.onGet('/items/10').reply(200, createItemDetail(fields));
+  return renderScreen('ItemDetail', { itemId: '10' });
+}
+
+test("the list's copy paints before the server answers", async () => {
+  mockApi.onGet('/items/10').reply(() => new Promise(() => {}));
+
+  await renderScreen('ItemDetail', { itemId: '10', preview: createItem() });
+
+  expect(screen.getByText('£16.29 delivered')).toBeOnTheScreen();
+});
+
+test('Buy opens Checkout for the item', async () => {
+  await renderItem();
+
+  await pressButton('Buy');
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'Checkout', params: { itemIds: ['10'] } });
+});
+
+test('Buy is disabled offline', async () => {
+  await renderItem();
+
+  await setOnline(false);
+
+  expect(screen.getByRole('button', { name: 'Buy' })).toBeDisabled();
+});
+
+test('a sold item cannot be bought', async () => {
+  await renderItem({ displayStatus: 'sold', availableActions: ['message'] });
+
+  expect(screen.getByRole('button', { name: 'Sold' })).toBeDisabled();
+});
+
+test('the seller confirms before deleting', async () => {
+  await renderItem({ sellerId: '1', availableActions: ['edit', 'reserve', 'delete'] });
+
+  await pressButton('Delete');
+  await pressButton('Delete listing');
+
+  expect(mockApi.history.delete).toMatchObject([{ url: '/items/10' }]);
+});
+
+test('a photo opens the zoomable gallery', async () => {
+  await renderItem();
+
+  await pressButton('Zoom photo 1 of 1');
+
+  expect(screen.getByRole('button', { name: 'Close photos' })).toBeOnTheScreen();
+});
+
+test('a removed item says so instead of showing its stale copy', async () => {
+  await renderScreen('ItemDetail', { itemId: '10', preview: createItem() });
+
+  expect(screen.getByText('No longer here')).toBeOnTheScreen();
+});
