@@ -10,7 +10,7 @@ CREATE TABLE report_cases (
   report_count integer NOT NULL DEFAULT 0,
   created_at timestamptz NOT NULL,
   decision text CHECK (decision IN ('dismiss', 'remove', 'suspend')),
-  decision_reason text,
+  decision_reason text NOT NULL DEFAULT '',
   decided_at timestamptz,
   CHECK ((decision IS NULL) = (decided_at IS NULL))
 );

@@ -1222,6 +1222,97 @@ const injectedRtkApi = api
           invalidatesTags: ["Moderation"],
         },
       ),
+      listOpenCases: build.query<ListOpenCasesApiResponse, ListOpenCasesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/moderation/cases`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+              queue: queryArg.queue,
+            },
+          }),
+          providesTags: ["Moderation"],
+        },
+      ),
+      getCase: build.query<GetCaseApiResponse, GetCaseApiArg>({
+        query: (queryArg) => ({
+          url: `/moderation/cases/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["Moderation"],
+      }),
+      decideCase: build.mutation<DecideCaseApiResponse, DecideCaseApiArg>({
+        query: (queryArg) => ({
+          url: `/moderation/cases/${encodeURIComponent(String(queryArg.id))}/decision`,
+          method: "POST",
+          body: queryArg.caseDecisionBody,
+        }),
+        invalidatesTags: ["Moderation", "Items", "Reviews", "Users"],
+      }),
+      getQueueCounts: build.query<
+        GetQueueCountsApiResponse,
+        GetQueueCountsApiArg
+      >({
+        query: () => ({ url: `/moderation/queue-counts` }),
+        providesTags: ["Moderation"],
+      }),
+      listOpenFlags: build.query<ListOpenFlagsApiResponse, ListOpenFlagsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/moderation/flags`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+            },
+          }),
+          providesTags: ["Moderation"],
+        },
+      ),
+      resolveFlag: build.mutation<ResolveFlagApiResponse, ResolveFlagApiArg>({
+        query: (queryArg) => ({
+          url: `/moderation/flags/${encodeURIComponent(String(queryArg.id))}/resolve`,
+          method: "POST",
+          body: queryArg.reasonBody,
+        }),
+        invalidatesTags: ["Moderation"],
+      }),
+      listSuspensions: build.query<
+        ListSuspensionsApiResponse,
+        ListSuspensionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/suspensions`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Moderation"],
+      }),
+      liftSuspension: build.mutation<
+        LiftSuspensionApiResponse,
+        LiftSuspensionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/suspensions/${encodeURIComponent(String(queryArg.id))}/lift`,
+          method: "POST",
+          body: queryArg.reasonBody,
+        }),
+        invalidatesTags: ["Moderation"],
+      }),
+      listAuditEntries: build.query<
+        ListAuditEntriesApiResponse,
+        ListAuditEntriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/audit-log`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Moderation"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -1955,6 +2046,62 @@ export type CreateReportApiResponse = unknown;
 export type CreateReportApiArg = {
   reportBody: ReportBody;
 };
+export type ListOpenCasesApiResponse = /** status 200 Default Response */ {
+  items: CaseSummary[];
+  nextCursor: string | null;
+};
+export type ListOpenCasesApiArg = {
+  cursor?: string;
+  limit?: number;
+  queue: CaseQueue;
+};
+export type GetCaseApiResponse = /** status 200 Default Response */ ReportCase;
+export type GetCaseApiArg = {
+  id: string;
+};
+export type DecideCaseApiResponse =
+  /** status 200 Default Response */ ReportCase;
+export type DecideCaseApiArg = {
+  id: string;
+  caseDecisionBody: CaseDecisionBody;
+};
+export type GetQueueCountsApiResponse =
+  /** status 200 The open cases that the calling moderator may decide. */ QueueCounts;
+export type GetQueueCountsApiArg = void;
+export type ListOpenFlagsApiResponse = /** status 200 Default Response */ {
+  items: ModeratorFlag[];
+  nextCursor: string | null;
+};
+export type ListOpenFlagsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type ResolveFlagApiResponse = unknown;
+export type ResolveFlagApiArg = {
+  id: string;
+  reasonBody: ReasonBody;
+};
+export type ListSuspensionsApiResponse = /** status 200 Default Response */ {
+  items: Suspension[];
+  nextCursor: string | null;
+};
+export type ListSuspensionsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type LiftSuspensionApiResponse = unknown;
+export type LiftSuspensionApiArg = {
+  id: string;
+  reasonBody: ReasonBody;
+};
+export type ListAuditEntriesApiResponse = /** status 200 Default Response */ {
+  items: AuditEntry[];
+  nextCursor: string | null;
+};
+export type ListAuditEntriesApiArg = {
+  cursor?: string;
+  limit?: number;
+};
 export type ErrorBody = {
   code: string;
   message: string;
@@ -2049,7 +2196,14 @@ export type Condition = "new_with_tags" | "like_new" | "good" | "fair";
 export type ParcelSize = "small" | "medium" | "large";
 export type DisplayStatus = "active" | "reserved" | "sold" | "removed";
 export type ItemAction =
-  "buy" | "offer" | "message" | "edit" | "reserve" | "unreserve" | "delete";
+  | "buy"
+  | "resume_checkout"
+  | "offer"
+  | "message"
+  | "edit"
+  | "reserve"
+  | "unreserve"
+  | "delete";
 export type ItemDetail = {
   id: string;
   sellerId: string;
@@ -2077,6 +2231,8 @@ export type ItemDetail = {
   displayStatus: DisplayStatus;
   createdAt: string;
   seller: User;
+  /** The item's order, for its buyer and seller alone. */
+  orderId: string | null;
   availableActions: ItemAction[];
 };
 export type ListingBody = {
@@ -2708,6 +2864,106 @@ export type ReportBody = {
   reason: ReportReason;
   details?: string;
 };
+export type Evidence = {
+  title?: string;
+  text?: string;
+  priceMinor?: number;
+  stars?: number;
+  photos: Photo[];
+  precedingMessages?: {
+    isByAuthor: boolean;
+    text: string;
+  }[];
+};
+export type CaseSummary = {
+  id: string;
+  targetType: ReportTargetType;
+  targetId: string;
+  author: User;
+  reason: ReportReason;
+  evidence: Evidence;
+  reportCount: number;
+  isShowLive: boolean;
+  createdAt: string;
+};
+export type CaseQueue = "shows" | "listings" | "other";
+export type Report = {
+  id: string;
+  reporter: User;
+  reason: ReportReason;
+  details: string;
+  changedEvidence: Evidence | null;
+  createdAt: string;
+};
+export type CaseAction = "dismiss" | "remove" | "suspend";
+export type ReportCase = {
+  id: string;
+  targetType: ReportTargetType;
+  targetId: string;
+  author: User;
+  reason: ReportReason;
+  evidence: Evidence;
+  reportCount: number;
+  isShowLive: boolean;
+  createdAt: string;
+  reports: Report[];
+  isTargetVisible: boolean;
+  isAuthorSuspended: boolean;
+  /** Other cases that were decided against the author. */
+  upheldCaseCount: number;
+  decision: {
+    action: CaseAction;
+    reason: string;
+    createdAt: string;
+  } | null;
+  availableActions: CaseAction[];
+};
+export type CaseDecisionBody = {
+  action: CaseAction;
+  reason: string;
+};
+export type QueueCounts = {
+  claims: number;
+  verifications: number;
+  shows: number;
+  listings: number;
+  other: number;
+  flags: number;
+};
+export type ModeratorFlag = {
+  id: string;
+  type: string;
+  description: string;
+  /** The flagged user, or the order's buyer and seller. */
+  users: User[];
+  order: {
+    title: string;
+    totalMinor: number;
+    paymentIntentId: string;
+    trackingNo: string | null;
+  } | null;
+  createdAt: string;
+};
+export type ReasonBody = {
+  reason: string;
+};
+export type Suspension = {
+  id: string;
+  user: User;
+  reason: string;
+  createdAt: string;
+};
+export type AuditEntry = {
+  id: string;
+  moderator: User;
+  action: string;
+  subjectType: string;
+  subjectId: string;
+  subjectTitle: string | null;
+  affectedUser: User | null;
+  reason: string;
+  createdAt: string;
+};
 export const {
   useGetHealthQuery,
   useUploadPhotoMutation,
@@ -2836,4 +3092,13 @@ export const {
   useCreateReviewMutation,
   useListUserReviewsQuery,
   useCreateReportMutation,
+  useListOpenCasesQuery,
+  useGetCaseQuery,
+  useDecideCaseMutation,
+  useGetQueueCountsQuery,
+  useListOpenFlagsQuery,
+  useResolveFlagMutation,
+  useListSuspensionsQuery,
+  useLiftSuspensionMutation,
+  useListAuditEntriesQuery,
 } = injectedRtkApi;

@@ -1,4 +1,10 @@
 import type { Module } from '../../module.ts';
+import { registerCaseRoutes } from './caseRoutes.ts';
+import { registerConsoleRoutes } from './consoleRoutes.ts';
 import { registerReportRoutes } from './reportRoutes.ts';
+import { hideReleasedListings } from './suspensions.ts';
 
-export const moderationModule: Module = { routes: [registerReportRoutes] };
+export const moderationModule: Module = {
+  routes: [registerReportRoutes, registerCaseRoutes, registerConsoleRoutes],
+  recurringJobs: [hideReleasedListings],
+};
