@@ -7,6 +7,7 @@ import { Column, IconButton, Logo, SPACING } from '../../../design-system';
 import type { Item } from '../../../shared/api/generatedApi';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { ItemGrid } from '../../elements/ItemGrid';
+import { LiveShowBanner } from '../../elements/LiveShowBanner';
 import { NotificationsButton } from '../../elements/NotificationsButton';
 import { Screen } from '../../elements/Screen';
 import { EmptyFeed } from './EmptyFeed';
@@ -53,6 +54,7 @@ export function HomeScreen(): ReactElement {
         ListHeaderComponent={
           <Column gap="sm" style={styles.header}>
             <SearchShortcut />
+<LiveShowBanner />
             {!isMarketplaceEmpty && (
               <FeedControls filter={filter} onChange={setFilter} />
             )}

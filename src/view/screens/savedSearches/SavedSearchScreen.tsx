@@ -1,0 +1,63 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { EmptyState, Row, SPACING, Tag } from '../../../design-system';
+import { useListingOptions } from '../../../hooks/useListingOptions';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useSearchResultsInfiniteQuery } from '../../../shared/api/discoveryApi';
+import { useMarkSavedSearchSeenMutation } from '../../../shared/api/generatedApi';
+import { listAppliedFilters } from '../../../shared/utils/searchFilters';
+import { ErrorState } from '../../elements/ErrorState';
+import { ItemGrid } from '../../elements/ItemGrid';
+import { Screen } from '../../elements/Screen';
+
+/** A saved search's results, newest first. Opening it resets its "new" count. */
+export function SavedSearchScreen({
+  route,
+  navigation,
+}: ScreenProps<'SavedSearch'>): ReactElement {
+  const id = route.params.savedSearchId;
+  const [markSeen, { data: search, error }] = useMarkSavedSearchSeenMutation();
+  const { currentData: options } = useListingOptions();
+  const filters = { ...search?.filters, query: search?.query ?? undefined };
+  const query = useSearchResultsInfiniteQuery(
+    search ? { ...filters, sort: 'newest' } : skipToken,
+  );
+
+  useEffect(() => {
+    void markSeen({ id });
+  }, [id, markSeen]);
+
+  return (
+    <Screen title={search?.title ?? 'Saved search'}>
+      {error ? (
+        <ErrorState error={error} onRetry={() => markSeen({ id })} />
+      ) : (
+        <ItemGrid
+          query={search ? query : { ...query, refetch: () => markSeen({ id }) }}
+          ListHeaderComponent={
+            <Row isWrapping gap="sm" style={styles.filters}>
+              {listAppliedFilters(filters, options).map(({ label }) => (
+                <Tag key={label} label={label} />
+              ))}
+            </Row>
+          }
+          emptyState={
+            <EmptyState
+              icon={BellRing}
+              title="No matches yet"
+              message="We'll tell you as soon as one is listed."
+              action={{
+                label: 'Browse items',
+                onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
+              }}
+            />
+          }
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ filters: { paddingBottom: SPACING.md } });

@@ -1,0 +1,120 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Search from 'lucide-react-native/icons/search';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  Button,
+  EmptyState,
+  ListGroup,
+  ListRow,
+  Row,
+  SPACING,
+  Text,
+} from '../../../design-system';
+import { useSearchResultsInfiniteQuery } from '../../../shared/api/discoveryApi';
+import {
+  type Item,
+  type SearchSort,
+  useCountSearchResultsQuery,
+} from '../../../shared/api/generatedApi';
+import { hasFilters } from '../../../shared/utils/searchFilters';
+import { ItemGrid } from '../../elements/ItemGrid';
+import { formatResultCount } from './formatResultCount';
+import { getAlertFilters, type SearchState } from './searchState';
+import { SortButton } from './SortButton';
+import { useSaveSearch } from './useSaveSearch';
+
+interface SearchResultsProps {
+  state: SearchState;
+  filterChips: ReactNode;
+  onSortChange(sort: SearchSort): void;
+}
+
+export function SearchResults({
+  state,
+  filterChips,
+  onSortChange,
+}: SearchResultsProps): ReactElement {
+  const { filters, sort, suggestedItemTypes } = state;
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const query = useSearchResultsInfiniteQuery({
+    ...filters,
+    sort,
+    suggestedItemType: suggestedItemTypes,
+  });
+  const { currentData: resultCount } = useCountSearchResultsQuery(filters);
+  const alertFilters = getAlertFilters(state);
+  const { isSaved, button: saveButton } = useSaveSearch(alertFilters);
+  const isSaveable = hasFilters(alertFilters);
+  const firstPage = query.currentData?.pages[0];
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filters, sort]);
+
+  const header = (
+    <View style={styles.header}>
+      {filterChips}
+      {firstPage?.correctedQuery && (
+        <Text role="status" variant="detail" color="textSecondary">
+          Showing results for{' '}
+          <Text variant="label">{firstPage.correctedQuery}</Text>
+        </Text>
+      )}
+      {!isSaveable && (
+        <Text role="status" variant="detail" color="textSecondary">
+          Here's everything. Add a type, colour or brand to narrow it down.
+        </Text>
+      )}
+      {firstPage?.items.length !== 0 && (
+        <Row isWrapping justify="space-between" style={styles.toolbar}>
+          <Row>
+            {resultCount && (
+              <Text variant="detail" color="textSecondary">
+                {formatResultCount(resultCount)} ·{' '}
+              </Text>
+            )}
+            <SortButton sort={sort} onChange={onSortChange} />
+          </Row>
+          {isSaveable && (
+            <Button {...saveButton} variant="secondary" size="small" />
+          )}
+        </Row>
+      )}
+    </View>
+  );
+
+  return (
+    <ItemGrid
+      ref={listRef}
+      query={query}
+      ListHeaderComponent={header}
+      emptyState={
+        <EmptyState
+          icon={Search}
+          title="Nothing yet — save this search to get alerts"
+          action={saveButton}
+        />
+      }
+      endNotice={
+        <ListGroup>
+          <ListRow
+            icon={BellRing}
+            title="That's everything for now"
+            subtitle={
+              isSaved
+                ? "We'll tell you about new matches."
+                : 'Save this search to hear about new matches.'
+            }
+          />
+        </ListGroup>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: SPACING.sm },
+  toolbar: { paddingTop: SPACING.xs },
+});
