@@ -54,7 +54,7 @@ export function HomeScreen(): ReactElement {
         ListHeaderComponent={
           <Column gap="sm" style={styles.header}>
             <SearchShortcut />
-<LiveShowBanner />
+            <LiveShowBanner />
             {!isMarketplaceEmpty && (
               <FeedControls filter={filter} onChange={setFilter} />
             )}

@@ -48,26 +48,26 @@ export function SearchField({
       style={[styles.box, (isFocused || isDescription) && styles.highlighted]}
     >
       <Icon icon={icon} color={isDescription ? 'link' : 'textTertiary'} />
-              <TextInput
-          ref={ref}
-          aria-label="Search"
-          value={text}
-          placeholder={placeholder}
-          placeholderTextColor={colors.textTertiary}
-          selectionColor={colors.link}
-          maxLength={MAX_TEXT_LENGTH}
-          maxFontSizeMultiplier={2}
-          autoCapitalize="none"
-          autoCorrect={isDescription}
-          enterKeyHint="search"
-          multiline
-          blurOnSubmit
-          onChangeText={onChangeText}
-          onSubmitEditing={() => onSubmit()}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
-          style={styles.input}
-        />
+      <TextInput
+        ref={ref}
+        aria-label="Search"
+        value={text}
+        placeholder={placeholder}
+        placeholderTextColor={colors.textTertiary}
+        selectionColor={colors.link}
+        maxLength={MAX_TEXT_LENGTH}
+        maxFontSizeMultiplier={2}
+        autoCapitalize="none"
+        autoCorrect={isDescription}
+        enterKeyHint="search"
+        multiline
+        blurOnSubmit
+        onChangeText={onChangeText}
+        onSubmitEditing={() => onSubmit()}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={styles.input}
+      />
       {text !== '' && (
         <IconButton
           icon={CircleX}
