@@ -1,0 +1,214 @@
+import { describe, expect, test } from 'vitest';
+import { getItemStatus, listCharges } from '../../support/checkouts.ts';
+import { CLAIM, createOrder, getOrder } from '../../support/orders.ts';
+import { createPhotoUrl, downloadMedia } from '../../support/photos.ts';
+import { useTestServer } from '../../support/testServer.ts';
+import { createModerator, createUser } from '../../support/users.ts';
+import { getWallet } from '../../support/wallets.ts';
+
+const server = useTestServer();
+
+function createDisputedOrder(options = {}) {
+  return createOrder(server, { status: 'disputed', ...options });
+}
+
+function postDecision(moderator, order, outcome, reason = 'See the photos.') {
+  return moderator.post(`/orders/${order.id}/claim/decision`, {
+    outcome,
+    reason,
+  });
+}
+
+describe('opening a claim', () => {
+  test('reporting damage disputes the order and keeps the money pending', async () => {
+    const { order, buyer, seller } = await createOrder(server, {
+      status: 'delivered',
+    });
+
+    const response = await buyer.post(`/orders/${order.id}/claims`, CLAIM);
+
+    expect(response).toMatchObject({
+      status: 201,
+      body: { ...CLAIM, status: 'open', order: { status: 'disputed' } },
+    });
+    expect(await getWallet(seller)).toMatchObject({
+      pendingMinor: 1200,
+      availableMinor: 0,
+    });
+  });
+
+  test("the seller can open the buyer's photos", async () => {
+    const { order, buyer, seller } = await createOrder(server, {
+      status: 'delivered',
+    });
+    const photos = [await createPhotoUrl(buyer, 'claim')];
+    await buyer.post(`/orders/${order.id}/claims`, { ...CLAIM, photos });
+
+    const { body } = await seller.get(`/orders/${order.id}/claim`);
+
+    expect((await downloadMedia(server, body.photos[0])).status).toBe(200);
+  });
+
+  test('a parcel in transit can be reported as not arrived from day 7', async () => {
+    const { order, buyer } = await createOrder(server, { status: 'shipped' });
+    const claim = { ...CLAIM, reason: 'not_arrived' };
+
+    await server.advanceClock({ days: 6 });
+    const early = await buyer.post(`/orders/${order.id}/claims`, claim);
+    await server.advanceClock({ days: 1 });
+    const timely = await buyer.post(`/orders/${order.id}/claims`, claim);
+
+    expect([early.body.code, timely.status]).toEqual(['claim_too_early', 201]);
+  });
+
+  test('a claim opens by itself 21 days after shipping', async () => {
+    const { order, buyer } = await createOrder(server, { status: 'shipped' });
+
+    await server.advanceClock({ days: 21 });
+
+    expect((await buyer.get(`/orders/${order.id}/claim`)).body).toMatchObject({
+      reason: 'not_arrived',
+      isAutomatic: true,
+    });
+  });
+
+  test.each(['paid', 'disputed', 'completed'])(
+    'a %s order takes no claim',
+    async status => {
+      const { order, buyer } = await createOrder(server, { status });
+
+      const { body } = await buyer.post(`/orders/${order.id}/claims`, CLAIM);
+
+      expect(body.code).toBe('invalid_order_status');
+    },
+  );
+});
+
+describe('the claim page', () => {
+  test("it shows the listing and tracking, but not the seller's address", async () => {
+    const { order, buyer, item } = await createDisputedOrder();
+
+    const { body } = await buyer.get(`/orders/${order.id}/claim`);
+
+    expect(body.order).toMatchObject({
+      items: [{ title: item.title }],
+      trackingEvents: [{ type: 'scanned' }, { type: 'delivered' }],
+    });
+    expect(body.order).not.toHaveProperty('senderAddress');
+  });
+
+  test('it is not found for another member', async () => {
+    const { order } = await createDisputedOrder();
+    const stranger = await createUser(server);
+
+    expect((await stranger.get(`/orders/${order.id}/claim`)).status).toBe(404);
+  });
+
+  test('the seller responds once, with text and photos', async () => {
+    const { order, buyer, seller } = await createDisputedOrder();
+    const url = `/orders/${order.id}/claim/response`;
+    const photos = [await createPhotoUrl(seller, 'claim')];
+
+    await seller.post(url, { text: 'It worked when I sent it.', photos });
+    const repeat = await seller.post(url, { text: 'Second thoughts.' });
+
+    const { body } = await buyer.get(`/orders/${order.id}/claim`);
+    expect(repeat.body.code).toBe('already_responded');
+    expect(body.response).toMatchObject({
+      text: 'It worked when I sent it.',
+      evidencePhotos: [{}],
+    });
+  });
+
+  test('withdrawing the claim completes the order', async () => {
+    const { order, buyer, seller } = await createDisputedOrder();
+
+    const { body } = await buyer.post(`/orders/${order.id}/claim/withdraw`);
+
+    expect(body.decision.outcome).toBe('withdrawn');
+    expect((await getWallet(seller)).availableMinor).toBe(1200);
+  });
+});
+
+describe('moderation', () => {
+  test("the queue is oldest first, without the moderator's own cases", async () => {
+    const moderator = await createModerator(server);
+    const { order: first } = await createDisputedOrder();
+    await createDisputedOrder({ buyer: moderator });
+    const { order: second } = await createDisputedOrder();
+
+    const { body } = await moderator.get('/moderation/claims');
+
+    expect(body.items).toMatchObject([
+      { orderId: first.id, availableActions: ['decide'] },
+      { orderId: second.id },
+    ]);
+  });
+
+  test('a refund returns the total and removes the item', async () => {
+    const { order, seller, item } = await createDisputedOrder();
+
+    await postDecision(await createModerator(server), order, 'refund');
+    await server.runJobs();
+
+    expect((await getOrder(seller, order)).status).toBe('refunded');
+    expect(await listCharges(server)).toMatchObject([{ refundedMinor: 1629 }]);
+    expect(await getItemStatus(seller, item)).toBe('removed');
+  });
+
+  test('a release pays the seller and tells the buyer why', async () => {
+    const { order, buyer, seller } = await createDisputedOrder();
+
+    await postDecision(await createModerator(server), order, 'release');
+
+    const { body } = await buyer.get(`/orders/${order.id}/claim`);
+    expect(body.decision).toMatchObject({
+      outcome: 'release',
+      reason: 'See the photos.',
+    });
+    expect((await getWallet(seller)).availableMinor).toBe(1200);
+  });
+
+  test('of two opposite decisions at once, one applies and is logged', async () => {
+    const { order } = await createDisputedOrder();
+    const moderator = await createModerator(server);
+
+    const responses = await Promise.all(
+      ['refund', 'release'].map(outcome =>
+        postDecision(moderator, order, outcome),
+      ),
+    );
+
+    const log = await server.context.pool.query(
+      'SELECT FROM moderator_actions',
+    );
+    expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
+    expect(log.rowCount).toBe(1);
+  });
+
+  test('a decision needs a written reason', async () => {
+    const { order } = await createDisputedOrder();
+    const moderator = await createModerator(server);
+
+    const { status } = await postDecision(moderator, order, 'refund', '  ');
+
+    expect(status).toBe(400);
+  });
+
+  test('a moderator cannot decide their own case', async () => {
+    const moderator = await createModerator(server);
+    const { order } = await createDisputedOrder({ buyer: moderator });
+
+    const { body } = await postDecision(moderator, order, 'refund');
+
+    expect(body.code).toBe('own_case');
+  });
+
+  test('a member cannot decide', async () => {
+    const { order, buyer } = await createDisputedOrder();
+
+    const { body } = await postDecision(buyer, order, 'refund');
+
+    expect(body.code).toBe('moderator_only');
+  });
+});

@@ -1,0 +1,98 @@
+import { expect, test } from 'vitest';
+import { withTransaction } from '../../../src/database/transaction.ts';
+import { removeReview } from '../../../src/modules/reviews/service.ts';
+import { createOrder, getOrder } from '../../support/orders.ts';
+import { useTestServer } from '../../support/testServer.ts';
+import { createUser } from '../../support/users.ts';
+
+const server = useTestServer();
+
+function createCompletedOrder(options = {}) {
+  return createOrder(server, { status: 'completed', ...options });
+}
+
+function postReview(author, order, stars = 5) {
+  return author.post(`/orders/${order.id}/reviews`, { stars, text: 'Lovely' });
+}
+
+async function getProfile(user) {
+  return (await server.guest.get(`/users/${user.id}`)).body;
+}
+
+async function listReviews(user) {
+  return (await server.guest.get(`/users/${user.id}/reviews`)).body.items;
+}
+
+test("each party's review appears on the other's profile", async () => {
+  const { order, buyer, seller } = await createCompletedOrder();
+
+  await postReview(buyer, order, 4);
+  await postReview(seller, order, 5);
+
+  expect(await listReviews(seller)).toMatchObject([
+    { stars: 4, authorRole: 'buyer', author: { id: buyer.id } },
+  ]);
+  expect(await listReviews(buyer)).toMatchObject([{ authorRole: 'seller' }]);
+});
+
+test('the profile has the average and the count', async () => {
+  const first = await createCompletedOrder();
+  const second = await createCompletedOrder({ seller: first.seller });
+
+  await postReview(first.buyer, first.order, 4);
+  await postReview(second.buyer, second.order, 5);
+
+  expect(await getProfile(first.seller)).toMatchObject({
+    ratingAvg: 4.5,
+    ratingCount: 2,
+  });
+});
+
+test('two reviews at once by one party count once', async () => {
+  const { order, buyer, seller } = await createCompletedOrder();
+
+  await Promise.all([postReview(buyer, order), postReview(buyer, order)]);
+
+  expect((await getProfile(seller)).ratingCount).toBe(1);
+  expect((await getOrder(buyer, order)).availableActions).toEqual([]);
+});
+
+test.each(['delivered', 'cancelled'])(
+  'a %s order cannot be reviewed',
+  async status => {
+    const { order, buyer } = await createOrder(server, { status });
+
+    expect((await postReview(buyer, order)).status).toBe(409);
+  },
+);
+
+test('reviews close 30 days after completion', async () => {
+  const { order, buyer, seller } = await createCompletedOrder();
+
+  await server.advanceClock({ days: 29 });
+  expect((await postReview(buyer, order)).status).toBe(201);
+
+  await server.advanceClock({ days: 1 });
+  expect((await postReview(seller, order)).body.code).toBe(
+    'review_period_ended',
+  );
+});
+
+test('another member cannot review the order', async () => {
+  const { order } = await createCompletedOrder();
+
+  expect((await postReview(await createUser(server), order)).status).toBe(404);
+});
+
+test('a removed review leaves the profile and the rating, and cannot be rewritten', async () => {
+  const { order, buyer, seller } = await createCompletedOrder();
+  const { body: review } = await postReview(buyer, order, 1);
+
+  await withTransaction(server.context.pool, transaction =>
+    removeReview(transaction, review.id, new Date()),
+  );
+
+  expect(await listReviews(seller)).toEqual([]);
+  expect((await getProfile(seller)).ratingCount).toBe(0);
+  expect((await postReview(buyer, order)).body.code).toBe('already_reviewed');
+});
