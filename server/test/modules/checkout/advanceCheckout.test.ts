@@ -1,4 +1,5 @@
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { createApiClient } from '../../../dev/apiClient.ts';
 import { TEST_CARDS } from '../../support/cards.ts';
 import {
   createBuyer,
@@ -9,7 +10,6 @@ import {
   postCheckout,
 } from '../../support/checkouts.ts';
 import { startSecondServer, useTestServer } from '../../support/testServer.ts';
-import { createApiClient } from '../../../dev/apiClient.ts';
 import { getWallet } from '../../support/wallets.ts';
 
 const server = useTestServer();

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { createApiClient } from '../../../dev/apiClient.ts';
+import { createApiClient, unwrapResponse } from '../../../dev/apiClient.ts';
 import { payForItems } from '../../../dev/orderSteps.ts';
 import { reserveItem } from '../../../src/modules/items/service.ts';
 import { createCard, TEST_CARDS } from '../../support/cards.ts';
@@ -16,6 +16,7 @@ import {
 import { createItem } from '../../support/items.ts';
 import { createAcceptedOffer } from '../../support/offers.ts';
 import { getOrder } from '../../support/orders.ts';
+import { startShow } from '../../support/shows.ts';
 import { startSecondServer, useTestServer } from '../../support/testServer.ts';
 import { createUser } from '../../support/users.ts';
 import { getWallet } from '../../support/wallets.ts';
@@ -217,6 +218,15 @@ describe('who can buy', () => {
     const { body } = await postCheckout(buyer, [item, await createItem(buyer)]);
 
     expect(body.code).toBe('own_item');
+  });
+
+  test('a host cannot buy the item that is pinned in their own show', async () => {
+    const host = await createBuyer(server);
+    const item = await createItem(host);
+    const show = await startShow(host, { itemIds: [item.id] });
+    await unwrapResponse(host.put(`/shows/${show.id}/pins/${item.id}`));
+
+    expect((await postCheckout(host, [item])).body.code).toBe('own_item');
   });
 
   test('a bundle from two sellers is refused', async () => {
