@@ -143,16 +143,15 @@ test("after a sign-out during a request, the next member sees none of the first 
   await expect(buyerPage.getByText('A private question')).toHaveCount(0);
 });
 
-test('a photo reaches the other phone', async ({
+test('a photo reaches the other phone and opens full screen', async ({
   chat: { buyerPage, sellerPage },
 }) => {
   await pressButton(sellerPage, 'Add photos');
   await choosePhotos(sellerPage);
 
-  const photo = buyerPage
-    .getByRole('button', { name: 'maya_k sent a photo' })
-    .locator('img[src*="signature="]');
+  await pressButton(buyerPage, 'maya_k sent a photo');
 
+  const photo = buyerPage.locator('img[src*="zoom.webp"]');
   await expect
     .poll(() => photo.evaluate(image => image.naturalWidth))
     .toBeGreaterThan(0);

@@ -100,7 +100,7 @@ function ReserveForm({ itemId, onClose }: ReserveFormProps): ReactElement {
         <Notice tone="danger" message={toApiError(request.error).message} />
       )}
       <Button
-        label="Mark reserved"
+        label="Reserve item"
         isLoading={request.isLoading}
         onPress={submitReservation}
       />

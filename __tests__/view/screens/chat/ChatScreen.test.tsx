@@ -9,6 +9,7 @@ import {
 } from '../../../support/chatFixtures';
 import {
   advanceTime,
+  getRequestBodies,
   mockApi,
   pressButton,
   renderScreen,
@@ -144,4 +145,30 @@ test('blocking needs a confirmation', async () => {
   await pressButton('Block');
 
   expect(getRequestUrls('put')).toEqual(['/users/2/block']);
+});
+
+test('a received message can be reported', async () => {
+  await renderChat();
+  await pressButton('maya_k: Message 1');
+  await pressButton('Report message');
+  await user.press(screen.getAllByRole('radio')[0]);
+
+  await pressButton('Send report');
+
+  expect(getRequestBodies('post', '/reports')).toMatchObject([
+    { targetType: 'message', targetId: '1' },
+  ]);
+});
+
+test('a failed catch-up keeps the messages and offers a retry', async () => {
+  const app = await renderChat();
+  mockApi.onGet('/threads/7/messages').timeout();
+
+  await app.emitFrame('ready');
+  await advanceTime();
+
+  expect(screen.getByText('Message 1')).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: "Couldn't update this chat. Retry" }),
+  ).toBeOnTheScreen();
 });

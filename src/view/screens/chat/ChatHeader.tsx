@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Flag from 'lucide-react-native/icons/flag';
 import Tag from 'lucide-react-native/icons/tag';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
@@ -21,12 +22,14 @@ import { Username } from '../../elements/Username';
 interface ChatHeaderProps {
   user: User;
   blockAction: MenuAction;
+  onReport(): void;
   onMakeOffer?(): void;
 }
 
 export function ChatHeader({
   user,
   blockAction,
+  onReport,
   onMakeOffer,
 }: ChatHeaderProps): ReactElement {
   const navigation = useNavigation();
@@ -42,6 +45,12 @@ export function ChatHeader({
       ? [{ title: 'Make an offer', icon: Tag, onPress: onMakeOffer }]
       : []),
     { title: 'View profile', icon: UserRound, onPress: showProfile },
+    {
+      title: `Report ${user.username}`,
+      icon: Flag,
+      isDestructive: true,
+      onPress: onReport,
+    },
     blockAction,
   ];
 

@@ -15,7 +15,14 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
   const messages = historyQuery.currentData;
 
   if (thread && messages) {
-    return <Conversation key={threadId} thread={thread} messages={messages} />;
+    return (
+      <Conversation
+        key={threadId}
+        thread={thread}
+        messages={messages}
+        onRetryHistory={historyQuery.isError ? historyQuery.refetch : undefined}
+      />
+    );
   }
 
   const pendingQuery = {

@@ -7,6 +7,7 @@ import {
   useSheet,
 } from '../../../design-system';
 import { useBlockUser } from '../../../hooks/useBlockUser';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import {
   type Message,
   type Offer,
@@ -15,6 +16,7 @@ import {
 } from '../../../shared/api/generatedApi';
 import { MakeOfferSheet } from '../../elements/MakeOfferSheet';
 import { Screen } from '../../elements/Screen';
+import { useReportSheet } from '../../elements/useReportSheet';
 import { ChatHeader } from './ChatHeader';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
@@ -25,15 +27,25 @@ import { useMessageActions } from './useMessageActions';
 interface ConversationProps {
   thread: ThreadDetail;
   messages: Message[];
+  /** Set while the messages may be incomplete, because a catch-up failed. */
+  onRetryHistory?(): void;
 }
 
 export function Conversation({
   thread,
   messages,
+  onRetryHistory,
 }: ConversationProps): ReactElement {
-  const offers = useListThreadOffersQuery({ id: thread.id }).currentData ?? [];
+  const isOnline = useIsOnline();
+  const offersQuery = useListThreadOffersQuery({ id: thread.id });
+  const offers = offersQuery.currentData ?? [];
+  const onRetry =
+    onRetryHistory ?? (offersQuery.isError ? offersQuery.refetch : undefined);
   const block = useBlockUser(thread.otherUser);
-  const messageActions = useMessageActions();
+  const report = useReportSheet();
+  const messageActions = useMessageActions(({ id }) =>
+    report.open({ type: 'message', id }),
+  );
   const offerSheet = useSheet();
   const [counteredOffer, setCounteredOffer] = useState<Offer>();
 
@@ -57,6 +69,9 @@ export function Conversation({
         <ChatHeader
           user={thread.otherUser}
           blockAction={block.menuAction}
+          onReport={() =>
+            report.open({ type: 'user', id: thread.otherUser.id })
+          }
           onMakeOffer={onMakeOffer}
         />
       }
@@ -71,6 +86,14 @@ export function Conversation({
         onOpenPhoto={messageActions.openPhoto}
       />
       <ActionBar>
+        {isOnline && onRetry && (
+          <Button
+            label="Couldn't update this chat. Retry"
+            variant="plain"
+            size="small"
+            onPress={onRetry}
+          />
+        )}
         {thread.readOnlyReason === null ? (
           <Composer
             threadId={thread.id}
@@ -101,6 +124,7 @@ export function Conversation({
       />
       <ConfirmSheet {...block.confirmSheet} />
       {messageActions.overlays}
+      {report.sheet}
     </Screen>
   );
 }

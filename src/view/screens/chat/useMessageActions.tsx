@@ -1,4 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
+import Expand from 'lucide-react-native/icons/expand';
+import Flag from 'lucide-react-native/icons/flag';
 import { type ReactElement, useState } from 'react';
 import {
   type MenuAction,
@@ -6,48 +8,112 @@ import {
   showToast,
   useSheet,
 } from '../../../design-system';
+import { useAccount } from '../../../hooks/useAccount';
 import { useServices } from '../../../services/ServicesContext';
-import type { Message } from '../../../shared/api/generatedApi';
+import {
+  type Message,
+  useListMessagesQuery,
+} from '../../../shared/api/generatedApi';
 import { formatDayAndTime } from '../../../shared/utils/dates';
+import { PhotoGallery } from '../../elements/PhotoGallery';
 
 interface MessageActions {
   openMenu(message: Message): void;
   openPhoto(message: Message): void;
+  /** The menu and the full-screen photo. Render them once. */
   overlays: ReactElement;
 }
 
-export function useMessageActions(): MessageActions {
+function MessagePhotoViewer({
+  message,
+  onClose,
+}: {
+  message: Message;
+  onClose(): void;
+}): ReactElement {
+  // The signed URLs expire while a chat stays open, so the message is read again.
+  const { currentData } = useListMessagesQuery({
+    id: message.threadId,
+    afterId: message.previousId ?? '0',
+    limit: 1,
+  });
+  const photo = currentData?.items[0]?.photo ?? message.photo;
+
+  return (
+    <PhotoGallery
+      photos={photo ? [photo] : []}
+      openIndex={0}
+      onClose={onClose}
+    />
+  );
+}
+
+export function useMessageActions(
+  onReport: (message: Message) => void,
+): MessageActions {
+  const account = useAccount();
   const { clipboard } = useServices();
   const menuSheet = useSheet();
-  const [message, setMessage] = useState<Message>();
-  const text = message?.text;
-  const actions: MenuAction[] = [];
+  const [menuMessage, setMenuMessage] = useState<Message>();
+  const [photoMessage, setPhotoMessage] = useState<Message>();
 
-  if (text) {
-    actions.push({
-      title: 'Copy text',
-      icon: Copy,
-      onPress() {
-        clipboard.copyText(text);
-        showToast('Copied');
-      },
-    });
-  }
+  function getActions(message: Message): MenuAction[] {
+    const { text, senderId } = message;
+    const actions: MenuAction[] = [];
 
-  function openMenu(selectedMessage: Message): void {
-    setMessage(selectedMessage);
-    menuSheet.open();
+    if (text !== null) {
+      actions.push({
+        title: 'Copy text',
+        icon: Copy,
+        onPress() {
+          clipboard.copyText(text);
+          showToast('Copied');
+        },
+      });
+    }
+
+    if (message.photo) {
+      actions.push({
+        title: 'View photo',
+        icon: Expand,
+        onPress: () => setPhotoMessage(message),
+      });
+    }
+
+    if (senderId !== account.id) {
+      actions.push({
+        title: 'Report message',
+        icon: Flag,
+        isDestructive: true,
+        onPress: () => onReport(message),
+      });
+    }
+
+    return actions;
   }
 
   return {
-    openMenu,
-    openPhoto: openMenu,
+    openPhoto: setPhotoMessage,
+    openMenu(message) {
+      setMenuMessage(message);
+      menuSheet.open();
+    },
     overlays: (
-      <MenuSheet
-        {...menuSheet}
-        title={message ? formatDayAndTime(message.createdAt) : ''}
-        actions={actions}
-      />
+      <>
+        {menuMessage && (
+          <MenuSheet
+            {...menuSheet}
+            title={formatDayAndTime(menuMessage.createdAt)}
+            actions={getActions(menuMessage)}
+          />
+        )}
+        {photoMessage && (
+          <MessagePhotoViewer
+            message={photoMessage}
+            onClose={() => setPhotoMessage(undefined)}
+          />
+        )}
+      </>
     ),
   };
 }
