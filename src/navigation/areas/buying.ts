@@ -1,4 +1,6 @@
-import type { ScreenDefinition } from '../defineScreen';
+import { AddressesScreen } from '../../view/screens/addresses/AddressesScreen';
+import { CheckoutScreen } from '../../view/screens/checkout/CheckoutScreen';
+import { defineScreen, type ScreenDefinition } from '../defineScreen';
 
 export type BuyingParamList = {
   Checkout: { itemIds: string[] };
@@ -8,4 +10,7 @@ export type BuyingParamList = {
   Claim: { orderId: string };
 };
 
-export const BUYING_SCREENS: ScreenDefinition[] = [];
+export const BUYING_SCREENS: ScreenDefinition[] = [
+  defineScreen('Checkout', CheckoutScreen),
+  defineScreen('Addresses', AddressesScreen, { path: 'addresses' }),
+];

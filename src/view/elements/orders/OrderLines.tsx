@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import {
+  Card,
+  Column,
+  createStylesHook,
+  RADIUS,
+  Row,
+  SPACING,
+  Text,
+  Touchable,
+} from '../../../design-system';
+import type { OrderLine } from '../../../shared/api/generatedApi';
+import { formatPrice } from '../../../shared/utils/price';
+import { joinDetails } from '../../../shared/utils/text';
+import { PhotoView } from '../PhotoView';
+
+/** A line of a quote or of an order. */
+type Line = Omit<OrderLine, 'description' | 'condition'> & {
+  listedPriceMinor?: number;
+};
+
+interface LineRowProps {
+  line: Line;
+  /** Such as "from maya_k". */
+  partyText: string;
+}
+
+function LineRow({ line, partyText }: LineRowProps): ReactElement {
+  const styles = useStyles();
+  const { priceMinor, listedPriceMinor = priceMinor } = line;
+
+  return (
+    <Row gap="md">
+      <PhotoView photo={line.photos[0]} size="card" style={styles.photo} />
+      <Column isFlexible>
+        <Text weight="bold" numberOfLines={2}>
+          {line.title}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {joinDetails([line.brand, line.size, partyText])}
+        </Text>
+      </Column>
+      <Column align="flex-end">
+        <Text variant="label" weight="bold">
+          {formatPrice(priceMinor)}
+        </Text>
+        {priceMinor < listedPriceMinor && (
+          <Text variant="footnote" color="success">
+            Agreed price
+          </Text>
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+interface OrderLinesProps extends Pick<LineRowProps, 'partyText'> {
+  lines: Line[];
+  onPressLine?(itemId: string): void;
+}
+
+export function OrderLines({
+  lines,
+  partyText,
+  onPressLine,
+}: OrderLinesProps): ReactElement {
+  const styles = useStyles();
+
+  return (
+    <Card style={styles.card}>
+      {lines.map(line => {
+        const { itemId } = line;
+        const row = <LineRow key={itemId} line={line} partyText={partyText} />;
+
+        return onPressLine ? (
+          <Touchable key={itemId} onPress={() => onPressLine(itemId)}>
+            {row}
+          </Touchable>
+        ) : (
+          row
+        );
+      })}
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  card: { padding: SPACING.md, paddingRight: SPACING.lg },
+  photo: {
+    width: 56,
+    height: 70,
+    borderRadius: RADIUS.thumbnail,
+    backgroundColor: colors.skeleton,
+  },
+}));

@@ -1,0 +1,74 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+import {
+  Card,
+  Column,
+  ConfirmSheet,
+  IconButton,
+  IconTile,
+  Row,
+  Text,
+  useSheet,
+} from '../../../design-system';
+import { getErrorMessage } from '../../../shared/api/apiError';
+import {
+  type Address,
+  useRemoveAddressMutation,
+} from '../../../shared/api/generatedApi';
+import { formatAddress } from '../../../shared/utils/addresses';
+import { AddressFormSheet } from '../../elements/addresses/AddressFormSheet';
+
+export function AddressCard({ address }: { address: Address }): ReactElement {
+  const editSheet = useSheet();
+  const removeSheet = useSheet();
+  const [removeAddress, removal] = useRemoveAddressMutation();
+
+  async function handleRemove(): Promise<void> {
+    const { error } = await removeAddress({ id: address.id });
+
+    if (!error) {
+      removeSheet.onClose();
+    }
+  }
+
+  return (
+    <Card>
+      <Row gap="md">
+        <IconTile icon={MapPin} />
+        <Column isFlexible>
+          <Text weight="bold">{address.fullName}</Text>
+          <Text variant="detail" color="textSecondary">
+            {formatAddress(address)}
+          </Text>
+        </Column>
+        <Row>
+          <IconButton
+            icon={Pencil}
+            variant="plain"
+            accessibilityLabel={`Edit ${address.line1}`}
+            onPress={editSheet.open}
+          />
+          <IconButton
+            icon={Trash2}
+            variant="plain"
+            accessibilityLabel={`Remove ${address.line1}`}
+            onPress={removeSheet.open}
+          />
+        </Row>
+      </Row>
+      <AddressFormSheet {...editSheet} title="Edit address" address={address} />
+      <ConfirmSheet
+        {...removeSheet}
+        title="Remove this address?"
+        message={`${address.line1} leaves your address book. Orders that already use it aren't affected.`}
+        confirmLabel="Remove address"
+        isDestructive
+        isLoading={removal.isLoading}
+        error={getErrorMessage(removal.error)}
+        onConfirm={handleRemove}
+      />
+    </Card>
+  );
+}
