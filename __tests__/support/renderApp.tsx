@@ -44,7 +44,7 @@ export async function renderApp({
   const services = { ...createFakeServices(account && 'token'), ...overrides };
   const getSocket = () => services.createSocket.mock.results.at(-1)?.value;
 
-  mockApi.onGet('/me').reply(200, account);
+  mockApi.onGet('/me').reply(200, account ?? createAccount());
   mockApi.onGet('/listing-options').reply(200, LISTING_OPTIONS);
   render(<App services={services} apiUrl="https://api.test" />);
   await advanceTime();
