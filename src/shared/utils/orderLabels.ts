@@ -1,4 +1,4 @@
-import type { ClaimReason, OrderStatus } from '../api/generatedApi';
+import type { ClaimReason, Order, OrderStatus } from '../api/generatedApi';
 
 export const ORDER_STATUS_LABELS: Record<OrderStatus, string> = {
   paid: 'Paid',
@@ -21,4 +21,9 @@ export const CLAIM_REASON_LABELS: Record<ClaimReason, string> = {
 export function formatOrderTitle(lines: { title: string }[]): string {
   const title = lines[0]?.title ?? '';
   return lines.length > 1 ? `${title} and ${lines.length - 1} more` : title;
+}
+
+/** "from maya_k" for the buyer, and "to jo_22" for the seller. */
+export function formatOtherParty({ role, otherParty }: Order): string {
+  return `${role === 'buyer' ? 'from' : 'to'} ${otherParty.username}`;
 }

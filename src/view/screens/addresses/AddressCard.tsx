@@ -5,33 +5,24 @@ import type { ReactElement } from 'react';
 import {
   Card,
   Column,
-  ConfirmSheet,
   IconButton,
   IconTile,
   Row,
   Text,
   useSheet,
 } from '../../../design-system';
-import { getErrorMessage } from '../../../shared/api/apiError';
 import {
   type Address,
   useRemoveAddressMutation,
 } from '../../../shared/api/generatedApi';
 import { formatAddress } from '../../../shared/utils/addresses';
 import { AddressFormSheet } from '../../elements/addresses/AddressFormSheet';
+import { ConfirmRequestSheet } from '../../elements/ConfirmRequestSheet';
 
 export function AddressCard({ address }: { address: Address }): ReactElement {
   const editSheet = useSheet();
   const removeSheet = useSheet();
-  const [removeAddress, removal] = useRemoveAddressMutation();
-
-  async function handleRemove(): Promise<void> {
-    const { error } = await removeAddress({ id: address.id });
-
-    if (!error) {
-      removeSheet.onClose();
-    }
-  }
+  const [removeAddress] = useRemoveAddressMutation();
 
   return (
     <Card>
@@ -59,15 +50,13 @@ export function AddressCard({ address }: { address: Address }): ReactElement {
         </Row>
       </Row>
       <AddressFormSheet {...editSheet} title="Edit address" address={address} />
-      <ConfirmSheet
+      <ConfirmRequestSheet
         {...removeSheet}
         title="Remove this address?"
         message={`${address.line1} leaves your address book. Orders that already use it aren't affected.`}
         confirmLabel="Remove address"
         isDestructive
-        isLoading={removal.isLoading}
-        error={getErrorMessage(removal.error)}
-        onConfirm={handleRemove}
+        sendRequest={() => removeAddress({ id: address.id }).unwrap()}
       />
     </Card>
   );

@@ -1,0 +1,112 @@
+import Scale from 'lucide-react-native/icons/scale';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  Card,
+  Column,
+  Notice,
+  Row,
+  SPACING,
+  Text,
+} from '../../../design-system';
+import type { Claim, OrderLine } from '../../../shared/api/generatedApi';
+import { formatDayAndTime } from '../../../shared/utils/dates';
+import { CONDITION_LABELS } from '../../../shared/utils/itemLabels';
+import { formatPrice } from '../../../shared/utils/price';
+import { joinDetails } from '../../../shared/utils/text';
+import { StatusCard } from '../../elements/orders/StatusCard';
+import { TrackingHistory } from '../../elements/orders/TrackingHistory';
+import { describeClaim } from './describeClaim';
+import { PhotoStrip } from './PhotoStrip';
+import { ReportCard, StatementCard } from './StatementCard';
+
+interface SectionProps {
+  title: string;
+  children: ReactNode;
+}
+
+function Section({ title, children }: SectionProps): ReactElement {
+  return (
+    <Column gap="sm" style={styles.section}>
+      <Text role="heading" variant="heading">
+        {title}
+      </Text>
+      {children}
+    </Column>
+  );
+}
+
+function ListingSnapshot({ line }: { line: OrderLine }): ReactElement {
+  const { title, brand, size, condition, description } = line;
+  const details = joinDetails([
+    brand,
+    size,
+    condition && CONDITION_LABELS[condition],
+  ]);
+
+  return (
+    <Card>
+      <Row gap="md" align="flex-start">
+        <Column isFlexible>
+          <Text weight="bold">{title}</Text>
+          {details !== '' && (
+            <Text variant="caption" color="textSecondary">
+              {details}
+            </Text>
+          )}
+        </Column>
+        <Text weight="bold">{formatPrice(line.priceMinor)}</Text>
+      </Row>
+      <Text color="textSecondary">{description || 'No description.'}</Text>
+      <PhotoStrip photos={line.photos} label={`${title}, photo`} />
+    </Card>
+  );
+}
+
+export function ClaimDetails({ claim }: { claim: Claim }): ReactElement {
+  const { order, response, decision, seller } = claim;
+
+  return (
+    <>
+      <StatusCard {...describeClaim(claim)} />
+      {decision && decision.reason !== null && (
+        <Notice
+          icon={Scale}
+          title={`Moderator's reason · ${formatDayAndTime(decision.createdAt)}`}
+          message={decision.reason}
+        />
+      )}
+      <Section title="The report">
+        <ReportCard claim={claim} />
+      </Section>
+      <Section title="The response">
+        {response ? (
+          <StatementCard author={seller} caption="Seller" {...response} />
+        ) : (
+          <Card>
+            <Text color="textSecondary">
+              {decision
+                ? `There was no response from ${seller.username}.`
+                : `No response from ${seller.username} yet.`}
+            </Text>
+          </Card>
+        )}
+      </Section>
+      <Section title="The listing, as bought">
+        {order.items.map(line => (
+          <ListingSnapshot key={line.itemId} line={line} />
+        ))}
+      </Section>
+      <Section title="Tracking">
+        <Card>
+          <Text weight="bold" selectable>
+            {order.trackingNo}
+          </Text>
+          <TrackingHistory events={order.trackingEvents} />
+        </Card>
+      </Section>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ section: { marginTop: SPACING.sm } });

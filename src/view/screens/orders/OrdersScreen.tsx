@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import PackageCheck from 'lucide-react-native/icons/package-check';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  EmptyState,
+  SCREEN_MARGIN,
+  SkeletonCards,
+  SPACING,
+  TabSwitcher,
+} from '../../../design-system';
+import type { ScreenProps } from '../../../navigation/routes';
+import {
+  type OrderRole,
+  useGetOrderCountsQuery,
+} from '../../../shared/api/generatedApi';
+import {
+  type OrderFilter,
+  useOrdersInfiniteQuery,
+} from '../../../shared/api/ordersApi';
+import { PagedList } from '../../elements/PagedList';
+import { Screen } from '../../elements/Screen';
+import { OrderRow } from './OrderRow';
+
+type OrdersTab = OrderRole | 'to_send';
+
+const FILTERS: Record<OrdersTab, OrderFilter> = {
+  buyer: { role: 'buyer' },
+  seller: { role: 'seller' },
+  to_send: { role: 'seller', filter: 'to_send' },
+};
+
+function EmptyOrders({ tab }: { tab: OrdersTab }): ReactElement {
+  const navigation = useNavigation();
+
+  if (tab === 'buyer') {
+    return (
+      <EmptyState
+        icon={ShoppingBag}
+        title="Nothing bought yet"
+        message="When you buy something, you can follow it here."
+        action={{
+          label: 'Start browsing',
+          onPress: () =>
+            navigation.navigate('Tabs', { screen: 'Home' }, { pop: true }),
+        }}
+      />
+    );
+  }
+
+  const action = {
+    label: 'List an item',
+    onPress: () => navigation.navigate('Sell'),
+  };
+
+  return tab === 'seller' ? (
+    <EmptyState
+      title="Nothing sold yet"
+      message="Listing is free, and your buyer pays the postage."
+      action={action}
+    />
+  ) : (
+    <EmptyState
+      icon={PackageCheck}
+      title="Nothing to send"
+      message="Parcels to post appear here, the most urgent first."
+      action={action}
+    />
+  );
+}
+
+export function OrdersScreen({ route }: ScreenProps<'Orders'>): ReactElement {
+  const [tab, setTab] = useState<OrdersTab>(route.params?.role ?? 'buyer');
+  const query = useOrdersInfiniteQuery(FILTERS[tab]);
+  const toSendCount = useGetOrderCountsQuery().data?.toSendCount;
+
+  return (
+    <Screen title="Orders">
+      <View style={styles.tabs}>
+        <TabSwitcher
+          tabs={[
+            { value: 'buyer', label: 'Bought' },
+            { value: 'seller', label: 'Sold' },
+            {
+              value: 'to_send',
+              label: toSendCount ? `To send (${toSendCount})` : 'To send',
+            },
+          ]}
+          value={tab}
+          onChange={setTab}
+        />
+      </View>
+      <PagedList
+        key={tab}
+        query={query}
+        renderItem={({ item }) => <OrderRow order={item} />}
+        skeleton={<SkeletonCards heights={[98, 98, 98, 98, 98]} />}
+        emptyState={<EmptyOrders tab={tab} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
+});
