@@ -47,7 +47,7 @@ test("the server's refusal of a new card is shown", async () => {
 
 test('removing the last card leaves the empty state', async () => {
   mockCards([CARD]);
-  mockApi.onDelete('/cards/5').reply(204);
+  mockApi.onDelete('/cards/5').reply(204, '');
   await renderScreen('Cards');
   mockCards([]);
 

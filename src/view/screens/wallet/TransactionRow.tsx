@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
 import Landmark from 'lucide-react-native/icons/landmark';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -24,10 +26,10 @@ const APPEARANCES: Record<
 > = {
   sale_pending: { label: 'Pending', color: 'textTertiary', sign: '+' },
   sale_released: { label: 'Released', color: 'success', sign: '+' },
-  sale_refunded: { label: 'Refunded to buyer', color: 'textTertiary' },
+  sale_refunded: { label: 'Refunded', color: 'textTertiary' },
   withdrawal_pending: { label: 'On its way', color: 'text', sign: '−' },
   withdrawal_paid: { label: 'Paid', color: 'text', sign: '−' },
-  withdrawal_failed: { label: 'Returned to wallet', color: 'textTertiary' },
+  withdrawal_failed: { label: 'Returned', color: 'textTertiary' },
 };
 
 export function TransactionRow({
@@ -37,6 +39,10 @@ export function TransactionRow({
 }): ReactElement {
   const navigation = useNavigation();
   const { label, color, sign } = APPEARANCES[status];
+  // The month's heading already names an earlier year.
+  const day = isThisYear(createdAt)
+    ? formatDay(createdAt)
+    : format(createdAt, 'd MMM');
 
   const content = (
     <>
@@ -54,7 +60,7 @@ export function TransactionRow({
           {title}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {label} · {formatDay(createdAt)}
+          {label} · {day}
         </Text>
       </Column>
       <Text
