@@ -3,6 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import closeWithGrace from 'close-with-grace';
 import { migrateDatabase } from '../src/database/migrateDatabase.ts';
+import { executeStatement, sql } from '../src/database/query.ts';
+import { getUserId } from '../src/http/session.ts';
 import { startJobRunner } from '../src/jobs/jobRunner.ts';
 import { MODULES } from '../src/modules/index.ts';
 import { createQueryInterpreter } from '../src/providers/interpreter/createQueryInterpreter.ts';
@@ -39,6 +41,14 @@ app.post('/dev/reset', { config: { access: 'public' } }, async () => {
   await resetDevContext(context);
   jobRunner = await startJobRunner(context, MODULES);
 
+  return {};
+});
+
+app.post('/dev/moderators', async request => {
+  await executeStatement(
+    context.pool,
+    sql`UPDATE users SET role = 'moderator' WHERE id = ${getUserId(request)}`,
+  );
   return {};
 });
 

@@ -106,7 +106,7 @@ export async function emailNotification(
     await context.mailer.sendEmail({
       to: row.email,
       subject: row.title,
-      text: `${row.body}\n\nOpen the Rehang app for the details.`,
+      text: `${row.body}\n\nRehang`,
     });
   }
 }
