@@ -5,6 +5,7 @@ import {
   Chip,
   Column,
   Row,
+  Sheet,
   SPACING,
   Tag,
   Text,
@@ -19,7 +20,7 @@ import {
 } from '../../../shared/utils/itemLabels';
 import { formatPrice } from '../../../shared/utils/price';
 import { joinDetails } from '../../../shared/utils/text';
-import { PriceSheet } from './PriceSheet';
+import { PriceBreakdown } from '../../elements/orders/PriceBreakdown';
 
 const STATUS_TONES: Record<DisplayStatus, Tone> = {
   active: 'success',
@@ -79,7 +80,13 @@ export function ItemSummary({ item }: { item: Item }): ReactElement {
           onPress={priceSheet.open}
         />
       </Row>
-      <PriceSheet {...priceSheet} item={item} />
+      <Sheet {...priceSheet} title="What a buyer pays">
+        <PriceBreakdown
+          amounts={{ ...item, itemMinor: item.priceMinor, discountMinor: 0 }}
+          itemCount={1}
+          role="buyer"
+        />
+      </Sheet>
     </Column>
   );
 }
