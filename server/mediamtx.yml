@@ -34,6 +34,8 @@ hlsAddress: :8888
 hlsVariant: fmp4
 hlsSegmentDuration: 1s
 hlsSegmentCount: 7
+# Otherwise the first viewer waits for the first segments to be cut.
+hlsAlwaysRemux: true
 
 paths:
   # The relay converts WebRTC's codecs to H.264 and AAC with a keyframe every second.

@@ -40,7 +40,8 @@ execFileSync(
     ['-g', String(SEGMENT_SECONDS * FRAME_RATE), '-sc_threshold', '0'],
     ['-f', 'segment', '-segment_format', 'mpegts'],
     ['-segment_time', String(SEGMENT_SECONDS)],
-    // The usual .ts extension would be mistaken for TypeScript.
+    // A .ts file would be mistaken for TypeScript, but .m2ts selects Blu-ray packets.
+    ['-segment_format_options', 'mpegts_m2ts_mode=0'],
     [`${OUTPUT_DIRECTORY}/%d.m2ts`],
   ].flat(),
   { input: await renderIllustration(listing.illustration, 'front') },

@@ -18,17 +18,19 @@ export function ShowItemRow({
   caption,
   action,
 }: ShowItemRowProps): ReactElement {
+  const details = [caption, item.size].filter(Boolean).join(' · ');
+
   return (
     <Row gap="md">
       <Thumbnail photo={item.photos[0]} size={64} />
       <Column isFlexible>
-        {caption !== undefined && (
-          <Text variant="footnote" color="textSecondary">
-            {caption}
+        {details !== '' && (
+          <Text variant="footnote" color="textSecondary" numberOfLines={1}>
+            {details}
           </Text>
         )}
         <Text weight="bold" numberOfLines={1}>
-          {item.size ? `${item.title}, ${item.size}` : item.title}
+          {item.title}
         </Text>
         <PriceLine item={item} />
       </Column>

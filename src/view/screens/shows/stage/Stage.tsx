@@ -12,6 +12,8 @@ import {
 } from '../../../../design-system';
 import { LightStatusBar } from '../../../elements/LightStatusBar';
 
+const FADE_HEIGHT = 88;
+
 interface StageProps {
   video: ReactNode;
   header: ReactNode;
@@ -32,6 +34,8 @@ export function Stage({
 }: StageProps): ReactElement {
   const styles = useStyles();
   const { scrim, mediaCanvas } = useColors();
+  const faint = `${mediaCanvas}2E`;
+  const clear = `${mediaCanvas}00`;
   const insets = useSafeAreaInsets();
 
   return (
@@ -40,7 +44,8 @@ export function Stage({
       {video}
       <View style={[styles.overlay, isOverlayHidden && styles.hidden]}>
         <LinearGradient
-          colors={[scrim, scrim, `${mediaCanvas}00`]}
+          colors={[scrim, scrim, faint, clear]}
+          locations={[0, 0.3, 0.7, 1]}
           style={[styles.header, { paddingTop: insets.top + SPACING.sm }]}
         >
           <ColorSchemeContext value="dark">{header}</ColorSchemeContext>
@@ -56,8 +61,8 @@ export function Stage({
         </View>
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <LinearGradient
-            colors={[`${mediaCanvas}00`, scrim, mediaCanvas]}
-            locations={[0, 0.22, 1]}
+            colors={[clear, faint, scrim, mediaCanvas]}
+            locations={[0, 0.1, 0.3, 1]}
             style={[
               styles.footer,
               { paddingBottom: insets.bottom + SPACING.md },
@@ -78,17 +83,20 @@ const useStyles = createStylesHook(colors => ({
   header: {
     gap: SPACING.sm,
     paddingHorizontal: SCREEN_MARGIN,
-    paddingBottom: SPACING.xxxl,
+    paddingBottom: FADE_HEIGHT,
   },
   middle: {
     flex: 1,
+    zIndex: 1,
+    // The fades may overlap on a small phone, so they take no room from the notice.
+    marginVertical: -FADE_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SCREEN_MARGIN,
   },
   footer: {
     gap: SPACING.md,
-    paddingTop: SPACING.xxxl + SPACING.lg,
+    paddingTop: FADE_HEIGHT,
     paddingHorizontal: SCREEN_MARGIN,
   },
 }));

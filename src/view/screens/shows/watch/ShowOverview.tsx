@@ -38,7 +38,7 @@ function describeStatus(show: LiveShow): {
     return {
       tag: formatShowTime(show),
       title: "This show hasn't started yet",
-      message: `Follow ${show.host.username} and we'll tell you when it does.`,
+      message: `We tell ${show.host.username}'s followers as soon as it does.`,
     };
   }
 

@@ -51,7 +51,7 @@ export function ViewerStage({
         title="Reconnecting…"
         message={
           isOnline
-            ? "We'll pick the show up as soon as it's back."
+            ? 'The show will carry on in a moment.'
             : "You're offline. We'll rejoin as soon as you're back."
         }
       />
