@@ -1249,6 +1249,30 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Moderation", "Items", "Reviews", "Users"],
       }),
+      listVerificationCases: build.query<
+        ListVerificationCasesApiResponse,
+        ListVerificationCasesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/verifications`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Moderation"],
+      }),
+      decideVerification: build.mutation<
+        DecideVerificationApiResponse,
+        DecideVerificationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/verifications/${encodeURIComponent(String(queryArg.id))}/decision`,
+          method: "POST",
+          body: queryArg.verificationDecisionBody,
+        }),
+        invalidatesTags: ["Moderation", "Users"],
+      }),
       getQueueCounts: build.query<
         GetQueueCountsApiResponse,
         GetQueueCountsApiArg
@@ -2064,6 +2088,20 @@ export type DecideCaseApiResponse =
 export type DecideCaseApiArg = {
   id: string;
   caseDecisionBody: CaseDecisionBody;
+};
+export type ListVerificationCasesApiResponse =
+  /** status 200 Default Response */ {
+    items: VerificationCase[];
+    nextCursor: string | null;
+  };
+export type ListVerificationCasesApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type DecideVerificationApiResponse = unknown;
+export type DecideVerificationApiArg = {
+  id: string;
+  verificationDecisionBody: VerificationDecisionBody;
 };
 export type GetQueueCountsApiResponse =
   /** status 200 The open cases that the calling moderator may decide. */ QueueCounts;
@@ -2922,6 +2960,17 @@ export type CaseDecisionBody = {
   action: CaseAction;
   reason: string;
 };
+export type VerificationCase = {
+  id: string;
+  user: User;
+  reason: string | null;
+  previousFailureCount: number;
+  createdAt: string;
+};
+export type VerificationDecisionBody = {
+  outcome: "approve" | "reject";
+  reason: string;
+};
 export type QueueCounts = {
   claims: number;
   verifications: number;
@@ -3095,6 +3144,8 @@ export const {
   useListOpenCasesQuery,
   useGetCaseQuery,
   useDecideCaseMutation,
+  useListVerificationCasesQuery,
+  useDecideVerificationMutation,
   useGetQueueCountsQuery,
   useListOpenFlagsQuery,
   useResolveFlagMutation,

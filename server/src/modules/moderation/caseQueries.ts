@@ -60,7 +60,8 @@ const FIRST_REPORT_JOIN = sql`
   ) AS first_report
 `;
 
-function buildPartyCondition(userId: string): Sql {
+/** Selects the rows of `report_cases` in which the user is a party. */
+export function buildPartyCondition(userId: string): Sql {
   return sql`(
     author_id = ${userId}
     OR related_user_id IS NOT DISTINCT FROM ${userId}

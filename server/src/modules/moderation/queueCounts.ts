@@ -26,7 +26,12 @@ export function selectQueueCounts(
           JOIN orders ON orders.id = order_id
           WHERE claims.status = 'open' AND ${moderatorId} NOT IN (buyer_id, seller_id)
         ) AS claims,
-        0 AS verifications,
+        (
+          SELECT count(*)::integer
+          FROM identity_verifications
+          JOIN users ON users.id = user_id
+          WHERE status = 'in_review' AND user_id <> ${moderatorId} AND deleted_at IS NULL
+        ) AS verifications,
         ${buildCaseCount('shows')} AS shows,
         ${buildCaseCount('listings')} AS listings,
         ${buildCaseCount('other')} AS other,

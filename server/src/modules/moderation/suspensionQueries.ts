@@ -10,6 +10,7 @@ import {
   buildNewestFirstClause,
   type PageQuery,
 } from '../../http/pagination.ts';
+import { buildPartyCondition } from './caseQueries.ts';
 
 interface SuspensionRow {
   /** The user's id. */
@@ -28,6 +29,22 @@ export async function markUserSuspended(
     transaction,
     sql`UPDATE users SET suspended_at = coalesce(suspended_at, ${now}) WHERE id = ${userId}`,
   );
+}
+
+export async function isSuspensionParty(
+  database: Database,
+  userId: string,
+  moderatorId: string,
+): Promise<boolean> {
+  const rows = await queryRows(
+    database,
+    sql`
+      SELECT FROM report_cases
+      WHERE author_id = ${userId} AND decision = 'suspend' AND ${buildPartyCondition(moderatorId)}
+    `,
+  );
+
+  return rows.length > 0;
 }
 
 /** Returns false unless the user exists and was suspended. */

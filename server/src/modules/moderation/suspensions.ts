@@ -19,10 +19,12 @@ import { revokeSessions } from '../auth/sessions.ts';
 import { createNotification } from '../notifications/service.ts';
 import { terminateHostShows } from '../shows/lifecycle.ts';
 import { loadUsers } from '../users/service.ts';
+import { createOwnCaseError } from './cases.ts';
 import type { Suspension } from './consoleSchemas.ts';
 import {
   clearUserSuspension,
   hideListings,
+  isSuspensionParty,
   markUserSuspended,
   restoreListings,
   selectSuspensionPage,
@@ -82,6 +84,12 @@ export async function liftSuspension(
   justification: Justification,
 ): Promise<void> {
   await withTransaction(context.pool, async transaction => {
+    if (
+      await isSuspensionParty(transaction, userId, justification.moderatorId)
+    ) {
+      throw createOwnCaseError();
+    }
+
     if (!(await clearUserSuspension(transaction, userId))) {
       throw new ApiError(409, 'not_suspended', "This member isn't suspended.");
     }
