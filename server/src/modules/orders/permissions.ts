@@ -3,6 +3,7 @@ import { getPeriodEnd } from './deadlines.ts';
 import type { OrderRow } from './queries.ts';
 import type { ClaimReason, OrderAction, OrderRole } from './schemas.ts';
 import {
+  type Actor,
   canApplyEvent,
   type OrderEventType,
   type OrderStatus,
@@ -19,14 +20,23 @@ const ACTION_EVENTS: [OrderAction, OrderEventType][] = [
 ];
 
 const STATUS_REFUSALS: Record<OrderStatus, string> = {
-  paid: "This order hasn't been sent yet, and has no postage label.",
-  label_created: "This order has its postage label, but hasn't been sent yet.",
+  paid: "This order hasn't been sent yet.",
+  label_created: "This order hasn't been sent yet.",
   shipped: 'This order is already on its way.',
   delivered: 'This order has already been delivered.',
   completed: 'This order is already complete.',
   disputed: 'This order is on hold while we look into a problem.',
   refunded: 'This order has been refunded.',
   cancelled: 'This order has been cancelled.',
+};
+
+/** For an order that has not been sent, these say more than its status does. */
+const UNSHIPPED_REFUSALS: Partial<Record<OrderEventType, string>> = {
+  seller_shipped: 'Get your postage label first.',
+  buyer_confirmed: 'You can confirm once your order is on its way.',
+  claim_opened: 'You can report a problem once your order is on its way.',
+  buyer_cancelled:
+    'The seller already has the postage label. Ask them in the chat to cancel.',
 };
 
 /** Throws a 404 for anyone but the two parties. */
@@ -41,7 +51,7 @@ export function getOrderRole(order: OrderRow, userId: string): OrderRole {
 export function assertOrderRole(
   order: OrderRow,
   userId: string,
-  expectedRole: string,
+  expectedRole: Actor,
 ): void {
   if (getOrderRole(order, userId) !== expectedRole) {
     const message = `Only the ${expectedRole} can do that.`;
@@ -49,8 +59,15 @@ export function assertOrderRole(
   }
 }
 
-export function createOrderStatusError(order: OrderRow): ApiError {
-  const message = STATUS_REFUSALS[order.status];
+export function createOrderStatusError(
+  { status }: OrderRow,
+  eventType?: OrderEventType,
+): ApiError {
+  const isUnshipped = status === 'paid' || status === 'label_created';
+  const message =
+    (isUnshipped && eventType && UNSHIPPED_REFUSALS[eventType]) ||
+    STATUS_REFUSALS[status];
+
   return new ApiError(409, 'invalid_order_status', message);
 }
 
@@ -63,7 +80,7 @@ export function assertUserCanApplyEvent(
   assertOrderRole(order, userId, TRANSITIONS[eventType].actor);
 
   if (!canApplyEvent(order.status, eventType)) {
-    throw createOrderStatusError(order);
+    throw createOrderStatusError(order, eventType);
   }
 }
 

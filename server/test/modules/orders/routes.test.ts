@@ -174,6 +174,14 @@ describe('POST /orders/:id/confirm', () => {
     expect((await getWallet(seller)).availableMinor).toBe(1200);
   });
 
+  test('an unshipped order cannot be confirmed', async () => {
+    const { order, buyer } = await createOrder(server);
+
+    const { body } = await buyer.post(`/orders/${order.id}/confirm`);
+
+    expect(body.message).toBe('You can confirm once your order is on its way.');
+  });
+
   test('the seller cannot confirm', async () => {
     const { order, seller } = await createOrder(server, {
       status: 'delivered',
