@@ -12,6 +12,8 @@ import {
 } from '../../../../design-system';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
 import type { Item, LiveShow } from '../../../../shared/api/generatedApi';
+import { CheckoutSheet } from '../../../elements/checkout/CheckoutSheet';
+import { useReportSheet } from '../../../elements/useReportSheet';
 import { ShareSheet } from '../ShareSheet';
 import { ShowItemRow } from '../ShowItemRow';
 import { ShowOverview } from './ShowOverview';
@@ -24,6 +26,7 @@ export function ViewerShow({ show }: { show: LiveShow }): ReactElement {
   const itemsSheet = useSheet();
   const menuSheet = useSheet();
   const checkoutSheet = useSheet();
+  const report = useReportSheet();
   const [checkoutItemIds, setCheckoutItemIds] = useState<string[]>([]);
   const [isMuted, setIsMuted] = useState(false);
   const [isInPictureInPicture, setIsInPictureInPicture] = useState(false);
@@ -59,7 +62,7 @@ export function ViewerShow({ show }: { show: LiveShow }): ReactElement {
     title: 'Report show',
     icon: Flag,
     isDestructive: true,
-    onPress: () => undefined,
+    onPress: () => report.open({ type: 'show', id: show.id }),
   };
 
   return (
@@ -98,6 +101,8 @@ export function ViewerShow({ show }: { show: LiveShow }): ReactElement {
         actions={isWatching ? [soundAction, reportAction] : [reportAction]}
       />
       <ShareSheet {...shareSheet} show={show} />
+      <CheckoutSheet {...checkoutSheet} itemIds={checkoutItemIds} />
+      {report.sheet}
     </>
   );
 }
