@@ -3,6 +3,7 @@ import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
 import { createSmtpMailer } from '../../src/providers/smtpMailer.ts';
+import { createOrder } from '../support/orders.ts';
 import { startSecondServer, useTestServer } from '../support/testServer.ts';
 import { createFundedSeller, postWithdrawal } from '../support/wallets.ts';
 
@@ -100,4 +101,16 @@ test('an email that an outage delays is sent once afterwards', async () => {
 
   expect(countDuringOutage).toBe(0);
   expect(smtp.messages).toMatchObject([{ to: seller.email }]);
+});
+
+test('an outage fails no order', async () => {
+  const smtp = await startSmtpServer();
+  const mailingServer = await startSecondServer(server, {
+    mailer: smtp.mailer,
+  });
+  smtp.isDown = true;
+
+  const { order } = await createOrder(mailingServer, { status: 'completed' });
+
+  expect(order.status).toBe('completed');
 });
