@@ -42,3 +42,8 @@ body,
 #phone textarea {
   field-sizing: content;
 }
+
+/* Yoga's default, unlike CSS's. */
+#phone svg {
+  flex-shrink: 0;
+}

@@ -47,9 +47,17 @@ export function OptionList<Value extends string>({
   const styles = useStyles();
   const [searchText, setSearchText] = useState('');
   const searchKey = normalizeText(searchText);
-  const matches = options.filter(option =>
-    normalizeText(option.label).includes(searchKey),
+  // In a long list, what was selected on opening comes first. Later choices move nothing.
+  const [leadingValues] = useState(
+    searchLabel === undefined ? [] : selectedValues,
   );
+  const matches = options
+    .filter(option => normalizeText(option.label).includes(searchKey))
+    .sort(
+      (first, second) =>
+        Number(leadingValues.includes(second.value)) -
+        Number(leadingValues.includes(first.value)),
+    );
   const visibleOptions = matches.filter(
     (option, index) =>
       index < MAX_VISIBLE_OPTIONS || selectedValues.includes(option.value),

@@ -1,6 +1,13 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { type Account, api } from '../api/generatedApi';
 import { signedIn, signedOut } from './sessionSlice';
+
+const isAccountResponse = isAnyOf(
+  api.endpoints.getAccount.matchFulfilled,
+  api.endpoints.updateProfile.matchFulfilled,
+  api.endpoints.changeEmail.matchFulfilled,
+  api.endpoints.verifyEmail.matchFulfilled,
+);
 
 /** The last known account, persisted so that the app can start offline. */
 export const accountSlice = createSlice({
@@ -11,8 +18,5 @@ export const accountSlice = createSlice({
     builder
       .addCase(signedIn, (_, action) => action.payload.user)
       .addCase(signedOut, () => null)
-      .addMatcher(
-        api.endpoints.getAccount.matchFulfilled,
-        (_, action) => action.payload,
-      ),
+      .addMatcher(isAccountResponse, (_, action) => action.payload),
 });

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
+import Landmark from 'lucide-react-native/icons/landmark';
 import { type ReactElement, useContext, useEffect } from 'react';
 import { View } from 'react-native';
 import {
@@ -39,7 +40,7 @@ function NotificationRow({
       {photo ? (
         <Thumbnail photo={photo} size={52} />
       ) : (
-        <IconTile icon={Bell} size={52} />
+        <IconTile icon={path === '/wallet' ? Landmark : Bell} size={52} />
       )}
       <Column isFlexible style={styles.texts}>
         <Text variant="label" weight={isRead ? 'semibold' : 'bold'}>

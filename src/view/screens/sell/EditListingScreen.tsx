@@ -1,11 +1,6 @@
-import {
-  type NavigationAction,
-  useNavigation,
-  usePreventRemove,
-} from '@react-navigation/native';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
-import { ConfirmSheet, showToast } from '../../../design-system';
+import { showToast } from '../../../design-system';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useServices } from '../../../services/ServicesContext';
 import {
@@ -18,40 +13,36 @@ import {
   type ListingValues,
   toListingValues,
 } from '../../../shared/utils/listingValues';
+import { useDiscardPrompt } from '../../elements/form/useDiscardPrompt';
 import { QueryView } from '../../elements/QueryView';
 import { ScrollScreen } from '../../elements/Screen';
 import { LISTING_SKELETON, ListingFormScreen } from './ListingFormScreen';
 
 function ListingEditor({ item }: { item: Item }): ReactElement {
-  const navigation = useNavigation();
   const { photoStorage } = useServices();
   const [editItem] = useEditItemMutation();
   const form = useForm<ListingValues>({ defaultValues: toListingValues(item) });
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  const isSavedRef = useRef(false);
+  const discardPrompt = useDiscardPrompt(
+    form.formState.isDirty,
+    'Discard your changes?',
+  );
 
-  function leaveScreen(action: NavigationAction): void {
-    for (const { fileName } of form.getValues('photos')) {
-      if (fileName) {
-        void photoStorage.deletePhoto(fileName);
+  // An edit has no draft, so its new photos' files last only as long as the screen.
+  useEffect(
+    () => () => {
+      for (const { fileName } of form.getValues('photos')) {
+        if (fileName) {
+          void photoStorage.deletePhoto(fileName);
+        }
       }
-    }
-
-    setBlockedAction(undefined);
-    navigation.dispatch(action);
-  }
-
-  usePreventRemove(form.formState.isDirty, ({ data }) =>
-    isSavedRef.current
-      ? leaveScreen(data.action)
-      : setBlockedAction(data.action),
+    },
+    [form, photoStorage],
   );
 
   async function saveChanges(listingChanges: ListingBody): Promise<void> {
     await editItem({ id: item.id, listingChanges }).unwrap();
-    isSavedRef.current = true;
     showToast('Changes saved');
-    navigation.goBack();
+    discardPrompt.leaveScreen();
   }
 
   return (
@@ -63,16 +54,7 @@ function ListingEditor({ item }: { item: Item }): ReactElement {
         offlineMessage="You can save your changes when you're back online."
         onSubmit={saveChanges}
       />
-      <ConfirmSheet
-        isOpen={blockedAction !== undefined}
-        onClose={() => setBlockedAction(undefined)}
-        title="Discard your changes?"
-        message="Your listing will stay as it was."
-        confirmLabel="Discard changes"
-        cancelLabel="Keep editing"
-        isDestructive
-        onConfirm={() => blockedAction && leaveScreen(blockedAction)}
-      />
+      {discardPrompt.sheet}
     </>
   );
 }
