@@ -116,7 +116,7 @@ test('a lift restores each listing to its status', async () => {
   const activeItem = await createItem(seller);
   const reservedItem = await createItem(seller);
   const deletedItem = await createItem(seller);
-  await seller.post(`/items/${reservedItem.id}/reserve`);
+  await seller.put(`/items/${reservedItem.id}/reservation`);
   await seller.delete(`/items/${deletedItem.id}`);
   const { liftSuspension } = await suspendUser(server, seller);
 

@@ -1,0 +1,102 @@
+import { type ReactElement, useState } from 'react';
+import {
+  Column,
+  createStylesHook,
+  RADIUS,
+  Row,
+  SPACING,
+  Text,
+  Touchable,
+} from '../../../../design-system';
+import type { Evidence, Photo } from '../../../../shared/api/generatedApi';
+import { formatPrice } from '../../../../shared/utils/price';
+import { PhotoGallery } from '../../../elements/PhotoGallery';
+import { Thumbnail } from '../../../elements/PhotoView';
+import { StarRating } from '../../../elements/StarRating';
+
+function EvidencePhotos({ photos }: { photos: Photo[] }): ReactElement {
+  const [openIndex, setOpenIndex] = useState<number>();
+
+  return (
+    <Row isWrapping gap="sm">
+      {photos.map((photo, index) => (
+        <Touchable
+          key={photo.id}
+          aria-label={`Open photo ${index + 1} of ${photos.length}`}
+          onPress={() => setOpenIndex(index)}
+        >
+          <Thumbnail photo={photo} size={photos.length > 2 ? 78 : 120} />
+        </Touchable>
+      ))}
+      <PhotoGallery
+        photos={photos}
+        openIndex={openIndex}
+        onClose={() => setOpenIndex(undefined)}
+      />
+    </Row>
+  );
+}
+
+interface EvidenceViewProps {
+  evidence: Evidence;
+  authorName: string;
+}
+
+export function EvidenceView({
+  evidence,
+  authorName,
+}: EvidenceViewProps): ReactElement {
+  const styles = useStyles();
+  const { title, text, priceMinor, stars, photos, precedingMessages } =
+    evidence;
+  const isEmpty = !title && !text && !stars && photos.length === 0;
+
+  return (
+    <Column gap="md">
+      {precedingMessages?.map((message, index) => (
+        <Column key={index}>
+          <Text variant="footnote" color="textTertiary">
+            {message.isByAuthor ? authorName : 'The reporter'}
+          </Text>
+          <Text variant="detail" color="textSecondary">
+            {message.text}
+          </Text>
+        </Column>
+      ))}
+      {photos.length > 0 && <EvidencePhotos photos={photos} />}
+      {title !== undefined && (
+        <Row align="flex-start" justify="space-between" gap="md">
+          <Text weight="bold">{title}</Text>
+          {priceMinor !== undefined && (
+            <Text weight="bold" style={styles.price}>
+              {formatPrice(priceMinor)}
+            </Text>
+          )}
+        </Row>
+      )}
+      {stars !== undefined && <StarRating value={stars} />}
+      {Boolean(text) && (
+        <Column style={title === undefined && styles.quote}>
+          {precedingMessages && (
+            <Text variant="footnote" weight="bold" color="warning">
+              {authorName} · Reported
+            </Text>
+          )}
+          <Text selectable>{text}</Text>
+        </Column>
+      )}
+      {isEmpty && (
+        <Text color="textSecondary">The profile had no photo or bio.</Text>
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  price: { flexShrink: 0 },
+  quote: {
+    padding: SPACING.md,
+    borderRadius: RADIUS.thumbnail,
+    backgroundColor: colors.warningTint,
+  },
+}));
