@@ -114,18 +114,3 @@ export async function updateAvatar(
     sql`UPDATE users SET avatar_id = ${photoId} WHERE id = ${userId}`,
   );
 }
-
-/** The job that expires unattached uploads then deletes the photo's files. */
-export async function detachAvatar(
-  database: Database,
-  userId: string,
-): Promise<void> {
-  await executeStatement(
-    database,
-    sql`
-      UPDATE photos
-      SET is_attached = false
-      WHERE id = (SELECT avatar_id FROM users WHERE id = ${userId})
-    `,
-  );
-}
