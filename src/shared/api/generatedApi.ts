@@ -2,7 +2,6 @@ import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "Account",
   "Users",
-  "NotificationPreferences",
   "Notifications",
   "UnreadNotificationCount",
   "Devices",
@@ -75,12 +74,23 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Account", "Users"],
       }),
+      deleteAccount: build.mutation<
+        DeleteAccountApiResponse,
+        DeleteAccountApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me`,
+          method: "DELETE",
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
       getNotificationPreferences: build.query<
         GetNotificationPreferencesApiResponse,
         GetNotificationPreferencesApiArg
       >({
         query: () => ({ url: `/me/notification-preferences` }),
-        providesTags: ["NotificationPreferences"],
+        providesTags: [],
       }),
       updateNotificationPreference: build.mutation<
         UpdateNotificationPreferenceApiResponse,
@@ -91,7 +101,7 @@ const injectedRtkApi = api
           method: "PATCH",
           body: queryArg.body,
         }),
-        invalidatesTags: ["NotificationPreferences"],
+        invalidatesTags: [],
       }),
       getUser: build.query<GetUserApiResponse, GetUserApiArg>({
         query: (queryArg) => ({
@@ -1337,6 +1347,40 @@ const injectedRtkApi = api
         }),
         providesTags: ["Moderation"],
       }),
+      getDeletionPreview: build.query<
+        GetDeletionPreviewApiResponse,
+        GetDeletionPreviewApiArg
+      >({
+        query: () => ({ url: `/me/deletion` }),
+        providesTags: ["Account", "Orders", "Wallet"],
+      }),
+      getAccountDeletionPage: build.query<
+        GetAccountDeletionPageApiResponse,
+        GetAccountDeletionPageApiArg
+      >({
+        query: () => ({ url: `/delete-account` }),
+        providesTags: [],
+      }),
+      createDataExport: build.mutation<
+        CreateDataExportApiResponse,
+        CreateDataExportApiArg
+      >({
+        query: () => ({ url: `/me/exports`, method: "POST" }),
+        invalidatesTags: [],
+      }),
+      downloadDataExport: build.query<
+        DownloadDataExportApiResponse,
+        DownloadDataExportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/media/export/${encodeURIComponent(String(queryArg.id))}/rehang-data.json`,
+          params: {
+            expires: queryArg.expires,
+            signature: queryArg.signature,
+          },
+        }),
+        providesTags: [],
+      }),
     }),
     overrideExisting: false,
   });
@@ -1367,6 +1411,12 @@ export type UpdateProfileApiArg = {
   body: {
     avatarUrl?: string | null;
     bio?: string;
+  };
+};
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = {
+  body: {
+    password: string;
   };
 };
 export type GetNotificationPreferencesApiResponse =
@@ -2139,6 +2189,22 @@ export type ListAuditEntriesApiResponse = /** status 200 Default Response */ {
 export type ListAuditEntriesApiArg = {
   cursor?: string;
   limit?: number;
+};
+export type GetDeletionPreviewApiResponse =
+  /** status 200 Default Response */ DeletionPreview;
+export type GetDeletionPreviewApiArg = void;
+export type GetAccountDeletionPageApiResponse = unknown;
+export type GetAccountDeletionPageApiArg = void;
+export type CreateDataExportApiResponse = /** status 201 Default Response */ {
+  url: string;
+  fileName: string;
+};
+export type CreateDataExportApiArg = void;
+export type DownloadDataExportApiResponse = unknown;
+export type DownloadDataExportApiArg = {
+  expires?: number;
+  signature?: string;
+  id: string;
 };
 export type ErrorBody = {
   code: string;
@@ -3013,12 +3079,25 @@ export type AuditEntry = {
   reason: string;
   createdAt: string;
 };
+export type DeletionBlocker = {
+  type: "order" | "checkout";
+  id: string;
+  role: "buyer" | "seller";
+  title: string;
+  itemIds: string[];
+};
+export type DeletionPreview = {
+  blockers: DeletionBlocker[];
+  availableMinor: number;
+  payoutReady: boolean;
+};
 export const {
   useGetHealthQuery,
   useUploadPhotoMutation,
   useDownloadMediaQuery,
   useGetAccountQuery,
   useUpdateProfileMutation,
+  useDeleteAccountMutation,
   useGetNotificationPreferencesQuery,
   useUpdateNotificationPreferenceMutation,
   useGetUserQuery,
@@ -3152,4 +3231,8 @@ export const {
   useListSuspensionsQuery,
   useLiftSuspensionMutation,
   useListAuditEntriesQuery,
+  useGetDeletionPreviewQuery,
+  useGetAccountDeletionPageQuery,
+  useCreateDataExportMutation,
+  useDownloadDataExportQuery,
 } = injectedRtkApi;

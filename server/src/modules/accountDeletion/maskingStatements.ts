@@ -42,13 +42,21 @@ export function buildMaskingStatements(
   `;
 
   const targets: [table: string, column: string, condition: Sql][] = [
-    ['messages', 'text', sql`thread_id IN (SELECT id FROM threads WHERE ${isParty})`],
+    [
+      'messages',
+      'text',
+      sql`thread_id IN (SELECT id FROM threads WHERE ${isParty})`,
+    ],
     ['reviews', 'text', isInOrder],
     ['order_items', 'title', isInOrder],
     ['claims', 'details', isInOrder],
     ['claims', 'response_text', isInOrder],
     ['claims', 'decision_reason', isInOrder],
-    ['moderator_actions', 'reason', sql`subject_type = 'order' AND subject_id IN (${orderIds})`],
+    [
+      'moderator_actions',
+      'reason',
+      sql`subject_type = 'order' AND subject_id IN (${orderIds})`,
+    ],
     ['notifications', 'title', isAboutUser],
     ['notifications', 'body', isAboutUser],
   ];

@@ -48,7 +48,8 @@ async function assertNoBlockers(
   const blockers = await selectBlockers(transaction, userId);
 
   if (blockers.length > 0) {
-    const message = 'You can delete your account once your orders are finished.';
+    const message =
+      'You can delete your account once your orders are finished.';
     throw new ApiError(409, 'deletion_blocked', message, { blockers });
   }
 }

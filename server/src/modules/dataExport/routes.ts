@@ -22,7 +22,7 @@ export function registerDataExportRoutes(app: App, context: Context): void {
         },
       },
     },
-    (request, reply) =>
+    async (request, reply) =>
       reply.code(201).send({
         url: createExportUrl(context, getUserId(request)),
         fileName: EXPORT_FILE_NAME,

@@ -47,7 +47,6 @@ export function registerUserRoutes(app: App, context: Context): void {
     {
       schema: {
         operationId: 'getNotificationPreferences',
-        tags: ['NotificationPreferences'],
         response: { 200: NotificationPreferencesSchema },
       },
     },
@@ -59,7 +58,6 @@ export function registerUserRoutes(app: App, context: Context): void {
     {
       schema: {
         operationId: 'updateNotificationPreference',
-        tags: ['NotificationPreferences'],
         body: NotificationPreferenceBodySchema,
         response: { 204: NoContentSchema },
       },

@@ -1,0 +1,93 @@
+import { deleteUserDrafts } from '../redux/draftsSlice';
+import { signedOut } from '../redux/sessionSlice';
+import type { AppThunk } from '../redux/store';
+import { runInOrder } from '../utils/runInOrder';
+import {
+  api,
+  type NotificationPreferences,
+  type NotificationTopic,
+  type UpdateNotificationPreferenceApiArg,
+} from './generatedApi';
+
+type PreferenceChange = UpdateNotificationPreferenceApiArg['body'];
+
+export type NotificationChannel = PreferenceChange['channel'];
+
+const MUTED_TOPIC_KEYS = {
+  push: 'mutedPushTopics',
+  email: 'mutedEmailTopics',
+} as const;
+
+export function isTopicEnabled(
+  preferences: NotificationPreferences,
+  channel: NotificationChannel,
+  topic: NotificationTopic,
+): boolean {
+  return !preferences[MUTED_TOPIC_KEYS[channel]].includes(topic);
+}
+
+function patchPreference({
+  channel,
+  topic,
+  isEnabled,
+}: PreferenceChange): AppThunk {
+  const key = MUTED_TOPIC_KEYS[channel];
+
+  return dispatch => {
+    dispatch(
+      api.util.updateQueryData(
+        'getNotificationPreferences',
+        undefined,
+        preferences => {
+          const otherTopics = preferences[key].filter(muted => muted !== topic);
+          preferences[key] = isEnabled ? otherTopics : [...otherTopics, topic];
+        },
+      ),
+    );
+  };
+}
+
+/** Moves the switch at once, and moves it back and rejects when the request fails. */
+export function setNotificationPreference(
+  body: PreferenceChange,
+): AppThunk<Promise<void>> {
+  const endpoint = api.endpoints.updateNotificationPreference;
+
+  return async dispatch => {
+    dispatch(patchPreference(body));
+
+    try {
+      await runInOrder(`notification:${body.channel}:${body.topic}`, () =>
+        dispatch(endpoint.initiate({ body }, { track: false })).unwrap(),
+      );
+    } catch (error) {
+      dispatch(patchPreference({ ...body, isEnabled: !body.isEnabled }));
+      throw error;
+    }
+  };
+}
+
+/** Deletes the account and this device's drafts, and signs out. */
+export function deleteAccount(
+  userId: string,
+  password: string,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const request = api.endpoints.deleteAccount.initiate(
+      { body: { password } },
+      { track: false },
+    );
+
+    try {
+      await dispatch(request).unwrap();
+    } catch (error) {
+      // A deletion closes the socket, which can sign this device out before the response arrives.
+      if (getState().session.token !== null) {
+        throw error;
+      }
+    }
+
+    dispatch(signedOut());
+    await dispatch(deleteUserDrafts(userId));
+  };
+}

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { FONTS } from '../../../design-system';
+import { FormPasswordField } from '../../elements/form/FormPasswordField';
+import {
+  FormTextField,
+  type FormTextFieldProps,
+} from '../../elements/form/FormTextField';
+
+export function EmailField<Values extends FieldValues>(
+  props: FormTextFieldProps<Values>,
+): ReactElement {
+  return (
+    <FormTextField
+      label="Email"
+      rules={{ required: 'Enter your email address.' }}
+      inputMode="email"
+      autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}
+
+/** One field instead of six boxes, so that pasting, autofill and screen readers all work. */
+export function CodeField<Values extends FieldValues>(
+  props: FormTextFieldProps<Values>,
+): ReactElement {
+  return (
+    <FormTextField
+      label="6-digit code"
+      rules={{ required: 'Enter the code from the email.' }}
+      hint="It works for 10 minutes. Check your junk folder too."
+      inputMode="numeric"
+      autoComplete="one-time-code"
+      style={styles.code}
+      {...props}
+    />
+  );
+}
+
+export function NewPasswordField<Values extends FieldValues>(
+  props: FormTextFieldProps<Values>,
+): ReactElement {
+  return (
+    <FormPasswordField
+      label="New password"
+      rules={{ required: 'Choose a new password.' }}
+      hint="At least 8 characters."
+      autoComplete="new-password"
+      returnKeyType="go"
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  code: {
+    fontFamily: FONTS.bold,
+    fontSize: 24,
+    letterSpacing: 8,
+    textAlign: 'center',
+  },
+});

@@ -1,0 +1,39 @@
+import Download from 'lucide-react-native/icons/download';
+import { type ReactElement, useState } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { ListRow, showToast, useColors } from '../../../design-system';
+import { useServices } from '../../../services/ServicesContext';
+import { toApiError } from '../../../shared/api/apiError';
+import { useCreateDataExportMutation } from '../../../shared/api/generatedApi';
+
+export function ExportRow(): ReactElement {
+  const colors = useColors();
+  const { sharing } = useServices();
+  const [createExport] = useCreateDataExportMutation();
+  const [isExporting, setIsExporting] = useState(false);
+
+  async function shareExport(): Promise<void> {
+    setIsExporting(true);
+
+    try {
+      const file = await createExport().unwrap();
+      await sharing.shareFile({ ...file, mimeType: 'application/json' });
+    } catch (error) {
+      showToast(toApiError(error).message);
+    } finally {
+      setIsExporting(false);
+    }
+  }
+
+  return (
+    <ListRow
+      icon={Download}
+      title="Export my data"
+      subtitle="One file to save or share"
+      trailing={
+        isExporting ? <ActivityIndicator color={colors.link} /> : undefined
+      }
+      onPress={isExporting ? undefined : shareExport}
+    />
+  );
+}
