@@ -2547,7 +2547,7 @@ export type Message = {
   createdAt: string;
 };
 export type ThreadAction =
-  "message" | "buy" | "offer" | "reserve" | "unreserve";
+  "message" | "buy" | "resume_checkout" | "offer" | "reserve" | "unreserve";
 export type ThreadDetail = {
   id: string;
   itemId: string;

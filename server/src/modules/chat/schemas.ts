@@ -83,7 +83,7 @@ export const ThreadSchema = Type.Object(
 export type Thread = Static<typeof ThreadSchema>;
 
 const ThreadActionSchema = createEnumSchema(
-  ['message', 'buy', 'offer', 'reserve', 'unreserve'],
+  ['message', 'buy', 'resume_checkout', 'offer', 'reserve', 'unreserve'],
   { title: 'ThreadAction' },
 );
 

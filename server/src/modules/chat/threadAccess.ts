@@ -2,6 +2,7 @@ import { type Database, queryRow, sql } from '../../database/query.ts';
 import { ApiError } from '../../http/errors.ts';
 import { isAvailableTo } from '../items/availability.ts';
 import type { ItemRow } from '../items/queries.ts';
+import { selectViewerPurchase } from '../items/viewerQueries.ts';
 import { isEitherBlocked } from '../users/queries.ts';
 import type { ThreadAction } from './schemas.ts';
 import type { ThreadKey } from './threadLocks.ts';
@@ -79,6 +80,18 @@ export async function assertThreadWritable(
   if (error) {
     throw error;
   }
+}
+
+/** Whether the item is held by a checkout that `userId` has yet to finish. */
+export async function hasOpenCheckout(
+  database: Database,
+  item: ItemRow,
+  userId: string,
+): Promise<boolean> {
+  return (
+    item.checkoutId !== null &&
+    (await selectViewerPurchase(database, item, userId)).hasOpenCheckout
+  );
 }
 
 export function isReservedForBuyer(item: ItemRow, buyerId: string): boolean {

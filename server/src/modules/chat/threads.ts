@@ -14,6 +14,7 @@ import {
   assertThreadWritable,
   getThreadActions,
   getWriteError,
+  hasOpenCheckout,
   isReservedForBuyer,
   selectThreadAccess,
 } from './threadAccess.ts';
@@ -65,6 +66,8 @@ export async function getThread(
     getThreadItem(context.pool, thread.itemId),
     selectThreadAccess(context.pool, thread),
   ]);
+  const actions = getThreadActions(thread, item, access, viewerId);
+  const canResumeCheckout = await hasOpenCheckout(context.pool, item, viewerId);
 
   return {
     ...toThread(thread),
@@ -73,7 +76,9 @@ export async function getThread(
     otherUserReadAt: thread.otherUserReadAt,
     isReservedForBuyer: isReservedForBuyer(item, thread.buyerId),
     readOnlyReason: getWriteError(access)?.message ?? null,
-    availableActions: getThreadActions(thread, item, access, viewerId),
+    availableActions: canResumeCheckout
+      ? [...actions, 'resume_checkout']
+      : actions,
   };
 }
 

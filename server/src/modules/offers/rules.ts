@@ -16,6 +16,8 @@ export interface OfferScope {
   thread: ThreadKey & { id: string };
   item: ItemRow;
   isThreadWritable: boolean;
+  /** The thread's buyer has begun to pay for the item. */
+  isBuyerPaying: boolean;
   now: Date;
 }
 
@@ -57,7 +59,7 @@ export function assertOfferAmount(
 
 function getOfferStatus(
   offer: OfferRow,
-  { thread, item, isThreadWritable, now }: OfferScope,
+  { thread, item, isThreadWritable, isBuyerPaying, now }: OfferScope,
 ): OfferStatus {
   if (offer.status !== 'pending' && offer.status !== 'accepted') {
     return offer.status;
@@ -65,6 +67,10 @@ function getOfferStatus(
 
   if (offer.expiresAt <= now) {
     return 'expired';
+  }
+
+  if (offer.status === 'accepted' && isBuyerPaying) {
+    return 'accepted';
   }
 
   const isUsable =

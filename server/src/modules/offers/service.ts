@@ -9,6 +9,7 @@ import { assertMessageRate } from '../chat/messages.ts';
 import {
   assertThreadWritable,
   getWriteError,
+  hasOpenCheckout,
   selectThreadAccess,
 } from '../chat/threadAccess.ts';
 import { lockOrCreateThread, lockThread } from '../chat/threadLocks.ts';
@@ -52,7 +53,13 @@ async function loadScope(
   const item = await getThreadItem(database, thread.itemId);
   const access = await selectThreadAccess(database, thread);
 
-  return { thread, item, now, isThreadWritable: !getWriteError(access) };
+  return {
+    thread,
+    item,
+    now,
+    isThreadWritable: !getWriteError(access),
+    isBuyerPaying: await hasOpenCheckout(database, item, thread.buyerId),
+  };
 }
 
 async function getOfferRow(

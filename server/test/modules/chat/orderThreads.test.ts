@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
+import { TEST_CARDS } from '../../support/cards.ts';
 import { listMessages, sendOverSocket } from '../../support/chats.ts';
+import { addPaymentDetails, postCheckout } from '../../support/checkouts.ts';
 import { createAcceptedOffer } from '../../support/offers.ts';
 import { createOrder } from '../../support/orders.ts';
 import { openSocket } from '../../support/sockets.ts';
@@ -73,5 +75,19 @@ test('another buyer pays the listed price, and the offer becomes unavailable', a
   expect(order.itemMinor).toBe(4800);
   expect((await buyer.get(`/threads/${thread.id}/offers`)).body).toMatchObject([
     { status: 'unavailable', availableActions: [] },
+  ]);
+});
+
+test('a buyer who left the card challenge can resume from the chat at the agreed price', async () => {
+  const { buyer, item, thread, offer } = await createAcceptedOffer(server);
+  const payer = await addPaymentDetails(buyer, TEST_CARDS.challenged);
+
+  await postCheckout(payer, [item], { expectedTotalMinor: offer.totalMinor });
+
+  expect(
+    (await buyer.get(`/threads/${thread.id}`)).body.availableActions,
+  ).toContain('resume_checkout');
+  expect((await buyer.get(`/threads/${thread.id}/offers`)).body).toMatchObject([
+    { status: 'accepted', availableActions: ['buy'] },
   ]);
 });

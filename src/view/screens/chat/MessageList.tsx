@@ -162,7 +162,7 @@ export function MessageList({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.sm },
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
   emptyContent: { flexGrow: 1 },
   row: { paddingVertical: SPACING.xs },
   day: { alignSelf: 'center', marginVertical: SPACING.xs },

@@ -27,7 +27,12 @@ function getStatusLabel({
   isReservedForBuyer,
   buyerId,
   otherUser,
+  availableActions,
 }: ThreadDetail): string | undefined {
+  if (availableActions.includes('resume_checkout')) {
+    return 'Held for you';
+  }
+
   return isReservedForBuyer
     ? `Reserved for ${otherUser.id === buyerId ? otherUser.username : 'you'}`
     : STATUS_LABELS[item.displayStatus];
@@ -48,10 +53,12 @@ function ItemAction({ thread }: { thread: ThreadDetail }): ReactElement | null {
     );
   }
 
-  if (availableActions.includes('buy')) {
+  const canResumeCheckout = availableActions.includes('resume_checkout');
+
+  if (canResumeCheckout || availableActions.includes('buy')) {
     return (
       <Button
-        label="Buy"
+        label={canResumeCheckout ? 'Finish paying' : 'Buy'}
         size="small"
         onPress={() => navigation.navigate('Checkout', { itemIds: [itemId] })}
       />
@@ -113,6 +120,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     marginHorizontal: SCREEN_MARGIN,
+    marginBottom: SPACING.sm,
     padding: SPACING.sm,
     paddingRight: SPACING.md,
   },
