@@ -1,30 +1,8 @@
-import type { LucideIcon } from 'lucide-react-native';
-import Footprints from 'lucide-react-native/icons/footprints';
-import Glasses from 'lucide-react-native/icons/glasses';
-import Handbag from 'lucide-react-native/icons/handbag';
-import Shirt from 'lucide-react-native/icons/shirt';
 import type { ReactElement } from 'react';
-import {
-  Chip,
-  ChipRow,
-  Column,
-  createStylesHook,
-  IconTile,
-  RADIUS,
-  Row,
-  SPACING,
-  Text,
-  Touchable,
-} from '../../../design-system';
-import type { Category, SearchFilters } from '../../../shared/api/generatedApi';
+import { Chip, ChipRow, Column, Row, Text } from '../../../design-system';
+import type { SearchFilters } from '../../../shared/api/generatedApi';
 import { CATEGORY_LABELS, toOptions } from '../../../shared/utils/itemLabels';
-
-const CATEGORY_ICONS: Record<Category, LucideIcon> = {
-  clothing: Shirt,
-  shoes: Footprints,
-  bags: Handbag,
-  accessories: Glasses,
-};
+import { CategoryTile } from './CategoryTile';
 
 const SHORTCUTS: { label: string; filters: SearchFilters }[] = [
   { label: 'Dresses', filters: { itemType: ['dress'] } },
@@ -42,23 +20,18 @@ export function CategoryBrowser({
 }: {
   onSelect(filters: SearchFilters): void;
 }): ReactElement {
-  const styles = useStyles();
-
   return (
     <Column gap="md">
       <Text role="heading" variant="heading">
         Shop by category
       </Text>
       <Row isWrapping gap="md" align="stretch">
-        {toOptions(CATEGORY_LABELS).map(({ value, label }) => (
-          <Touchable
+        {toOptions(CATEGORY_LABELS).map(({ value }) => (
+          <CategoryTile
             key={value}
+            category={value}
             onPress={() => onSelect({ category: [value] })}
-            style={styles.tile}
-          >
-            <IconTile icon={CATEGORY_ICONS[value]} />
-            <Text weight="semibold">{label}</Text>
-          </Touchable>
+          />
         ))}
       </Row>
       <ChipRow isWrapping>
@@ -74,16 +47,3 @@ export function CategoryBrowser({
     </Column>
   );
 }
-
-const useStyles = createStylesHook(colors => ({
-  tile: {
-    flexBasis: '40%',
-    flexGrow: 1,
-    gap: SPACING.sm,
-    padding: SPACING.lg - 2,
-    borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-}));

@@ -6,7 +6,7 @@ import { QueryRow } from './QueryRow';
 
 const EXAMPLES = [
   'something warm for a winter hike',
-  'a summer dress, size 12, twenty quid max',
+  'size 12 dress, twenty quid max',
   "a jumper that isn't wool",
 ];
 

@@ -58,7 +58,7 @@ export function SearchField({
         maxLength={MAX_TEXT_LENGTH}
         maxFontSizeMultiplier={2}
         autoCapitalize="none"
-        autoCorrect={isDescription}
+        autoCorrect={false}
         enterKeyHint="search"
         multiline
         blurOnSubmit

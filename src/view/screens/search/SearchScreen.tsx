@@ -54,6 +54,14 @@ export function SearchScreen({
     void submit(request);
   }
 
+  function openFilters(): void {
+    if (status === 'typing') {
+      void submit(state);
+    }
+
+    filterSheets.openAll();
+  }
+
   function renderPanel(): ReactElement {
     if (status === 'typing') {
       return <Suggestions text={text} mode={mode} onSelect={runSearch} />;
@@ -86,7 +94,7 @@ export function SearchScreen({
           inputRef={inputRef}
           onChangeText={value => dispatch({ type: 'textChanged', text: value })}
           onSubmit={runSearch}
-          onOpenFilters={filterSheets.openAll}
+          onOpenFilters={openFilters}
         />
       }
     >
@@ -102,7 +110,7 @@ export function SearchScreen({
           onSortChange={sort => dispatch({ type: 'sortChanged', sort })}
         />
       ) : (
-        <SearchPanel>{renderPanel()}</SearchPanel>
+        <SearchPanel key={`${mode}:${status}`}>{renderPanel()}</SearchPanel>
       )}
       {filterSheets.sheets}
     </Screen>

@@ -73,14 +73,7 @@ export function reduceSearch(
         ? { ...state, ...action.result, status: 'applied' }
         : state;
     case 'filtersChanged':
-      return {
-        ...state,
-        status: 'applied',
-        filters:
-          state.mode === 'keywords'
-            ? { ...action.filters, query: state.text.trim() || undefined }
-            : action.filters,
-      };
+      return { ...state, status: 'applied', filters: action.filters };
     case 'sortChanged':
       return { ...state, sort: action.sort };
   }

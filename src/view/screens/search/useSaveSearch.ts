@@ -17,7 +17,9 @@ interface SaveSearch {
 export function useSaveSearch(filters: SearchFilters): SaveSearch {
   const navigation = useNavigation();
   const [saveSearch, request] = useSaveSearchMutation();
-  const list = useSavedSearchesInfiniteQuery();
+  const list = useSavedSearchesInfiniteQuery(undefined, {
+    skip: !request.isSuccess,
+  });
   // The user can remove the search on another screen and then come back.
   const isListed = list.data?.pages.some(page =>
     page.items.some(search => search.id === request.data?.id),

@@ -14,7 +14,7 @@ import {
 } from '../../../../shared/utils/price';
 import type { FilterEditorProps } from './filterSections';
 
-const PRESET_MAX_PRICES_MINOR = [1000, 2500, 5000, 10_000];
+const PRESET_MAX_PRICES_MINOR = [1000, 2500, 5000];
 
 interface PriceBoundFieldProps {
   label: string;
