@@ -2970,6 +2970,7 @@ export type ReportBody = {
 };
 export type Evidence = {
   title?: string;
+  brand?: string;
   text?: string;
   priceMinor?: number;
   stars?: number;

@@ -23,6 +23,7 @@ export type CaseQuery = Static<typeof CaseQuerySchema>;
 const EvidenceSchema = Type.Object(
   {
     title: Type.Optional(Type.String()),
+    brand: Type.Optional(Type.String()),
     text: Type.Optional(Type.String()),
     priceMinor: Type.Optional(Type.Integer()),
     stars: Type.Optional(Type.Integer()),

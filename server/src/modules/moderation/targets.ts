@@ -15,6 +15,7 @@ export interface Target {
 /** What a target showed when it was reported. */
 export interface StoredEvidence {
   title?: string;
+  brand?: string;
   text?: string;
   priceMinor?: number;
   stars?: number;
@@ -48,7 +49,8 @@ const SNAPSHOT_STATEMENTS: Record<
 > = {
   item: itemId => sql`
     SELECT seller_id AS author_id, jsonb_build_object(
-      'title', title, 'text', description, 'priceMinor', price_minor, 'photos', photos
+      'title', title, 'brand', brand, 'text', description,
+      'priceMinor', price_minor, 'photos', photos
     ) AS evidence
     FROM items
     WHERE id = ${itemId} AND status <> 'removed'

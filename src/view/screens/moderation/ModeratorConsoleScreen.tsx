@@ -4,13 +4,13 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import {
   Column,
+  CountBadge,
   HeroCard,
   Icon,
   ListGroup,
   ListRow,
   Row,
   SkeletonCards,
-  Tag,
   Text,
 } from '../../../design-system';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -64,9 +64,7 @@ function Summary({ counts }: { counts: QueueCounts }): ReactElement {
 function QueueCount({ count }: { count: number }): ReactElement {
   return (
     <Row gap="sm">
-      {count > 0 && (
-        <Tag label={count.toLocaleString('en-GB')} tone="warning" />
-      )}
+      <CountBadge count={count} />
       <Icon icon={ChevronRight} size={18} color="textTertiary" />
     </Row>
   );

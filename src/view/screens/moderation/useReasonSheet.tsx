@@ -1,3 +1,4 @@
+import PenLine from 'lucide-react-native/icons/pen-line';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import {
@@ -77,6 +78,7 @@ function ReasonSheet({
               key={label}
               label={label}
               variant="tinted"
+ icon={PenLine}
               onPress={() =>
                 form.setValue('reason', reason, { shouldValidate: true })
               }

@@ -47,7 +47,7 @@ export function EvidenceView({
   authorName,
 }: EvidenceViewProps): ReactElement {
   const styles = useStyles();
-  const { title, text, priceMinor, stars, photos, precedingMessages } =
+  const { title, brand, text, priceMinor, stars, photos, precedingMessages } =
     evidence;
   const isEmpty = !title && !text && !stars && photos.length === 0;
 
@@ -66,7 +66,7 @@ export function EvidenceView({
       {photos.length > 0 && <EvidencePhotos photos={photos} />}
       {title !== undefined && (
         <Row align="flex-start" justify="space-between" gap="md">
-          <Text weight="bold">{title}</Text>
+          <Column isFlexible><Text weight="bold">{title}</Text>{brand !== undefined && <Text variant="detail" color="textSecondary">{brand}</Text>}</Column>
           {priceMinor !== undefined && (
             <Text weight="bold" style={styles.price}>
               {formatPrice(priceMinor)}
