@@ -78,7 +78,7 @@ export function OrdersScreen({ route }: ScreenProps<'Orders'>): ReactElement {
   return (
     <Screen title="Orders">
       <View style={styles.tabs}>
-        <TabSwitcher
+        <TabSwitcher<OrdersTab>
           tabs={[
             { value: 'buyer', label: 'Bought' },
             { value: 'seller', label: 'Sold' },
