@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Page } from '@playwright/test';
 import { createItem, type Member } from './api';
 
 export const TEST_CARDS = {
@@ -87,4 +88,9 @@ export async function createOrder(
   }
 
   return buyer.get(`/orders/${id}`);
+}
+
+/** The hero card at the top of an order or a claim. */
+export function getStatusCard(page: Page) {
+  return page.getByRole('status').last();
 }
