@@ -86,6 +86,7 @@ export function createOrder(fields = {}) {
       { type: 'paid', status: 'paid', createdAt: '2027-01-08T09:00:00.000Z' },
     ],
     remainingStatuses: ['label_created', 'shipped', 'delivered', 'completed'],
+    shippedAt: null,
     trackingNo: null,
     trackingEvents: [],
     refundStatus: null,

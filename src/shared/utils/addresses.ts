@@ -8,5 +8,7 @@ export function formatShortAddress({ line1, city }: PostalAddress): string {
 /** "14 Example Road, Headingley, Leeds, LS6 1AB" */
 export function formatAddress(address: PostalAddress): string {
   const { line1, line2, city, postcode } = address;
-  return [line1, line2, city, postcode].filter(Boolean).join(', ');
+  const unbrokenPostcode = postcode.replace(' ', '\u00a0');
+
+  return [line1, line2, city, unbrokenPostcode].filter(Boolean).join(', ');
 }

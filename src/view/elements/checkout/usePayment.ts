@@ -100,7 +100,11 @@ export function usePayment(quotedCheckout: Checkout | undefined): Payment {
   }
 
   async function start(checkoutBody: CheckoutBody): Promise<void> {
-    const request = createPaymentRequest(checkoutBody, pendingRequest);
+    // A checkout that has ended has used up its key, even if the response was lost.
+    const request = createPaymentRequest(
+      checkoutBody,
+      checkout ? null : pendingRequest,
+    );
     dispatch(paymentRequested(request));
     reset();
 

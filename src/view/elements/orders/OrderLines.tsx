@@ -33,7 +33,7 @@ function LineRow({ line, partyText }: LineRowProps): ReactElement {
     <Row gap="md">
       <PhotoView photo={line.photos[0]} size="card" style={styles.photo} />
       <Column isFlexible>
-        <Text weight="bold" numberOfLines={2}>
+        <Text weight="bold" numberOfLines={3}>
           {line.title}
         </Text>
         <Text variant="caption" color="textSecondary">

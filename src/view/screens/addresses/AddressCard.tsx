@@ -1,4 +1,3 @@
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
@@ -6,7 +5,6 @@ import {
   Card,
   Column,
   IconButton,
-  IconTile,
   Row,
   Text,
   useSheet,
@@ -27,7 +25,6 @@ export function AddressCard({ address }: { address: Address }): ReactElement {
   return (
     <Card>
       <Row gap="md">
-        <IconTile icon={MapPin} />
         <Column isFlexible>
           <Text weight="bold">{address.fullName}</Text>
           <Text variant="detail" color="textSecondary">

@@ -99,9 +99,16 @@ export function ClaimDetails({ claim }: { claim: Claim }): ReactElement {
       </Section>
       <Section title="Tracking">
         <Card>
-          <Text weight="bold" selectable>
-            {order.trackingNo}
-          </Text>
+          <Column>
+            <Text weight="bold" selectable>
+              {order.trackingNo}
+            </Text>
+            {order.shippedAt !== null && (
+              <Text variant="caption" color="textSecondary">
+                {joinDetails(['Shipped', formatDayAndTime(order.shippedAt)])}
+              </Text>
+            )}
+          </Column>
           <TrackingHistory events={order.trackingEvents} />
         </Card>
       </Section>

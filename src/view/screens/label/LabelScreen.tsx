@@ -1,3 +1,4 @@
+import Clock from 'lucide-react-native/icons/clock';
 import FileX from 'lucide-react-native/icons/file-x';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
@@ -85,7 +86,11 @@ export function LabelScreen({
           labelUrl ? (
             <>
               <LabelPreview url={labelUrl} />
-              <Notice title={nextStep.title} message={nextStep.body} />
+              <Notice
+                icon={Clock}
+                title={nextStep.title}
+                message={nextStep.body}
+              />
             </>
           ) : (
             <EmptyState
