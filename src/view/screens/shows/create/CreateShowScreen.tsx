@@ -12,6 +12,7 @@ import {
 import { FormCheckbox } from '../../../elements/form/FormCheckbox';
 import { FormTextField } from '../../../elements/form/FormTextField';
 import { SubmitButton } from '../../../elements/form/SubmitButton';
+import { useDiscardPrompt } from '../../../elements/form/useDiscardPrompt';
 import { ScrollScreen } from '../../../elements/Screen';
 import { ShowCard } from '../../../elements/ShowCard';
 import { ItemsField } from './ItemsField';
@@ -42,6 +43,11 @@ export function CreateShowScreen({
       isAdultConfirmed: false,
     },
   });
+  const { isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
+  const discardPrompt = useDiscardPrompt(
+    isDirty && !isSubmitting && !isSubmitSuccessful,
+    'Discard this show?',
+  );
   const submitLabel =
     form.watch('scheduledAt') === null ? 'Set up camera' : 'Schedule show';
 
@@ -115,6 +121,7 @@ export function CreateShowScreen({
           />
         )}
       />
+      {discardPrompt.sheet}
     </ScrollScreen>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { ConfirmSheet, type SheetState } from '../../../../design-system';
-import { getErrorMessage } from '../../../../shared/api/apiError';
+import type { SheetState } from '../../../../design-system';
 import {
   type LiveShow,
   useEndShowMutation,
 } from '../../../../shared/api/generatedApi';
+import { ConfirmRequestSheet } from '../../../elements/ConfirmRequestSheet';
 
 const END_WORDING = {
   title: 'End your show?',
@@ -31,25 +31,17 @@ export function EndShowSheet({
   onConfirm,
   ...sheet
 }: EndShowSheetProps): ReactElement {
-  const [endShow, { isLoading, error }] = useEndShowMutation();
-
-  async function confirmEnd(): Promise<void> {
-    onConfirm();
-    const { data } = await endShow({ id: show.id });
-
-    if (data) {
-      sheet.onClose();
-    }
-  }
+  const [endShow] = useEndShowMutation();
 
   return (
-    <ConfirmSheet
+    <ConfirmRequestSheet
       {...sheet}
       {...(show.status === 'live' ? END_WORDING : CANCEL_WORDING)}
       isDestructive
-      isLoading={isLoading}
-      error={getErrorMessage(error)}
-      onConfirm={confirmEnd}
+      sendRequest={() => {
+        onConfirm();
+        return endShow({ id: show.id }).unwrap();
+      }}
     />
   );
 }

@@ -2,19 +2,19 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import UserX from 'lucide-react-native/icons/user-x';
 import { type ReactElement, useState } from 'react';
 import {
-  ConfirmSheet,
   type MenuAction,
   MenuSheet,
   showToast,
   useSheet,
 } from '../../../../design-system';
-import { getErrorMessage, toApiError } from '../../../../shared/api/apiError';
+import { toApiError } from '../../../../shared/api/apiError';
 import {
   type LiveShow,
   type ShowMessage,
   useDeleteShowMessageMutation,
   useRemoveShowViewerMutation,
 } from '../../../../shared/api/generatedApi';
+import { ConfirmRequestSheet } from '../../../elements/ConfirmRequestSheet';
 import { ChatList } from '../stage/ChatList';
 
 /** The host's chat: pressing a message offers to delete it or to remove its sender. */
@@ -23,20 +23,11 @@ export function ModeratedChat({ show }: { show: LiveShow }): ReactElement {
   const removalSheet = useSheet();
   const [message, setMessage] = useState<ShowMessage>();
   const [deleteMessage] = useDeleteShowMessageMutation();
-  const [removeViewer, removal] = useRemoveShowViewerMutation();
+  const [removeViewer] = useRemoveShowViewerMutation();
 
   function openMenu(pressedMessage: ShowMessage): void {
     setMessage(pressedMessage);
-    removal.reset();
     menuSheet.open();
-  }
-
-  async function confirmRemoval(userId: string): Promise<void> {
-    const { error } = await removeViewer({ id: show.id, userId });
-
-    if (!error) {
-      removalSheet.onClose();
-    }
   }
 
   function getActions({
@@ -75,15 +66,15 @@ export function ModeratedChat({ show }: { show: LiveShow }): ReactElement {
             title={message.sender.username}
             actions={getActions(message)}
           />
-          <ConfirmSheet
+          <ConfirmRequestSheet
             {...removalSheet}
             title={`Remove ${message.sender.username}?`}
             message="Their messages disappear, and they can't rejoin this show."
             confirmLabel="Remove"
             isDestructive
-            isLoading={removal.isLoading}
-            error={getErrorMessage(removal.error)}
-            onConfirm={() => confirmRemoval(message.sender.id)}
+            sendRequest={() =>
+              removeViewer({ id: show.id, userId: message.sender.id }).unwrap()
+            }
           />
         </>
       )}

@@ -8,6 +8,7 @@ import {
   Text,
   Touchable,
 } from '../../../../design-system';
+import { useAccount } from '../../../../hooks/useAccount';
 import type {
   LiveShow,
   ShowMessage,
@@ -18,7 +19,7 @@ const MAX_HEIGHT_FRACTION = 0.21;
 
 interface ChatListProps {
   show: LiveShow;
-  onPressMessage?(message: ShowMessage): void;
+  onPressMessage(message: ShowMessage): void;
 }
 
 function MessageRow({
@@ -52,6 +53,7 @@ export function ChatList({
   show,
   onPressMessage,
 }: ChatListProps): ReactElement {
+  const account = useAccount();
   const messages = useShowMessages(show.id);
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
 
@@ -60,7 +62,8 @@ export function ChatList({
       <MessageRow message={item} isFromHost={item.sender.id === show.hostId} />
     );
 
-    return onPressMessage ? (
+    // A host moderates every message, and a viewer reports other people's.
+    return account.id === show.hostId || account.id !== item.sender.id ? (
       <Touchable onPress={() => onPressMessage(item)}>{row}</Touchable>
     ) : (
       row

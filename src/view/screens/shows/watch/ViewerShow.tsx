@@ -77,6 +77,9 @@ export function ViewerShow({ show }: { show: LiveShow }): ReactElement {
           onPictureInPictureChange={setIsInPictureInPicture}
           renderBuyButton={renderBuyButton}
           onShare={shareSheet.open}
+          onReportMessage={({ id }) =>
+            report.open({ type: 'show_message', id })
+          }
           onOpenItems={itemsSheet.open}
           onOpenMenu={menuSheet.open}
         />

@@ -8,7 +8,11 @@ import { StyleSheet } from 'react-native';
 import { Column, IconButton, Row } from '../../../../design-system';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { useServices } from '../../../../services/ServicesContext';
-import type { Item, LiveShow } from '../../../../shared/api/generatedApi';
+import type {
+  Item,
+  LiveShow,
+  ShowMessage,
+} from '../../../../shared/api/generatedApi';
 import { PhotoView } from '../../../elements/PhotoView';
 import { ChatComposer } from '../stage/ChatComposer';
 import { ChatList } from '../stage/ChatList';
@@ -29,6 +33,7 @@ interface ViewerStageProps {
   onShare(): void;
   onOpenItems(): void;
   onOpenMenu(): void;
+  onReportMessage(message: ShowMessage): void;
 }
 
 export function ViewerStage({
@@ -101,7 +106,7 @@ export function ViewerStage({
       notice={notices[status]}
     >
       <Row align="flex-end" gap="md">
-        <ChatList show={show} />
+        <ChatList show={show} onPressMessage={props.onReportMessage} />
         <Column gap="md">
           <IconButton
             icon={Share}

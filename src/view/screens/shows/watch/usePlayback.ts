@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   type RefObject,
   useEffect,
@@ -28,12 +29,13 @@ interface Playback {
 export function usePlayback(isInPictureInPicture: boolean): Playback {
   const isOnline = useIsOnline();
   const isInForeground = useAppSelector(state => state.api.config.focused);
+  const isVisible = useIsFocused() && isInForeground;
   const playerRef = useRef<VideoPlayerHandle>(null);
   const [status, setStatus] = useState<PlaybackStatus>('starting');
   const reloadAtRef = useRef(Date.now() + START_TIMEOUT_MS);
-  const previousRef = useRef({ isOnline, isInForeground });
+  const previousRef = useRef({ isOnline, isVisible });
   // A reload in the background would play sound with no picture.
-  const canReload = isOnline && (isInForeground || isInPictureInPicture);
+  const canReload = isOnline && (isVisible || isInPictureInPicture);
 
   function reloadPlayer(): void {
     reloadAtRef.current = Date.now() + START_TIMEOUT_MS;
@@ -52,8 +54,8 @@ export function usePlayback(isInPictureInPicture: boolean): Playback {
   const handleDeviceChange = useEffectEvent(() => {
     const previous = previousRef.current;
     const hasReturned =
-      !previous.isOnline || (isInForeground && !previous.isInForeground);
-    previousRef.current = { isOnline, isInForeground };
+      !previous.isOnline || (isVisible && !previous.isVisible);
+    previousRef.current = { isOnline, isVisible };
 
     if (!isOnline) {
       setStatus('interrupted');
@@ -70,7 +72,7 @@ export function usePlayback(isInPictureInPicture: boolean): Playback {
   // Timers stop in picture-in-picture, but this frame still arrives every few seconds.
   useFrame('show.viewers', reloadIfDue);
 
-  useEffect(() => handleDeviceChange(), [isOnline, isInForeground]);
+  useEffect(() => handleDeviceChange(), [isOnline, isVisible]);
 
   return {
     playerRef,
