@@ -36,13 +36,18 @@ export function toOptions<Value extends string>(
   }));
 }
 
+/** A bare number is a UK size. Anything else stays as the seller typed it. */
+export function formatSize(size: string | null): string | null {
+  return size && /^[12]?\d(\.5)?$/.test(size) ? `UK ${size}` : size;
+}
+
 /** "Monsoon · UK 12 · Like new", or the category when the seller gave no details. */
 export function formatItemDetails(
   item: Pick<Item, 'brand' | 'size' | 'condition' | 'category'>,
 ): string {
   const condition = item.condition && CONDITION_LABELS[item.condition];
   return (
-    joinDetails([item.brand, item.size, condition]) ||
+    joinDetails([item.brand, formatSize(item.size), condition]) ||
     CATEGORY_LABELS[item.category]
   );
 }

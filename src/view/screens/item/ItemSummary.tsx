@@ -16,6 +16,7 @@ import { useAccount } from '../../../hooks/useAccount';
 import type { DisplayStatus, Item } from '../../../shared/api/generatedApi';
 import {
   CONDITION_LABELS,
+  formatSize,
   ITEM_STATUS_LABELS,
 } from '../../../shared/utils/itemLabels';
 import { formatPrice } from '../../../shared/utils/price';
@@ -35,7 +36,7 @@ export function ItemSummary({ item }: { item: Item }): ReactElement {
   const isOwnItem = item.sellerId === useAccount().id;
   const { brand, displayStatus } = item;
   const details = joinDetails([
-    item.size,
+    formatSize(item.size),
     item.condition && CONDITION_LABELS[item.condition],
   ]);
 

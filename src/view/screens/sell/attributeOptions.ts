@@ -6,6 +6,7 @@ import type {
 import {
   CATEGORY_LABELS,
   CONDITION_LABELS,
+  formatSize,
   toOptions,
 } from '../../../shared/utils/itemLabels';
 import type {
@@ -86,6 +87,10 @@ export function formatAttribute(
   options: ListingOptions,
 ): string {
   const pickerOptions = getPickerOptions(name, options, attributes.category);
+
+  if (name === 'size') {
+    return formatSize(attributes.size) ?? '';
+  }
 
   return getSelectedValues(name, attributes)
     .map(
