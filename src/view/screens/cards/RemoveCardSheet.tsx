@@ -1,49 +1,34 @@
 import type { ReactElement } from 'react';
-import {
-  ConfirmSheet,
-  type SheetState,
-  showToast,
-} from '../../../design-system';
-import { getErrorMessage } from '../../../shared/api/apiError';
+import { type SheetState, showToast } from '../../../design-system';
 import {
   type Card,
   useRemoveCardMutation,
 } from '../../../shared/api/generatedApi';
 import { formatCardName } from '../../../shared/utils/cardLabels';
+import { ConfirmRequestSheet } from '../../elements/ConfirmRequestSheet';
 
 export function RemoveCardSheet({
   card,
   isOpen,
   onClose,
 }: SheetState & { card: Card }): ReactElement {
-  const [removeCard, { isLoading, error, reset }] = useRemoveCardMutation();
+  const [removeCard] = useRemoveCardMutation();
 
-  function closeSheet(): void {
-    reset();
-    onClose();
-  }
-
-  async function confirmRemoval(): Promise<void> {
-    const result = await removeCard({ id: card.id });
-
-    if (!result.error) {
-      closeSheet();
-      showToast('Card removed');
-    }
+  async function sendRemoval(): Promise<void> {
+    await removeCard({ id: card.id }).unwrap();
+    showToast('Card removed');
   }
 
   return (
-    <ConfirmSheet
+    <ConfirmRequestSheet
       title={`Remove ${formatCardName(card)}?`}
       message="You'll need to enter it again to pay with it. Refunds for earlier orders still go back to this card."
       confirmLabel="Remove card"
       cancelLabel="Keep card"
       isDestructive
       isOpen={isOpen}
-      isLoading={isLoading}
-      error={getErrorMessage(error)}
-      onConfirm={confirmRemoval}
-      onClose={closeSheet}
+      sendRequest={sendRemoval}
+      onClose={onClose}
     />
   );
 }
