@@ -39,4 +39,9 @@ export interface CourierProvider extends WebhookSource {
    * reference as undefined.
    */
   voidLabel(request: Mutation): Promise<Shipment | undefined>;
+  /**
+   * Erases the names, addresses and description. Tracking and voiding still
+   * work. Also resolves for an unknown reference.
+   */
+  redactShipment(reference: string): Promise<void>;
 }

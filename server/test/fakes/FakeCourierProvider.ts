@@ -119,6 +119,14 @@ export function createFakeCourierProvider({
         return selectShipment(reference);
       }),
 
+    redactShipment: reference =>
+      runCall('redactShipment', async () => {
+        await executeStatement(
+          pool,
+          sql`UPDATE fake_providers.shipments SET description = '', pdf = '' WHERE reference = ${reference}`,
+        );
+      }),
+
     async addTrackingEvent(trackingNo, type) {
       const now = clock.now();
       const assignment =

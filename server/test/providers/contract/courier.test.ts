@@ -85,3 +85,19 @@ test('getShipment resolves with undefined for an unknown reference', async () =>
 test('voidLabel resolves with undefined for an unknown reference', async () => {
   expect(await subject.courier.voidLabel(createMutation())).toBeUndefined();
 });
+
+test('a redacted shipment can still be tracked', async () => {
+  const { reference, trackingNo } = await createLabel();
+
+  await subject.courier.redactShipment(reference);
+
+  expect(await subject.courier.getShipment(reference)).toMatchObject({
+    trackingNo,
+  });
+});
+
+test('redactShipment resolves for an unknown reference', async () => {
+  await expect(
+    subject.courier.redactShipment(createId()),
+  ).resolves.toBeUndefined();
+});
