@@ -1,13 +1,13 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { type ReactElement, useState } from 'react';
-import { ConfirmSheet, EmptyState, useSheet } from '../../../design-system';
+import { EmptyState, useSheet } from '../../../design-system';
 import type { ScreenProps } from '../../../navigation/routes';
-import { getErrorMessage } from '../../../shared/api/apiError';
 import { useSavedSearchesInfiniteQuery } from '../../../shared/api/discoveryApi';
 import {
   type SavedSearch,
   useRemoveSavedSearchMutation,
 } from '../../../shared/api/generatedApi';
+import { ConfirmRequestSheet } from '../../elements/ConfirmRequestSheet';
 import { PagedList } from '../../elements/PagedList';
 import { Screen } from '../../elements/Screen';
 import { SavedSearchRow } from './SavedSearchRow';
@@ -18,20 +18,11 @@ export function SavedSearchesScreen({
   const query = useSavedSearchesInfiniteQuery();
   const sheet = useSheet();
   const [selectedSearch, setSelectedSearch] = useState<SavedSearch>();
-  const [removeSavedSearch, removal] = useRemoveSavedSearchMutation();
+  const [removeSavedSearch] = useRemoveSavedSearchMutation();
 
-  function askToRemove(search: SavedSearch): void {
-    removal.reset();
+  function confirmRemoval(search: SavedSearch): void {
     setSelectedSearch(search);
     sheet.open();
-  }
-
-  async function removeSearch({ id }: SavedSearch): Promise<void> {
-    const { error } = await removeSavedSearch({ id });
-
-    if (!error) {
-      sheet.onClose();
-    }
   }
 
   return (
@@ -44,7 +35,7 @@ export function SavedSearchesScreen({
             onOpen={() =>
               navigation.push('SavedSearch', { savedSearchId: search.id })
             }
-            onRemove={() => askToRemove(search)}
+            onRemove={() => confirmRemoval(search)}
           />
         )}
         emptyState={
@@ -60,15 +51,15 @@ export function SavedSearchesScreen({
         }
       />
       {selectedSearch && (
-        <ConfirmSheet
+        <ConfirmRequestSheet
           {...sheet}
           title="Remove this search?"
           message={`You'll stop getting alerts for “${selectedSearch.title}”.`}
           confirmLabel="Remove search"
           isDestructive
-          isLoading={removal.isLoading}
-          error={getErrorMessage(removal.error)}
-          onConfirm={() => removeSearch(selectedSearch)}
+          sendRequest={() =>
+            removeSavedSearch({ id: selectedSearch.id }).unwrap()
+          }
         />
       )}
     </Screen>
