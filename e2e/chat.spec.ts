@@ -195,3 +195,19 @@ test('two members agree a price by offer and counter-offer, and the buyer pays i
     { totalMinor: 1419 },
   ]);
 });
+
+test('deleting the account on another device signs this one out and closes its socket', async ({
+  chat: { buyer, thread, buyerPage },
+}) => {
+  const socketPromise = buyerPage.waitForEvent('websocket');
+  await buyerPage.goto(`/threads/${thread.id}`);
+  const socket = await socketPromise;
+  await sendAndConfirmText(buyerPage, 'Goodbye');
+
+  await buyer.delete('/me', { password: buyer.password });
+
+  await expect(
+    buyerPage.getByRole('button', { name: 'Create an account' }),
+  ).toBeVisible();
+  await expect.poll(() => socket.isClosed()).toBe(true);
+});

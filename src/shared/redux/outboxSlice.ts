@@ -19,7 +19,7 @@ interface OutboxState {
   /** In the order of sending. */
   entries: OutboxEntry[];
   /** The composer's text, by thread id. */
-  drafts: Record<string, string>;
+  drafts: Record<string, string | undefined>;
 }
 
 type EntryAction<Key extends keyof OutboxEntry = never> = PayloadAction<
@@ -44,11 +44,8 @@ export const outboxSlice = createSlice({
       state,
       { payload }: PayloadAction<{ threadId: string; text: string }>,
     ) {
-      if (payload.text) {
-        state.drafts[payload.threadId] = payload.text;
-      } else {
-        delete state.drafts[payload.threadId];
-      }
+      // An undefined value is left out of the persisted JSON.
+      state.drafts[payload.threadId] = payload.text || undefined;
     },
     messageQueued: {
       prepare: (

@@ -1,23 +1,13 @@
 import type { Context } from '../../context.ts';
-import type { Database } from '../../database/query.ts';
 import {
   type Transaction,
   withTransaction,
 } from '../../database/transaction.ts';
-import { ApiError, createNotFoundError } from '../../http/errors.ts';
+import { ApiError } from '../../http/errors.ts';
 import { assertMessageRate } from '../chat/messages.ts';
-import {
-  assertThreadWritable,
-  getWriteError,
-  hasOpenCheckout,
-  selectThreadAccess,
-} from '../chat/threadAccess.ts';
-import { lockOrCreateThread, lockThread } from '../chat/threadLocks.ts';
-import {
-  getBuyerThreadKey,
-  getThreadItem,
-  getThreadRow,
-} from '../chat/threads.ts';
+import { assertThreadWritable } from '../chat/threadAccess.ts';
+import { lockOrCreateThread } from '../chat/threadLocks.ts';
+import { getBuyerThreadKey, getThreadRow } from '../chat/threads.ts';
 import { isAvailableTo } from '../items/availability.ts';
 import {
   calculatePriceBreakdown,
@@ -29,74 +19,20 @@ import {
   insertOffer,
   markOpenOfferReplaced,
   type OfferRow,
-  selectOffer,
   selectThreadOffers,
   updateOfferStatus,
 } from './queries.ts';
 import {
   assertOfferAmount,
-  getOfferActions,
   getOfferDeadline,
   type OfferScope,
   toOffer,
 } from './rules.ts';
-import type { Offer, OfferAction } from './schemas.ts';
+import type { Offer } from './schemas.ts';
+import { loadScope, lockOffer } from './scope.ts';
 
 /** Bounds a thread's list of offers, which is served without pages. */
 const MAX_OFFERS_PER_THREAD = 100;
-
-async function loadScope(
-  database: Database,
-  thread: OfferScope['thread'],
-  now: Date,
-): Promise<OfferScope> {
-  const item = await getThreadItem(database, thread.itemId);
-  const access = await selectThreadAccess(database, thread);
-
-  return {
-    thread,
-    item,
-    now,
-    isThreadWritable: !getWriteError(access),
-    isBuyerPaying: await hasOpenCheckout(database, item, thread.buyerId),
-  };
-}
-
-async function getOfferRow(
-  database: Database,
-  offerId: string,
-): Promise<OfferRow> {
-  const offer = await selectOffer(database, offerId);
-
-  if (!offer) {
-    throw createNotFoundError('chat');
-  }
-
-  return offer;
-}
-
-/** The thread's row lock serialises every answer with a newer offer. */
-async function lockOffer(
-  transaction: Transaction,
-  request: { offerId: string; userId: string; action: OfferAction },
-  now: Date,
-): Promise<{ offer: OfferRow; scope: OfferScope }> {
-  const { threadId } = await getOfferRow(transaction, request.offerId);
-  const thread = await lockThread(transaction, threadId, request.userId);
-  // The offer may have changed during the wait for the lock.
-  const offer = await getOfferRow(transaction, request.offerId);
-  const scope = await loadScope(transaction, thread, now);
-
-  if (offer.authorId === request.userId) {
-    throw new ApiError(403, 'own_offer', "You can't answer your own offer.");
-  }
-
-  if (!getOfferActions(offer, scope, request.userId).includes(request.action)) {
-    throw new ApiError(409, 'offer_closed', 'This offer is no longer open.');
-  }
-
-  return { offer, scope };
-}
 
 /** Replaces the open offer of a thread whose row lock is held. */
 async function addOffer(
