@@ -4,7 +4,12 @@ import {
   type FlashListRef,
 } from '@shopify/flash-list';
 import { type ReactElement, type Ref, useMemo } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {
   Button,
   SCREEN_MARGIN,
@@ -33,11 +38,16 @@ export interface PagedListProps<Item> extends Omit<
 > {
   query: PagedQuery<Item>;
   emptyState: ReactElement;
+  /** By default, when the list has no header. */
+  isEmptyStateCentered?: boolean;
   skeleton?: ReactElement;
   /** Shown after the last page. */
   endNotice?: ReactElement;
   ref?: Ref<FlashListRef<Item>>;
 }
+
+// FlashList cannot centre its empty state, so this share of the window stands above it.
+const EMPTY_STATE_OFFSET_RATIO = 0.08;
 
 // New rows at the top should come into view, not push the list's offset down.
 const SCROLL_ANCHORING = { disabled: true };
@@ -71,9 +81,15 @@ export function PagedList<Item extends { id: string }>({
   skeleton = <SkeletonRows />,
   endNotice,
   contentContainerStyle,
+  ListHeaderComponent,
+  isEmptyStateCentered = !ListHeaderComponent,
   ...listProps
 }: PagedListProps<Item>): ReactElement {
   const bottomInset = useBottomInset();
+  const { height } = useWindowDimensions();
+  const emptyStateOffset = isEmptyStateCentered
+    ? height * EMPTY_STATE_OFFSET_RATIO
+    : 0;
   const refreshControl = useRefreshControl(query.refetch);
   const pages = query.currentData?.pages;
   const items = useMemo(
@@ -102,9 +118,12 @@ export function PagedList<Item extends { id: string }>({
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      ListHeaderComponent={ListHeaderComponent}
       ListEmptyComponent={
         <QueryView query={query} skeleton={skeleton}>
-          {() => emptyState}
+          {() => (
+            <View style={{ paddingTop: emptyStateOffset }}>{emptyState}</View>
+          )}
         </QueryView>
       }
       ListFooterComponent={items.length > 0 ? footer : null}

@@ -1,13 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
 import { EmptyState } from '../../../design-system';
 import { CATEGORY_LABELS } from '../../../shared/utils/itemLabels';
 import type { FeedFilter } from './FeedControls';
-
-/** A list cannot centre its empty state, so a share of the window stands above it. */
-const TOP_SPACE_RATIO = 0.08;
 
 interface EmptyFeedProps {
   filter: FeedFilter;
@@ -16,7 +12,6 @@ interface EmptyFeedProps {
 
 export function EmptyFeed({ filter, onChange }: EmptyFeedProps): ReactElement {
   const navigation = useNavigation();
-  const { height } = useWindowDimensions();
   const { tab, category } = filter;
 
   if (category) {
@@ -44,15 +39,13 @@ export function EmptyFeed({ filter, onChange }: EmptyFeedProps): ReactElement {
   }
 
   return (
-    <View style={{ paddingTop: height * TOP_SPACE_RATIO }}>
-      <EmptyState
-        title="Nothing on the rail yet"
-        message="Take a photo, set a price and you're selling. It's free."
-        action={{
-          label: 'List your first item',
-          onPress: () => navigation.navigate('Sell'),
-        }}
-      />
-    </View>
+    <EmptyState
+      title="Nothing on the rail yet"
+      message="Take a photo, set a price and you're selling. It's free."
+      action={{
+        label: 'List your first item',
+        onPress: () => navigation.navigate('Sell'),
+      }}
+    />
   );
 }

@@ -60,6 +60,7 @@ export function HomeScreen(): ReactElement {
             )}
           </Column>
         }
+        isEmptyStateCentered={isMarketplaceEmpty}
         emptyState={<EmptyFeed filter={filter} onChange={setFilter} />}
       />
     </Screen>
