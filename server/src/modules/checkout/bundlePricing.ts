@@ -9,7 +9,7 @@ export interface BundleDiscount {
   percent: number;
 }
 
-export interface PricedLine {
+interface PricedLine {
   item: ItemRow;
   priceMinor: number;
 }

@@ -8,7 +8,7 @@ import { selectBundleDiscounts } from './bundleDiscounts.ts';
 import { priceBundle, type PricedBundle } from './bundlePricing.ts';
 import { type CheckoutRow, lockTradingUser } from './queries.ts';
 
-export interface Parties {
+interface Parties {
   buyerId: string;
   sellerId: string;
 }

@@ -12,7 +12,7 @@ import {
 } from '../../http/pagination.ts';
 import type { Review } from './schemas.ts';
 
-export type ReviewRow = Omit<Review, 'author'>;
+type ReviewRow = Omit<Review, 'author'>;
 
 type NewReview = Omit<ReviewRow, 'id' | 'authorRole'>;
 
