@@ -30,7 +30,7 @@ export function SuspensionsScreen(): ReactElement {
       subjectId: id,
       title: 'Lift this suspension?',
       message: `${username} can sign in again, and their listings go back on sale.`,
-      confirmLabel: 'Lift suspension',
+      confirmLabel: 'Restore account',
       successMessage: 'Suspension lifted',
       isShownToMember: true,
       sendReason: reason =>
