@@ -9,7 +9,7 @@ import { useTestServer } from './support/testServer.ts';
 const server = useTestServer();
 
 async function startSmtpServer() {
-  const smtpServer = new SMTPServer({ authOptional: true });
+  const smtpServer = new SMTPServer({ disabledCommands: ['AUTH', 'STARTTLS'] });
   await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => smtpServer.close());
 
@@ -28,6 +28,9 @@ async function spawnMain(overrides = {}) {
       MAIL_FROM,
       HOST: '127.0.0.1',
       PORT: '0',
+      METRICS_PORT: '0',
+      SHUTDOWN_DELAY_MS: '0',
+      MAX_EVENT_LOOP_DELAY_MS: '0',
       LOG_LEVEL: 'info',
       PUBLIC_URL: 'https://rehang.example',
       URL_SIGNING_SECRET: 'a'.repeat(32),
