@@ -1,45 +1,29 @@
-import {
-  type NavigationAction,
-  usePreventRemove,
-} from '@react-navigation/native';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { ConfirmSheet, showToast } from '../../../design-system';
+import { showToast } from '../../../design-system';
 import { useAccount } from '../../../hooks/useAccount';
 import { useSubmit } from '../../../hooks/useSubmit';
-import type { ScreenProps } from '../../../navigation/routes';
 import { useUpdateProfileMutation } from '../../../shared/api/generatedApi';
 import { FormTextField } from '../../elements/form/FormTextField';
 import { SubmitButton } from '../../elements/form/SubmitButton';
+import { useDiscardPrompt } from '../../elements/form/useDiscardPrompt';
 import { ScrollScreen } from '../../elements/Screen';
 import { AvatarField } from './AvatarField';
 
-export function EditProfileScreen({
-  navigation,
-}: ScreenProps<'EditProfile'>): ReactElement {
+export function EditProfileScreen(): ReactElement {
   const { username, avatarUrl, bio } = useAccount();
   const [updateProfile] = useUpdateProfileMutation();
   const form = useForm({ defaultValues: { avatarUrl, bio } });
   const [isUploading, setIsUploading] = useState(false);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  const isSavedRef = useRef(false);
-
-  function leaveScreen(action: NavigationAction): void {
-    setBlockedAction(undefined);
-    navigation.dispatch(action);
-  }
-
-  usePreventRemove(form.formState.isDirty, ({ data }) =>
-    isSavedRef.current
-      ? leaveScreen(data.action)
-      : setBlockedAction(data.action),
+  const discardPrompt = useDiscardPrompt(
+    form.formState.isDirty,
+    'Discard your changes?',
   );
 
   const submission = useSubmit(form, async body => {
     await updateProfile({ body }).unwrap();
-    isSavedRef.current = true;
     showToast('Profile saved');
-    navigation.goBack();
+    discardPrompt.leaveScreen();
   });
 
   return (
@@ -68,16 +52,7 @@ export function EditProfileScreen({
         characterLimit={300}
         multiline
       />
-      <ConfirmSheet
-        isOpen={blockedAction !== undefined}
-        onClose={() => setBlockedAction(undefined)}
-        title="Discard your changes?"
-        message="Your profile will stay as it was."
-        confirmLabel="Discard changes"
-        cancelLabel="Keep editing"
-        isDestructive
-        onConfirm={() => blockedAction && leaveScreen(blockedAction)}
-      />
+      {discardPrompt.sheet}
     </ScrollScreen>
   );
 }

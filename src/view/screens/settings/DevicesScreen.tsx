@@ -2,7 +2,6 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import {
   Button,
-  ConfirmSheet,
   ListGroup,
   ListRow,
   showToast,
@@ -10,7 +9,7 @@ import {
   Text,
   useSheet,
 } from '../../../design-system';
-import { getErrorMessage, toApiError } from '../../../shared/api/apiError';
+import { toApiError } from '../../../shared/api/apiError';
 import {
   type Device,
   useListDevicesQuery,
@@ -18,6 +17,7 @@ import {
   useSignOutOtherDevicesMutation,
 } from '../../../shared/api/generatedApi';
 import { formatDay } from '../../../shared/utils/dates';
+import { ConfirmRequestSheet } from '../../elements/ConfirmRequestSheet';
 import { QueryView } from '../../elements/QueryView';
 import { ScrollScreen } from '../../elements/Screen';
 
@@ -58,13 +58,7 @@ function DeviceRow({ device }: { device: Device }): ReactElement {
 
 function OtherDevices({ devices }: { devices: Device[] }): ReactElement {
   const sheet = useSheet();
-  const [signOutAll, { isLoading, error }] = useSignOutOtherDevicesMutation();
-
-  async function confirmSignOut(): Promise<void> {
-    if (!(await signOutAll()).error) {
-      sheet.onClose();
-    }
-  }
+  const [signOutAll] = useSignOutOtherDevicesMutation();
 
   return (
     <>
@@ -83,15 +77,13 @@ function OtherDevices({ devices }: { devices: Device[] }): ReactElement {
           onPress={sheet.open}
         />
       )}
-      <ConfirmSheet
+      <ConfirmRequestSheet
         {...sheet}
         title="Sign out everywhere else?"
         message="You'll need your password to sign in on those devices again."
         confirmLabel="Yes, sign out"
         isDestructive
-        isLoading={isLoading}
-        error={getErrorMessage(error)}
-        onConfirm={confirmSignOut}
+        sendRequest={() => signOutAll().unwrap()}
       />
     </>
   );

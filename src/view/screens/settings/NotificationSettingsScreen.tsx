@@ -33,7 +33,7 @@ interface TopicOption {
 const SAVED_SEARCHES: TopicOption = {
   topic: 'saved_searches',
   title: 'Saved searches',
-  subtitle: 'New matches, at most every 6 hours for each',
+  subtitle: 'New items that match',
 };
 
 const CHANNELS: Record<

@@ -1,0 +1,224 @@
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import {
+  listEmails,
+  postSignIn,
+  requestDeletion,
+  signInAgain,
+} from '../../support/accounts.ts';
+import {
+  createOpenCheckout,
+  createPurchase,
+  listCharges,
+  postCheckout,
+} from '../../support/checkouts.ts';
+import { createItem } from '../../support/items.ts';
+import { createOrder, listModeratorFlags } from '../../support/orders.ts';
+import { createLiveShow, getShow } from '../../support/shows.ts';
+import { openSocket } from '../../support/sockets.ts';
+import { startSecondServer, useTestServer } from '../../support/testServer.ts';
+import { createUser } from '../../support/users.ts';
+import { createFundedSeller } from '../../support/wallets.ts';
+
+const server = useTestServer();
+
+describe('deleting an account', () => {
+  test('the current password is required', async () => {
+    const user = await createUser(server);
+
+    expect((await requestDeletion(user, 'wrong')).body.code).toBe(
+      'wrong_password',
+    );
+  });
+
+  test('a device on another process is signed out and its socket closed', async () => {
+    const user = await createUser(server);
+    const otherDevice = await signInAgain(server, user);
+    const socket = await openSocket(
+      await startSecondServer(server),
+      otherDevice,
+    );
+
+    await requestDeletion(user);
+
+    expect(await socket.closeCode).toBe(4401);
+    expect((await otherDevice.get('/me')).status).toBe(401);
+  });
+
+  test('signing in is refused', async () => {
+    const user = await createUser(server);
+
+    await requestDeletion(user);
+
+    expect((await postSignIn(server, user)).status).toBe(401);
+  });
+
+  test('the email and username can sign up again at once', async () => {
+    const user = await createUser(server, 'sam_01');
+
+    await requestDeletion(user);
+
+    expect((await createUser(server, 'sam_01')).id).not.toBe(user.id);
+  });
+
+  test('listings disappear before any job runs', async () => {
+    const seller = await createUser(server);
+    await createItem(seller);
+
+    await requestDeletion(seller);
+
+    expect((await server.guest.get('/items')).body.items).toEqual([]);
+  });
+
+  test('a live show ends', async () => {
+    const { host, show } = await createLiveShow(server);
+
+    await requestDeletion(host);
+
+    expect((await getShow(server, show.id)).status).toBe('ended');
+  });
+
+  test('a public page explains how', async () => {
+    const { body } = await server.app.inject({ url: '/delete-account' });
+
+    expect(body).toContain('then Settings, then Delete account');
+  });
+});
+
+describe('blockers', () => {
+  test.each(['paid', 'label_created', 'shipped', 'delivered', 'disputed'])(
+    'an order in status %s blocks both parties',
+    async status => {
+      const { order, item, buyer, seller } = await createOrder(server, {
+        status,
+      });
+
+      for (const [role, party] of Object.entries({ buyer, seller })) {
+        expect(await requestDeletion(party)).toMatchObject({
+          status: 409,
+          body: {
+            blockers: [
+              { type: 'order', id: order.id, role, title: item.title },
+            ],
+          },
+        });
+      }
+    },
+  );
+
+  test.each(['completed', 'cancelled', 'refunded'])(
+    'an order in status %s blocks neither party',
+    async status => {
+      const { buyer, seller } = await createOrder(server, { status });
+
+      expect((await requestDeletion(buyer)).status).toBe(202);
+      expect((await requestDeletion(seller)).status).toBe(202);
+    },
+  );
+
+  test('the preview lists a checkout in progress', async () => {
+    const { checkout, item, buyer } = await createOpenCheckout(server);
+
+    expect((await buyer.get('/me/deletion')).body.blockers).toMatchObject([
+      { type: 'checkout', id: checkout.id, itemIds: [item.id] },
+    ]);
+  });
+});
+
+describe('a remaining balance', () => {
+  test('is paid out when the user has a bank account', async () => {
+    const seller = await createFundedSeller(server);
+
+    await requestDeletion(seller);
+    await server.advanceClock({ hours: 1 });
+
+    expect((await server.guest.get('/dev/payouts')).body).toMatchObject([
+      { userId: seller.id, amountMinor: 1200 },
+    ]);
+  });
+
+  test('is flagged to moderators when the user has none', async () => {
+    const { seller } = await createOrder(server, { status: 'completed' });
+
+    await requestDeletion(seller);
+
+    expect(await listModeratorFlags(server)).toEqual([
+      { type: 'balance_owed_after_deletion', subjectId: seller.id },
+    ]);
+  });
+
+  test('is named in the last email while it is owed', async () => {
+    const { seller } = await createOrder(server, { status: 'completed' });
+
+    await requestDeletion(seller);
+
+    expect(await listEmails(server, seller.email)).toMatchObject([
+      { text: expect.stringContaining('We still owe you £12.00') },
+    ]);
+  });
+});
+
+describe.each([
+  ['buyer', 403],
+  ['seller', 409],
+])("a purchase racing the %s's deletion", (role, refusalStatus) => {
+  function waitForBlockedQueries(queryCount) {
+    return vi.waitUntil(
+      async () => {
+        const { rowCount } = await server.context.pool.query(
+          "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+        );
+        return rowCount === queryCount;
+      },
+      { timeout: 20_000 },
+    );
+  }
+
+  /** Pauses `sendFirst` inside its transaction, at `items`, until `sendSecond` is waiting too. */
+  async function overlapRequests(sendFirst, sendSecond) {
+    const client = await server.context.pool.connect();
+    onTestFinished(() => client.release(true));
+    await client.query('BEGIN; SELECT FROM items FOR UPDATE');
+
+    const firstResponse = sendFirst();
+    await waitForBlockedQueries(1);
+    const secondResponse = sendSecond();
+    await waitForBlockedQueries(2);
+    await client.query('COMMIT');
+
+    return Promise.all([firstResponse, secondResponse]);
+  }
+
+  async function createRace() {
+    const purchase = await createPurchase(server);
+    // The deletion pauses only if it has a listing to remove.
+    await createItem(purchase.buyer);
+
+    return {
+      sendCheckout: () => postCheckout(purchase.buyer, [purchase.item]),
+      sendDeletion: () => requestDeletion(purchase[role]),
+    };
+  }
+
+  test('blocks the deletion when it starts first', async () => {
+    const { sendCheckout, sendDeletion } = await createRace();
+
+    const [checkout, deletion] = await overlapRequests(
+      sendCheckout,
+      sendDeletion,
+    );
+
+    expect([checkout.status, deletion.status]).toEqual([201, 409]);
+  });
+
+  test('charges nothing when it starts second', async () => {
+    const { sendCheckout, sendDeletion } = await createRace();
+
+    const [deletion, checkout] = await overlapRequests(
+      sendDeletion,
+      sendCheckout,
+    );
+
+    expect([deletion.status, checkout.status]).toEqual([202, refusalStatus]);
+    expect(await listCharges(server)).toEqual([]);
+  });
+});
