@@ -9,7 +9,7 @@ import {
 } from '../../../support/renderApp';
 
 test('both passwords are sent', async () => {
-  mockApi.onPut('/me/password').reply(204);
+  mockApi.onPut('/me/password').reply(204, '');
   await renderScreen('ChangePassword');
 
   await user.paste(screen.getByLabelText('Current password'), 'correct horse');

@@ -9,7 +9,7 @@ import {
 } from '../../../support/renderApp';
 
 async function submitReset() {
-  mockApi.onPost('/auth/password-reset/codes').reply(204);
+  mockApi.onPost('/auth/password-reset/codes').reply(204, '');
   const app = await renderScreen('ResetPassword', undefined, { account: null });
   await user.paste(screen.getByLabelText('Email'), 'jo@example.com');
   await pressButton('Send code');
@@ -32,13 +32,11 @@ test('a reset signs the user in', async () => {
 
 test('a wrong code keeps the new password', async () => {
   const message = "That code isn't right.";
-  mockApi
-    .onPost('/auth/password-reset')
-    .reply(400, {
-      code: 'invalid_code',
-      message,
-      fieldErrors: { code: message },
-    });
+  mockApi.onPost('/auth/password-reset').reply(400, {
+    code: 'invalid_code',
+    message,
+    fieldErrors: { code: message },
+  });
 
   await submitReset();
 

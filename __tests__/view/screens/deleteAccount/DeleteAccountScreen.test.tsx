@@ -17,14 +17,12 @@ const OPEN_ORDER = {
 };
 
 function mockPreview(fields = {}) {
-  mockApi
-    .onGet('/me/deletion')
-    .reply(200, {
-      blockers: [],
-      availableMinor: 0,
-      payoutReady: false,
-      ...fields,
-    });
+  mockApi.onGet('/me/deletion').reply(200, {
+    blockers: [],
+    availableMinor: 0,
+    payoutReady: false,
+    ...fields,
+  });
 }
 
 async function confirmDeletion() {
@@ -54,7 +52,7 @@ test('a balance can be withdrawn first', async () => {
 
 test('a deletion clears the token', async () => {
   mockPreview();
-  mockApi.onDelete('/me').reply(202);
+  mockApi.onDelete('/me').reply(202, '');
   const { services } = await renderScreen('DeleteAccount');
 
   await confirmDeletion();

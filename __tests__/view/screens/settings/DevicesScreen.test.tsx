@@ -14,7 +14,7 @@ test('a signed-out device leaves the list', async () => {
     .onGet('/me/devices')
     .replyOnce(200, { items: [CURRENT_DEVICE, OTHER_DEVICE] });
   mockApi.onGet('/me/devices').reply(200, { items: [CURRENT_DEVICE] });
-  mockApi.onDelete('/me/devices/2').reply(204);
+  mockApi.onDelete('/me/devices/2').reply(204, '');
   await renderScreen('Devices');
 
   await pressButton('Sign out of Pixel 9');

@@ -34,7 +34,7 @@ async function pressSwitch(name) {
 }
 
 test('a switch saves its own channel and topic', async () => {
-  mockApi.onPatch(PATH).reply(204);
+  mockApi.onPatch(PATH).reply(204, '');
   await renderSettings();
 
   await pressSwitch('Messages by email');

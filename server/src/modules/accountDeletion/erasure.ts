@@ -1,6 +1,5 @@
 import type { Context } from '../../context.ts';
 import {
-  type Database,
   executeStatement,
   queryOptionalRow,
   queryRows,
@@ -8,25 +7,44 @@ import {
 } from '../../database/query.ts';
 import { withTransaction } from '../../database/transaction.ts';
 import { processDueRows } from '../../jobs/dueRows.ts';
+import { awaitProviderCall } from '../../providers/awaitProviderCall.ts';
+import { getProvider } from '../../providers/operatorProviders.ts';
 import { removeAllCards } from '../cards/service.ts';
 import { redactVerifications } from '../identity/service.ts';
 import { eraseReportData } from '../moderation/reportQueries.ts';
 import { buildErasureStatements } from './erasureStatements.ts';
 import { buildMaskingStatements } from './maskingStatements.ts';
 
+async function erasePhotos(context: Context, userId: string): Promise<void> {
+  const photos = await queryRows<{ id: string; purpose: string }>(
+    context.pool,
+    sql`SELECT id, purpose FROM photos WHERE owner_id = ${userId}`,
+  );
+
+  for (const { id, purpose } of photos) {
+    await context.mediaStorage.deleteDirectory(`${purpose}/${id}`);
+  }
+}
+
 /** A label shows both parties' addresses, so it goes with either account. */
-function selectMediaDirectories(
-  database: Database,
-  userId: string,
-): Promise<{ directory: string }[]> {
-  return queryRows(
-    database,
+async function eraseLabels(context: Context, userId: string): Promise<void> {
+  const shipments = await queryRows<{ orderId: string }>(
+    context.pool,
     sql`
-      SELECT purpose || '/' || id AS directory FROM photos WHERE owner_id = ${userId}
-      UNION ALL
-      SELECT 'label/' || id FROM orders WHERE buyer_id = ${userId} OR seller_id = ${userId}
+      SELECT order_id
+      FROM shipments
+      JOIN orders ON orders.id = order_id
+      WHERE buyer_id = ${userId} OR seller_id = ${userId}
     `,
   );
+
+  for (const { orderId } of shipments) {
+    await context.mediaStorage.deleteDirectory(`label/${orderId}`);
+    await awaitProviderCall(
+      context,
+      getProvider(context, 'courier').redactShipment(orderId),
+    );
+  }
 }
 
 function eraseRows(context: Context, userId: string): Promise<void> {
@@ -54,16 +72,10 @@ function eraseRows(context: Context, userId: string): Promise<void> {
 
 /** The rows go last: after a failure, they still name the provider records and files to retry. */
 async function eraseAccount(context: Context, userId: string): Promise<void> {
+  await erasePhotos(context, userId);
+  await eraseLabels(context, userId);
   await removeAllCards(context, userId);
   await redactVerifications(context, userId);
-
-  for (const { directory } of await selectMediaDirectories(
-    context.pool,
-    userId,
-  )) {
-    await context.mediaStorage.deleteDirectory(directory);
-  }
-
   await eraseRows(context, userId);
 }
 

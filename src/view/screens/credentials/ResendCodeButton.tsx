@@ -1,5 +1,11 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { Button, showToast } from '../../../design-system';
+import {
+  Button,
+  Column,
+  MIN_TARGET_SIZE,
+  showToast,
+  Text,
+} from '../../../design-system';
 import { toApiError } from '../../../shared/api/apiError';
 
 const COOLDOWN_SECONDS = 30;
@@ -40,16 +46,17 @@ export function ResendCodeButton({
     }
   }
 
-  return (
+  return isCoolingDown ? (
+    <Column justify="center" style={{ minHeight: MIN_TARGET_SIZE }}>
+      <Text variant="detail" color="textSecondary" align="center">
+        You can ask for a new code in {remainingSeconds} s
+      </Text>
+    </Column>
+  ) : (
     <Button
-      label={
-        isCoolingDown
-          ? `Send a new code in ${remainingSeconds} s`
-          : 'Send a new code'
-      }
+      label="Send a new code"
       variant="plain"
       size="small"
-      isDisabled={isCoolingDown}
       onPress={resendCode}
     />
   );
