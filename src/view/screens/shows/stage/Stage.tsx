@@ -45,7 +45,7 @@ export function Stage({
       <View style={[styles.overlay, isOverlayHidden && styles.hidden]}>
         <LinearGradient
           colors={[scrim, scrim, faint, clear]}
-          locations={[0, 0.3, 0.7, 1]}
+          locations={[0, 0.4, 0.75, 1]}
           style={[styles.header, { paddingTop: insets.top + SPACING.sm }]}
         >
           <ColorSchemeContext value="dark">{header}</ColorSchemeContext>
@@ -62,7 +62,7 @@ export function Stage({
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <LinearGradient
             colors={[clear, faint, scrim, mediaCanvas]}
-            locations={[0, 0.1, 0.3, 1]}
+            locations={[0, 0.08, 0.22, 0.9]}
             style={[
               styles.footer,
               { paddingBottom: insets.bottom + SPACING.md },

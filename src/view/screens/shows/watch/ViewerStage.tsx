@@ -1,8 +1,7 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Share from 'lucide-react-native/icons/share';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, IconButton, Row } from '../../../../design-system';
@@ -16,12 +15,11 @@ import type {
 import { PhotoView } from '../../../elements/PhotoView';
 import { ChatComposer } from '../stage/ChatComposer';
 import { ChatList } from '../stage/ChatList';
-import { LiveBadge } from '../stage/LiveBadge';
 import { PinnedItems } from '../stage/PinnedItems';
 import { Stage } from '../stage/Stage';
 import { StageNotice } from '../stage/StageNotice';
-import { HostIdentity } from './HostIdentity';
 import { usePlayback } from './usePlayback';
+import { ViewerHeader } from './ViewerHeader';
 
 interface ViewerStageProps {
   show: LiveShow;
@@ -42,7 +40,6 @@ export function ViewerStage({
   ...props
 }: ViewerStageProps): ReactElement {
   const { VideoPlayer } = useServices();
-  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const { playerRef, status, handleProgress, handleError } =
@@ -90,19 +87,7 @@ export function ViewerStage({
           )}
         </>
       }
-      header={
-        <Row gap="sm">
-          <HostIdentity host={show.host} surface="media" />
-          {/* The server's count can lag this viewer's arrival by a few seconds. */}
-          <LiveBadge viewerCount={Math.max(show.viewerCount, 1)} />
-          <IconButton
-            icon={X}
-            variant="scrim"
-            accessibilityLabel="Leave show"
-            onPress={navigation.goBack}
-          />
-        </Row>
-      }
+      header={<ViewerHeader show={show} />}
       notice={notices[status]}
     >
       <Row align="flex-end" gap="md">
