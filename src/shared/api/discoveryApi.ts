@@ -38,16 +38,16 @@ export const discoveryApi = api.injectEndpoints({
       })),
       providesTags: ['Items'],
     }),
-    favouriteItems: build.infiniteQuery<Page<Item>, void, Cursor>({
-      ...definePagedQuery<void>(() => ({ url: '/favourites' })),
+    favouriteItems: build.infiniteQuery<Page<Item>, undefined, Cursor>({
+      ...definePagedQuery(() => ({ url: '/favourites' })),
       providesTags: ['Favourites', 'Items'],
     }),
-    followedUsers: build.infiniteQuery<Page<User>, void, Cursor>({
-      ...definePagedQuery<void>(() => ({ url: '/follows' })),
+    followedUsers: build.infiniteQuery<Page<User>, undefined, Cursor>({
+      ...definePagedQuery(() => ({ url: '/follows' })),
       providesTags: ['Follows'],
     }),
-    savedSearches: build.infiniteQuery<Page<SavedSearch>, void, Cursor>({
-      ...definePagedQuery<void>(() => ({ url: '/saved-searches' })),
+    savedSearches: build.infiniteQuery<Page<SavedSearch>, undefined, Cursor>({
+      ...definePagedQuery(() => ({ url: '/saved-searches' })),
       providesTags: ['SavedSearches'],
     }),
     userReviews: build.infiniteQuery<Page<Review>, string, Cursor>({

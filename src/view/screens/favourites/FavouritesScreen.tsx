@@ -9,7 +9,7 @@ import { Screen } from '../../elements/Screen';
 export function FavouritesScreen({
   navigation,
 }: ScreenProps<'Favourites'>): ReactElement {
-  const query = useFavouriteItemsInfiniteQuery();
+  const query = useFavouriteItemsInfiniteQuery(undefined);
 
   return (
     <Screen title="Favourites">

@@ -10,7 +10,7 @@ import { FollowedUserRow } from './FollowedUserRow';
 export function FollowingScreen({
   navigation,
 }: ScreenProps<'Following'>): ReactElement {
-  const query = useFollowedUsersInfiniteQuery();
+  const query = useFollowedUsersInfiniteQuery(undefined);
 
   return (
     <Screen title="Following">

@@ -15,7 +15,7 @@ import { SavedSearchRow } from './SavedSearchRow';
 export function SavedSearchesScreen({
   navigation,
 }: ScreenProps<'SavedSearches'>): ReactElement {
-  const query = useSavedSearchesInfiniteQuery();
+  const query = useSavedSearchesInfiniteQuery(undefined);
   const sheet = useSheet();
   const [selectedSearch, setSelectedSearch] = useState<SavedSearch>();
   const [removeSavedSearch] = useRemoveSavedSearchMutation();

@@ -7,7 +7,7 @@ import { formatCount } from '../../../shared/utils/text';
 
 export function SavedSearchesLink(): ReactElement {
   const navigation = useNavigation();
-  const { data } = useSavedSearchesInfiniteQuery();
+  const { data } = useSavedSearchesInfiniteQuery(undefined);
   const newItemCount = (data?.pages ?? [])
     .flatMap(page => page.items)
     .reduce((sum, search) => sum + search.newItemCount, 0);
