@@ -7,7 +7,7 @@ import {
   prepareRequest,
   sendRequest,
 } from './routes/routeRequests.ts';
-import { ROUTE_TABLE } from './routes/routeTable.ts';
+import { ROUTE_TABLE, toTestCases } from './routes/routeTable.ts';
 
 const server = useTestServer();
 
@@ -29,20 +29,23 @@ test('the route table lists every route of the OpenAPI document', () => {
   );
 });
 
-test.for(ROUTE_TABLE)('$request has the access $access', async route => {
-  const { caller, request } = await prepareRequest(server, route);
-  const senders = {
-    signedOut: () => sendRequest(server.guest, request),
-    withoutSignature: () => caller.get(request.url.split('?')[0]),
-    unrelatedUser: async () => sendRequest(await createUser(server), request),
-    permittedUser: () => sendRequest(caller, request),
-  };
-  const outcomes = {};
+test.for(toTestCases(ROUTE_TABLE))(
+  '%s has the access that the route table states',
+  async ([, route]) => {
+    const { caller, request } = await prepareRequest(server, route);
+    const senders = {
+      signedOut: () => sendRequest(server.guest, request),
+      withoutSignature: () => caller.get(request.url.split('?')[0]),
+      unrelatedUser: async () => sendRequest(await createUser(server), request),
+      permittedUser: () => sendRequest(caller, request),
+    };
+    const outcomes = {};
 
-  for (const senderName of Object.keys(EXPECTED_OUTCOMES[route.access])) {
-    const { status } = await senders[senderName]();
-    outcomes[senderName] = status < 300 ? 'success' : status;
-  }
+    for (const senderName of Object.keys(EXPECTED_OUTCOMES[route.access])) {
+      const { status } = await senders[senderName]();
+      outcomes[senderName] = status < 300 ? 'success' : status;
+    }
 
-  expect(outcomes).toEqual(EXPECTED_OUTCOMES[route.access]);
-});
+    expect(outcomes).toEqual(EXPECTED_OUTCOMES[route.access]);
+  },
+);

@@ -13,16 +13,16 @@ import {
   prepareRequest,
   sendRequest,
 } from './routes/routeRequests.ts';
-import { ROUTE_TABLE } from './routes/routeTable.ts';
+import { ROUTE_TABLE, toTestCases } from './routes/routeTable.ts';
 
 const SEED = 20_270_110;
 const RANDOM_RUNS_PER_INPUT = 5;
 
 const server = useTestServer();
 
-test.for(ROUTE_TABLE)(
-  '$request answers invalid input without a server error',
-  async route => {
+test.for(toTestCases(ROUTE_TABLE))(
+  '%s answers invalid input without a server error',
+  async ([, route]) => {
     const { caller, request } = await prepareRequest(server, route);
     const operation = listOperations(server).find(
       ({ key }) => key === getRouteKey(route.request),

@@ -5,7 +5,7 @@ import { openSocket } from '../support/sockets.ts';
 import { useTestServer } from '../support/testServer.ts';
 import { createUser } from '../support/users.ts';
 import { prepareRequest, sendRequest } from './routes/routeRequests.ts';
-import { ROUTE_TABLE } from './routes/routeTable.ts';
+import { ROUTE_TABLE, toTestCases } from './routes/routeTable.ts';
 
 let logText = '';
 
@@ -38,9 +38,9 @@ beforeEach(() => {
   logText = '';
 });
 
-test.for(PUBLIC_READS)(
-  '$request returns no email or postal address',
-  async route => {
+test.for(toTestCases(PUBLIC_READS))(
+  '%s returns no email or postal address',
+  async ([, route]) => {
     const { caller, request } = await prepareRequest(server, route);
 
     for (const client of [server.guest, caller]) {
@@ -52,9 +52,9 @@ test.for(PUBLIC_READS)(
   },
 );
 
-test.for(ROUTES_WITH_SECRETS)(
-  '$request logs no secret or address',
-  async route => {
+test.for(toTestCases(ROUTES_WITH_SECRETS))(
+  '%s logs no secret or address',
+  async ([, route]) => {
     const { caller, request } = await prepareRequest(server, route);
 
     const { body } = await sendRequest(caller, request);

@@ -182,3 +182,8 @@ export const ROUTE_TABLE = [
   ['moderator', 'GET /moderation/suspensions'],
   ['moderator', 'POST /moderation/suspensions/{suspendedUser}/lift', { reason: REASON }],
 ].map(([access, request, body]) => ({ access, request, body }));
+
+/** Puts each request first, because Vitest truncates a `$request` in a title but not a `%s`. */
+export function toTestCases(routes: typeof ROUTE_TABLE) {
+  return routes.map(route => [route.request, route]);
+}
