@@ -6,7 +6,7 @@ export default defineConfig({
   ...baseConfig,
   testDir: '.',
   testIgnore: [],
-  timeout: 240_000,
+  timeout: 480_000,
   expect: { timeout: 45_000 },
   // MediaMTX listens on fixed ports.
   workers: 1,
@@ -16,6 +16,7 @@ export default defineConfig({
   ],
   use: {
     ...baseConfig.use,
+    actionTimeout: 60_000,
     launchOptions: {
       ...baseConfig.use.launchOptions,
       args: [

@@ -36,7 +36,7 @@ execFileSync(
     ['-y', '-loglevel', 'error'],
     ['-f', 'image2pipe', '-i', '-'],
     ['-vf', VIDEO_FILTER],
-    ['-c:v', 'libx264', '-preset', 'slow', '-crf', '29', '-bf', '0'],
+    ['-c:v', 'libx264', '-preset', 'slow', '-crf', '31', '-bf', '0'],
     ['-g', String(SEGMENT_SECONDS * FRAME_RATE), '-sc_threshold', '0'],
     ['-f', 'segment', '-segment_format', 'mpegts'],
     ['-segment_time', String(SEGMENT_SECONDS)],

@@ -1,5 +1,6 @@
-export const SEGMENT_COUNT = 4;
-export const SEGMENT_SECONDS = 2;
+export const SEGMENT_COUNT = 8;
+/** As in mediamtx.yml, which the players are tuned for. */
+export const SEGMENT_SECONDS = 1;
 
 const WINDOW_SEGMENT_COUNT = 6;
 

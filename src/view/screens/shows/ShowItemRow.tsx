@@ -2,7 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Row, Tag, Text } from '../../../design-system';
 import type { Item } from '../../../shared/api/generatedApi';
-import { ITEM_STATUS_LABELS } from '../../../shared/utils/itemLabels';
+import {
+  formatSize,
+  ITEM_STATUS_LABELS,
+} from '../../../shared/utils/itemLabels';
 import { Thumbnail } from '../../elements/PhotoView';
 import { PriceLine } from '../../elements/PriceLine';
 
@@ -18,7 +21,7 @@ export function ShowItemRow({
   caption,
   action,
 }: ShowItemRowProps): ReactElement {
-  const details = [caption, item.size].filter(Boolean).join(' · ');
+  const details = [caption, formatSize(item.size)].filter(Boolean).join(' · ');
 
   return (
     <Row gap="md">
