@@ -6,7 +6,7 @@ import {
 } from './delivery.ts';
 import { messageSendHandler, threadReadHandler } from './frames.ts';
 import { registerChatRoutes } from './routes.ts';
-import { emailUnreadThreads } from './unreadEmails.ts';
+import { emailUnreadThread, enqueueUnreadEmails } from './unreadEmails.ts';
 
 export const chatModule: Module = {
   routes: [registerChatRoutes],
@@ -16,5 +16,6 @@ export const chatModule: Module = {
     message_removed: deliverRemoval,
     thread_read: deliverReadReceipt,
   },
-  recurringJobs: [emailUnreadThreads],
+  jobs: { email_unread_thread: emailUnreadThread },
+  recurringJobs: [enqueueUnreadEmails],
 };

@@ -1,40 +1,68 @@
 import type { Context } from '../../context.ts';
-import { type Database, queryRows, sql } from '../../database/query.ts';
+import {
+  type Database,
+  queryOptionalRow,
+  queryRows,
+  sql,
+} from '../../database/query.ts';
+import { withTransaction } from '../../database/transaction.ts';
+import { enqueueJob } from '../../jobs/enqueueJob.ts';
 import type { Email } from '../../providers/Mailer.ts';
 
-interface UnreadThread {
+interface Participant {
   threadId: string;
+  userId: string;
+}
+
+declare module '../../jobs/jobTypes.ts' {
+  interface JobPayloads {
+    email_unread_thread: Participant;
+  }
+}
+
+interface UnreadThread {
   email: string;
   itemTitle: string;
   unreadCount: number;
 }
 
-/** Clears the due deadlines, and returns those whose user accepts the email. */
-function claimDueThreads(
+function claimDueParticipants(
   database: Database,
   now: Date,
-): Promise<UnreadThread[]> {
+): Promise<Participant[]> {
   return queryRows(
     database,
     sql`
-      WITH claimed AS (
-        UPDATE thread_participants
-        SET email_due_at = NULL
-        WHERE (thread_id, user_id) IN (
-          SELECT thread_id, user_id
-          FROM thread_participants
-          WHERE email_due_at <= ${now}
-          LIMIT 50
-          FOR UPDATE SKIP LOCKED
-        )
-        RETURNING thread_id, user_id, unread_count
+      UPDATE thread_participants
+      SET email_due_at = NULL
+      WHERE (thread_id, user_id) IN (
+        SELECT thread_id, user_id
+        FROM thread_participants
+        WHERE email_due_at <= ${now}
+        LIMIT 50
+        FOR UPDATE SKIP LOCKED
       )
-      SELECT claimed.thread_id, users.email, items.title AS item_title, claimed.unread_count
-      FROM claimed
-      JOIN users ON users.id = claimed.user_id
-      JOIN threads ON threads.id = claimed.thread_id
+      RETURNING thread_id, user_id
+    `,
+  );
+}
+
+/** Returns undefined when the user has since read the thread, or takes no such email. */
+function selectUnreadThread(
+  database: Database,
+  { threadId, userId }: Participant,
+): Promise<UnreadThread | undefined> {
+  return queryOptionalRow(
+    database,
+    sql`
+      SELECT users.email, items.title AS item_title, participant.unread_count
+      FROM thread_participants AS participant
+      JOIN users ON users.id = participant.user_id
+      JOIN threads ON threads.id = participant.thread_id
       JOIN items ON items.id = threads.item_id
-      WHERE users.deleted_at IS NULL AND 'messages' <> ALL(users.muted_email_topics)
+      WHERE participant.thread_id = ${threadId} AND participant.user_id = ${userId}
+        AND participant.unread_count > 0
+        AND users.deleted_at IS NULL AND 'messages' <> ALL(users.muted_email_topics)
     `,
   );
 }
@@ -51,19 +79,25 @@ function createEmail({ email, itemTitle, unreadCount }: UnreadThread): Email {
   };
 }
 
-/** Sends each reminder at most once. After a failure, the inbox still shows the messages. */
-export async function emailUnreadThreads(context: Context): Promise<void> {
-  for (const thread of await claimDueThreads(
-    context.pool,
-    context.clock.now(),
-  )) {
-    await context.mailer
-      .sendEmail(createEmail(thread))
-      .catch((error: unknown) => {
-        context.logger.error(
-          error,
-          `unread email of thread ${thread.threadId} failed`,
-        );
-      });
+/** Runs on a timer, so that sending a message enqueues nothing. */
+export async function enqueueUnreadEmails(context: Context): Promise<void> {
+  await withTransaction(context.pool, async transaction => {
+    for (const participant of await claimDueParticipants(
+      transaction,
+      context.clock.now(),
+    )) {
+      await enqueueJob(transaction, 'email_unread_thread', participant);
+    }
+  });
+}
+
+export async function emailUnreadThread(
+  context: Context,
+  participant: Participant,
+): Promise<void> {
+  const thread = await selectUnreadThread(context.pool, participant);
+
+  if (thread) {
+    await context.mailer.sendEmail(createEmail(thread));
   }
 }

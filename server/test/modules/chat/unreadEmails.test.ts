@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { markThreadRead } from '../../../src/modules/chat/readReceipts.ts';
 import { createChat, createMessage } from '../../support/chats.ts';
 import { useTestServer } from '../../support/testServer.ts';
@@ -65,4 +65,22 @@ test('a user who muted the messages topic gets no email', async () => {
   await server.advanceClock({ hours: 1 });
 
   expect(getUnreadEmails()).toEqual([]);
+});
+
+test('an email that failed is sent by the retry', async () => {
+  await createUnreadChat();
+  const sendEmail = vi
+    .spyOn(server.context.mailer, 'sendEmail')
+    .mockRejectedValue(new Error('SMTP is down'));
+  onTestFinished(() => sendEmail.mockRestore());
+  await server.advanceClock({ hours: 1 });
+  sendEmail.mockRestore();
+
+  // The queue's backoff follows the database's clock, not the injected one.
+  await server.context.pool.query(
+    'SELECT graphile_worker.reschedule_jobs(array_agg(id), run_at := now()) FROM graphile_worker.jobs',
+  );
+  await server.runJobs();
+
+  expect(getUnreadEmails()).toHaveLength(1);
 });
