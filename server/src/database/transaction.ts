@@ -1,9 +1,18 @@
-import type { Pool } from 'pg';
+import type { Pool, PoolClient } from 'pg';
 import type { Database } from './query.ts';
 
 export interface Transaction extends Database {
   /** Defers `callback` until the commit. A rollback discards it. */
   afterCommit(callback: () => Promise<void>): void;
+}
+
+/** Never rejects, so the caller's own error is the one that propagates. */
+async function rollBackAndRelease(client: PoolClient): Promise<void> {
+  await client.query('ROLLBACK').then(
+    () => client.release(),
+    // Releasing with an error closes the connection, which also aborts the transaction.
+    (error: Error) => client.release(error),
+  );
 }
 
 /** `operation` must not use the pool: waiting for a second connection can deadlock. */
@@ -23,11 +32,11 @@ export async function withTransaction<Result>(
     });
     await client.query('COMMIT');
   } catch (error) {
-    await client.query('ROLLBACK');
+    await rollBackAndRelease(client);
     throw error;
-  } finally {
-    client.release();
   }
+
+  client.release();
 
   for (const callback of commitCallbacks) {
     await callback();

@@ -1,6 +1,11 @@
 import type { FastifyError } from 'fastify';
+import { isUnavailabilityError } from '../database/unavailability.ts';
 import type { App } from '../module.ts';
-import { ApiError, createNotFoundError } from './errors.ts';
+import {
+  ApiError,
+  createNotFoundError,
+  createUnavailableError,
+} from './errors.ts';
 import { createValidationError } from './validationErrors.ts';
 import { MAX_BODY_BYTES } from './validation.ts';
 
@@ -22,6 +27,10 @@ function toApiError(error: FastifyError): ApiError {
     return new ApiError(413, 'body_too_large', message);
   }
 
+  if (isUnavailabilityError(error)) {
+    return createUnavailableError();
+  }
+
   if (error.statusCode && error.statusCode < 500) {
     const message = "We couldn't read that request.";
     return new ApiError(error.statusCode, 'invalid_request', message);
@@ -35,7 +44,7 @@ export function registerErrorHandlers(app: App): void {
   app.setErrorHandler<FastifyError>((error, request, reply) => {
     const { statusCode, code, message, details } = toApiError(error);
 
-    if (statusCode === 500) {
+    if (statusCode >= 500 && !(error instanceof ApiError)) {
       request.log.error(error);
     }
 

@@ -25,6 +25,12 @@ export function createNotFoundError(resourceName: string): ApiError {
   );
 }
 
+/** A temporary failure on our side, which the same request may survive later. */
+export function createUnavailableError(): ApiError {
+  const message = 'Rehang is busy right now. Please try again in a moment.';
+  return new ApiError(503, 'service_unavailable', message);
+}
+
 export function createFieldError(
   field: string,
   message: string,
