@@ -1,15 +1,25 @@
+import { createReadStream } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
 import { encode } from 'blurhash';
+import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
 import { ApiError } from '../../http/errors.ts';
 
 const MAX_MEGAPIXELS = 64;
-const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
+/** The first bytes of a JPEG, PNG or WebP. */
+const ACCEPTED_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
 
 const VARIANTS = [
   { fileName: 'card.webp', width: 400, height: 540, quality: 62 },
   { fileName: 'detail.webp', width: 1000, height: 1350, quality: 76 },
   { fileName: 'zoom.webp', width: 2000, height: 2000, quality: 78 },
 ] as const;
+
+/** Leaves half of libuv's four threads to file reads, DNS and password hashing. */
+const limitProcessing = pLimit(2);
+
+// No upload is read twice, so the cache would only hold memory and deleted files.
+sharp.cache(false);
 
 export interface ProcessedPhoto {
   blurhash: string;
@@ -22,24 +32,28 @@ function throwUnreadablePhoto(): never {
   throw new ApiError(415, 'unsupported_photo', message);
 }
 
-/** Returns upright sRGB pixels, no larger than the largest variant and without metadata. */
-async function decodePhoto(content: Buffer): Promise<Sharp> {
-  const { format, width, height } = await sharp(content, {
-    limitInputPixels: false,
-  })
-    .metadata()
-    .catch(throwUnreadablePhoto);
+/** Reads the header alone, so a refusal costs no decoding and waits in no queue. */
+async function assertAcceptablePhoto(path: string): Promise<void> {
+  // sharp would parse the whole of an SVG to read its size.
+  const signature = await buffer(createReadStream(path, { end: 11 }));
 
-  if (!ACCEPTED_FORMATS.includes(format)) {
+  if (!ACCEPTED_SIGNATURE.test(signature.toString('latin1'))) {
     throwUnreadablePhoto();
   }
+
+  const { width, height } = await sharp(path, { limitInputPixels: false })
+    .metadata()
+    .catch(throwUnreadablePhoto);
 
   if (width * height > MAX_MEGAPIXELS * 1e6) {
     const message = `That photo is too big. The limit is ${MAX_MEGAPIXELS} megapixels.`;
     throw new ApiError(413, 'photo_too_large', message);
   }
+}
 
-  const { data, info } = await sharp(content, { failOn: 'truncated' })
+/** Returns upright sRGB pixels, no larger than the largest variant and without metadata. */
+async function decodePhoto(path: string): Promise<Sharp> {
+  const { data, info } = await sharp(path, { failOn: 'truncated' })
     .autoOrient()
     .resize(2000, 2000, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
@@ -63,8 +77,8 @@ async function createBlurhash(image: Sharp): Promise<string> {
   return encode(new Uint8ClampedArray(pixels), width, height, 3, 4);
 }
 
-export async function processPhoto(content: Buffer): Promise<ProcessedPhoto> {
-  const image = await decodePhoto(content);
+async function createVariants(path: string): Promise<ProcessedPhoto> {
+  const image = await decodePhoto(path);
   const files: ProcessedPhoto['files'] = [];
 
   for (const { fileName, width, height, quality } of VARIANTS) {
@@ -78,4 +92,9 @@ export async function processPhoto(content: Buffer): Promise<ProcessedPhoto> {
   }
 
   return { blurhash: await createBlurhash(image), files };
+}
+
+export async function processPhoto(path: string): Promise<ProcessedPhoto> {
+  await assertAcceptablePhoto(path);
+  return limitProcessing(createVariants, path);
 }

@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
 import { subDays } from 'date-fns';
-import pLimit from 'p-limit';
 import type { Context } from '../../context.ts';
 import {
   type Transaction,
@@ -18,16 +17,14 @@ import { parsePhotoId, toPhoto } from './urls.ts';
 
 const UNATTACHED_RETENTION_DAYS = 7;
 
-/** Leaves half of libuv's four threads to file reads, DNS and password hashing. */
-const limitProcessing = pLimit(2);
-
+/** `path` names the uploaded file, which the caller deletes. */
 export async function uploadPhoto(
   context: Context,
   ownerId: string,
   purpose: PhotoPurpose,
-  content: Buffer,
+  path: string,
 ): Promise<Photo> {
-  const { blurhash, files } = await limitProcessing(processPhoto, content);
+  const { blurhash, files } = await processPhoto(path);
   const id = randomBytes(16).toString('hex');
 
   // The row comes first, so that deleteExpiredUploads finds the files of an interrupted upload.
@@ -81,11 +78,12 @@ export async function deleteExpiredUploads(context: Context): Promise<void> {
 
   // A storage failure rolls the rows back, so the next run retries their files.
   await withTransaction(context.pool, async transaction => {
-    for (const { id, purpose } of await deleteUnattachedPhotos(
-      transaction,
-      createdBefore,
-    )) {
-      await context.mediaStorage.deleteDirectory(`${purpose}/${id}`);
-    }
+    const photos = await deleteUnattachedPhotos(transaction, createdBefore);
+
+    await Promise.all(
+      photos.map(({ id, purpose }) =>
+        context.mediaStorage.deleteDirectory(`${purpose}/${id}`),
+      ),
+    );
   });
 }
