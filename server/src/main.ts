@@ -1,39 +1,59 @@
 import closeWithGrace from 'close-with-grace';
+import { Registry } from 'prom-client';
 import { buildApp } from './app.ts';
 import { loadConfig } from './config.ts';
 import { createPool } from './database/pool.ts';
+import { registerLoadShedding } from './http/loadShedding.ts';
 import { startJobRunner } from './jobs/jobRunner.ts';
 import { createLogger } from './logger.ts';
+import { registerMetrics, startMetricsServer } from './metrics.ts';
 import { MODULES } from './modules/index.ts';
 import { systemClock } from './providers/Clock.ts';
-import { createDiskStorage } from './providers/diskStorage.ts';
+import { createMediaStorage } from './providers/createMediaStorage.ts';
 import { createQueryInterpreter } from './providers/interpreter/createQueryInterpreter.ts';
 import { createMediaMtxProvider } from './providers/mediaMtxProvider.ts';
 import { loadOperatorProviders } from './providers/operatorProviders.ts';
 import { createSmtpMailer } from './providers/smtpMailer.ts';
-import { stopServer } from './stopServer.ts';
+import { drainServer, stopServer } from './stopServer.ts';
+
+/** The time for requests and jobs in progress, after which the process exits with 1. */
+const STOP_TIMEOUT_MS = 20_000;
 
 const config = loadConfig(process.env);
 const logger = createLogger(config.LOG_LEVEL);
-const { app, context } = await buildApp({
+const pool = createPool(config, logger);
+const registry = new Registry();
+const dependencies = {
   config,
   logger,
-  pool: createPool(config, logger),
+  pool,
   clock: systemClock,
   mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
-  mediaStorage: createDiskStorage(config.MEDIA_DIRECTORY),
+  mediaStorage: await createMediaStorage(config),
   queryInterpreter: createQueryInterpreter(logger),
   providers: await loadOperatorProviders(config.PROVIDER_MODULE),
   streamProvider: createMediaMtxProvider(config),
+};
+const { app, context } = await buildApp(dependencies, async root => {
+  registerMetrics(root, pool, registry);
+  await registerLoadShedding(root, config.MAX_EVENT_LOOP_DELAY_MS);
 });
+const metricsServer = await startMetricsServer(context, registry);
 const jobRunner = await startJobRunner(context, MODULES);
 
+closeWithGrace(
+  { logger, delay: config.SHUTDOWN_DELAY_MS + STOP_TIMEOUT_MS },
+  async ({ err: error, signal }) => {
+    if (error) {
+      logger.fatal(error);
+    } else {
+      logger.info({ signal }, 'draining');
+      await drainServer(app, config.SHUTDOWN_DELAY_MS);
+    }
+
+    await stopServer(app, context, jobRunner);
+    metricsServer.close();
+  },
+);
+
 await app.listen({ host: config.HOST, port: config.PORT });
-
-closeWithGrace({ logger }, async ({ err: error }) => {
-  if (error) {
-    logger.fatal(error);
-  }
-
-  await stopServer(app, context, jobRunner);
-});

@@ -1,0 +1,15 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+
+/** For programs that cannot choose a port themselves. The ports are distinct. */
+export async function findFreePorts(portCount: number): Promise<number[]> {
+  const listeners = Array.from({ length: portCount }, () =>
+    createServer().listen(0, '127.0.0.1'),
+  );
+  await Promise.all(listeners.map(listener => once(listener, 'listening')));
+
+  const ports = listeners.map(listener => listener.address().port);
+  await Promise.all(listeners.map(listener => once(listener.close(), 'close')));
+
+  return ports;
+}
