@@ -1,4 +1,3 @@
-import { extractText } from 'unpdf';
 import {
   choosePhotos,
   fillField,
@@ -7,6 +6,7 @@ import {
 } from './support/actions';
 import { test as baseTest, expect } from './support/fixtures';
 import { addTrackingEvent, createOrder, getStatusCard } from './support/orders';
+import { readPdfText } from './support/readPdfText';
 
 const DAY_SECONDS = 24 * 60 * 60;
 
@@ -24,13 +24,6 @@ const test = baseTest.extend({
       return { order, page };
     }),
 });
-
-async function readPdfText(url) {
-  const response = await fetch(url);
-  const bytes = new Uint8Array(await response.arrayBuffer());
-
-  return (await extractText(bytes, { mergePages: true })).text;
-}
 
 test('acceptance 5: Get label opens a PDF and gives the order a tracking number', async ({
   seller,

@@ -93,6 +93,22 @@ test('a retry after a refusal uses a new idempotency key', async () => {
   expect(new Set(getIdempotencyKeys()).size).toBe(2);
 });
 
+test('the key of a checkout that ended after a lost response is not repeated', async () => {
+  mockApi.onPost('/checkouts').timeout();
+  await renderCheckout();
+  mockCheckoutData({
+    quote: createQuote({ openCheckout: PROCESSING_CHECKOUT }),
+  });
+  mockApi
+    .onGet('/checkouts/6')
+    .reply(200, createCheckout({ status: 'failed', orderId: null }));
+  await pressButton(PAY_LABEL);
+
+  await pressButton(PAY_LABEL);
+
+  expect(new Set(getIdempotencyKeys()).size).toBe(2);
+});
+
 test('a lost response still leads to the order', async () => {
   mockApi.onPost('/checkouts').timeout();
   await renderCheckout();

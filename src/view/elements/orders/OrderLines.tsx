@@ -10,6 +10,7 @@ import {
   Touchable,
 } from '../../../design-system';
 import type { OrderLine } from '../../../shared/api/generatedApi';
+import { formatSize } from '../../../shared/utils/itemLabels';
 import { formatPrice } from '../../../shared/utils/price';
 import { joinDetails } from '../../../shared/utils/text';
 import { PhotoView } from '../PhotoView';
@@ -37,7 +38,7 @@ function LineRow({ line, partyText }: LineRowProps): ReactElement {
           {line.title}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {joinDetails([line.brand, line.size, partyText])}
+          {joinDetails([line.brand, formatSize(line.size), partyText])}
         </Text>
       </Column>
       <Column align="flex-end">

@@ -11,7 +11,7 @@ import {
 } from '../../../design-system';
 import type { Claim, OrderLine } from '../../../shared/api/generatedApi';
 import { formatDayAndTime } from '../../../shared/utils/dates';
-import { CONDITION_LABELS } from '../../../shared/utils/itemLabels';
+import { CONDITION_LABELS, formatSize } from '../../../shared/utils/itemLabels';
 import { formatPrice } from '../../../shared/utils/price';
 import { joinDetails } from '../../../shared/utils/text';
 import { StatusCard } from '../../elements/orders/StatusCard';
@@ -40,7 +40,7 @@ function ListingSnapshot({ line }: { line: OrderLine }): ReactElement {
   const { title, brand, size, condition, description } = line;
   const details = joinDetails([
     brand,
-    size,
+    formatSize(size),
     condition && CONDITION_LABELS[condition],
   ]);
 
