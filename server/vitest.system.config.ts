@@ -1,6 +1,6 @@
 import { defineConfig } from 'vitest/config';
 
-// These tests start SeaweedFS or PostgreSQL themselves, so `npm test` leaves them out.
+// These tests need SeaweedFS, initdb or the npm registry, so `npm test` leaves them out.
 export default defineConfig({
   test: {
     include: ['test/{s3,recovery,release}/*.test.ts'],

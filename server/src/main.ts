@@ -3,6 +3,7 @@ import { Registry } from 'prom-client';
 import { buildApp } from './app.ts';
 import { loadConfig } from './config.ts';
 import { createPool } from './database/pool.ts';
+import { isUnavailabilityError } from './database/unavailability.ts';
 import { registerLoadShedding } from './http/loadShedding.ts';
 import { startJobRunner } from './jobs/jobRunner.ts';
 import { createLogger } from './logger.ts';
@@ -41,8 +42,22 @@ const { app, context } = await buildApp(dependencies, async root => {
 const metricsServer = await startMetricsServer(context, registry);
 const jobRunner = await startJobRunner(context, MODULES);
 
+// graphile-worker does not await the statement that records a job's outcome,
+// so a job that ends during a database outage would end the process.
+process.on('unhandledRejection', reason => {
+  if (!(reason instanceof Error && isUnavailabilityError(reason))) {
+    throw reason;
+  }
+
+  logger.error(reason, 'a background statement failed');
+});
+
 closeWithGrace(
-  { logger, delay: config.SHUTDOWN_DELAY_MS + STOP_TIMEOUT_MS },
+  {
+    logger,
+    delay: config.SHUTDOWN_DELAY_MS + STOP_TIMEOUT_MS,
+    skip: ['unhandledRejection'],
+  },
   async ({ err: error, signal }) => {
     if (error) {
       logger.fatal(error);

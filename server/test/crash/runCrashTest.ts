@@ -5,7 +5,6 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { milliseconds } from 'date-fns';
-import { unwrapResponse } from '../../dev/apiClient.ts';
 import { buildDevApp } from '../../dev/buildDevApp.ts';
 import {
   createDatabaseIfMissing,
@@ -24,26 +23,19 @@ import {
   findViolatedInvariants,
   UNSETTLED_WORK,
 } from '../support/moneyInvariants.ts';
-import { createOrder } from '../support/orders.ts';
 import { bundleServer, startServerProcess } from './serverProcess.ts';
-import { buyAndCancel, createClient, withdraw } from './workload.ts';
+import {
+  buyAndCancel,
+  createClient,
+  createTraders,
+  withdraw,
+} from './workload.ts';
 
 const STANDBY_COUNT = 2;
 /** Counted in database round trips, and enough for about two purchases. */
 const MAX_KILL_POINT = 200;
 /** Longer than a job's lease, so that each process recovers the work of the one before. */
 const CLOCK_STEP_MS = 15_000;
-
-/** A seller with money to withdraw, and a buyer who can pay. */
-async function createTraders(server) {
-  const { seller, buyer, item } = await createOrder(server, {
-    status: 'completed',
-    priceMinor: 500_000,
-  });
-  await unwrapResponse(seller.post('/dev/accounts/verify'));
-
-  return { seller, buyer, photoUrls: item.photoUrls };
-}
 
 async function runKills({ context }, environment, clients, killCount) {
   const standbys = [];

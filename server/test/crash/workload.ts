@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { unwrapResponse } from '../../dev/apiClient.ts';
+import { createOrder } from '../support/orders.ts';
 
-class ConnectionLostError extends Error {}
+export class ConnectionLostError extends Error {}
 
 interface Request {
   user: { token: string };
@@ -40,9 +42,10 @@ export function createClient(createScenario: () => Generator<Request>) {
   };
 }
 
-async function sendRequest(serverUrl: string, request: Request) {
+export function postRequest(serverUrl: string, request: Request) {
   const { user, path, body = {}, idempotencyKey } = request;
-  const { status, result } = await fetch(`${serverUrl}${path}`, {
+
+  return fetch(`${serverUrl}${path}`, {
     method: 'POST',
     headers: {
       authorization: `Bearer ${user.token}`,
@@ -58,12 +61,27 @@ async function sendRequest(serverUrl: string, request: Request) {
     .catch(cause => {
       throw new ConnectionLostError(`POST ${path} has no response`, { cause });
     });
+}
+
+async function sendRequest(serverUrl: string, request: Request) {
+  const { status, result } = await postRequest(serverUrl, request);
 
   if (status >= 500) {
-    throw new Error(`POST ${path} failed with status ${status}`);
+    throw new Error(`POST ${request.path} failed with status ${status}`);
   }
 
   return result;
+}
+
+/** A seller with money to withdraw, and a buyer who can pay. */
+export async function createTraders(server) {
+  const { seller, buyer, item } = await createOrder(server, {
+    status: 'completed',
+    priceMinor: 500_000,
+  });
+  await unwrapResponse(seller.post('/dev/accounts/verify'));
+
+  return { seller, buyer, photoUrls: item.photoUrls };
 }
 
 /** Lists an item, buys it, and mostly cancels the order, which leads to a refund. */
