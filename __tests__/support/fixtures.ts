@@ -52,6 +52,7 @@ export function createItem(fields = {}) {
     colour: null,
     material: null,
     styles: [],
+    measurements: null,
     priceMinor: 1200,
     shippingMinor: 299,
     protectionMinor: 130,

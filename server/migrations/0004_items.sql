@@ -12,6 +12,8 @@ CREATE TABLE items (
   colour text,
   material text,
   styles text[] NOT NULL,
+  -- { pitToPitMm?, lengthMm?, waistMm?, insideLegMm? }, measured flat.
+  measurements jsonb,
   price_minor integer NOT NULL CHECK (price_minor BETWEEN 100 AND 500000),
   parcel_size text NOT NULL CHECK (parcel_size IN ('small', 'medium', 'large')),
   -- [{ id, blurhash }], cover first.

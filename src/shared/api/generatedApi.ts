@@ -2297,6 +2297,12 @@ export type AddressBody = {
 };
 export type Category = "clothing" | "shoes" | "bags" | "accessories";
 export type Condition = "new_with_tags" | "like_new" | "good" | "fair";
+export type Measurements = {
+  pitToPitMm?: number;
+  lengthMm?: number;
+  waistMm?: number;
+  insideLegMm?: number;
+};
 export type ParcelSize = "small" | "medium" | "large";
 export type DisplayStatus = "active" | "reserved" | "sold" | "removed";
 export type ItemAction =
@@ -2322,6 +2328,7 @@ export type ItemDetail = {
   colour: string | null;
   material: string | null;
   styles: string[];
+  measurements: Measurements | null;
   priceMinor: number;
   shippingMinor: number;
   protectionMinor: number;
@@ -2354,6 +2361,7 @@ export type ListingBody = {
   colour?: string | null;
   material?: string | null;
   styles?: string[];
+  measurements?: Measurements | null;
 };
 export type Item = {
   id: string;
@@ -2369,6 +2377,7 @@ export type Item = {
   colour: string | null;
   material: string | null;
   styles: string[];
+  measurements: Measurements | null;
   priceMinor: number;
   shippingMinor: number;
   protectionMinor: number;
@@ -2404,6 +2413,7 @@ export type ListingChanges = {
   colour?: string | null;
   material?: string | null;
   styles?: string[];
+  measurements?: Measurements | null;
 };
 export type VocabularyOption = {
   value: string;

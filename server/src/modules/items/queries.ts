@@ -40,22 +40,23 @@ export interface ItemRow extends Listing, ItemState {
 export const ITEM_COLUMNS = sql`
   items.id, items.seller_id, items.title, items.description, items.category, items.brand,
   items.size, items.condition, items.department, items.item_type, items.colour,
-  items.material, items.styles, items.price_minor, items.parcel_size, items.photos,
-  items.favourite_count, items.status, items.is_reserved_by_seller,
+  items.material, items.styles, items.measurements, items.price_minor, items.parcel_size,
+  items.photos, items.favourite_count, items.status, items.is_reserved_by_seller,
   items.reserved_for_user_id, items.checkout_id, items.created_at
 `;
 
 const LISTING_COLUMNS = sql`
   title, description, category, brand, size, condition, department, item_type,
-  colour, material, styles, price_minor, parcel_size, photos, search_terms
+  colour, material, styles, measurements, price_minor, parcel_size, photos, search_terms
 `;
 
 function buildListingValues(listing: Listing): Sql {
   return sql`
     ${listing.title}, ${listing.description}, ${listing.category}, ${listing.brand},
     ${listing.size}, ${listing.condition}, ${listing.department}, ${listing.itemType},
-    ${listing.colour}, ${listing.material}, ${listing.styles}, ${listing.priceMinor},
-    ${listing.parcelSize}, ${JSON.stringify(listing.photos)}, ${createSearchTerms(listing)}
+    ${listing.colour}, ${listing.material}, ${listing.styles}, ${listing.measurements},
+    ${listing.priceMinor}, ${listing.parcelSize},
+    ${JSON.stringify(listing.photos)}, ${createSearchTerms(listing)}
   `;
 }
 

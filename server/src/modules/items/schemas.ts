@@ -57,6 +57,30 @@ export const PriceSchema = Type.Integer({
   errorMessage: 'Choose a price from £1 to £5,000.',
 });
 
+const MillimetresSchema = Type.Optional(
+  Type.Integer({
+    minimum: 50,
+    maximum: 2500,
+    errorMessage: 'Enter a measurement from 5 to 250 cm.',
+  }),
+);
+
+export const MeasurementsSchema = Type.Object(
+  {
+    pitToPitMm: MillimetresSchema,
+    lengthMm: MillimetresSchema,
+    waistMm: MillimetresSchema,
+    insideLegMm: MillimetresSchema,
+  },
+  {
+    title: 'Measurements',
+    description: 'Taken with the garment laid flat.',
+    additionalProperties: false,
+  },
+);
+
+export type Measurements = Static<typeof MeasurementsSchema>;
+
 export const ListingBodySchema = Type.Object(
   {
     title: createTextSchema({
@@ -98,6 +122,7 @@ export const ListingBodySchema = Type.Object(
         maxItems: LISTING_LIMITS.maxStyleCount,
       }),
     ),
+    measurements: Type.Optional(createNullableSchema(MeasurementsSchema)),
   },
   { title: 'ListingBody' },
 );
@@ -123,6 +148,7 @@ export const ItemSchema = Type.Object(
     colour: createNullableSchema(Type.String()),
     material: createNullableSchema(Type.String()),
     styles: Type.Array(Type.String()),
+    measurements: createNullableSchema(MeasurementsSchema),
     priceMinor: Type.Integer(),
     shippingMinor: Type.Integer(),
     protectionMinor: Type.Integer(),

@@ -45,6 +45,7 @@ const OPTIONAL_FIELD_DEFAULTS = {
   colour: null,
   material: null,
   styles: [],
+  measurements: null,
 };
 
 async function getItemRow(context: Context, itemId: string): Promise<ItemRow> {
