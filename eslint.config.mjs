@@ -9,7 +9,7 @@ import tseslint from 'typescript-eslint';
 const SERVER_LAYERS = [
   ['media', 'users', 'notifications', 'taxonomy', 'audit'],
   ['auth', 'addresses', 'items', 'cards', 'wallet', 'identity', 'blocks'],
-  ['search', 'favourites', 'follows', 'chat', 'withdrawals'],
+  ['search', 'favourites', 'follows', 'fit', 'chat', 'withdrawals'],
   ['offers', 'orders', 'savedSearches', 'shows'],
   ['checkout', 'claims', 'reviews'],
   ['moderation', 'accountDeletion', 'dataExport'],

@@ -9,6 +9,7 @@ import { checkoutModule } from './checkout/index.ts';
 import { claimsModule } from './claims/index.ts';
 import { dataExportModule } from './dataExport/index.ts';
 import { favouritesModule } from './favourites/index.ts';
+import { fitModule } from './fit/index.ts';
 import { followsModule } from './follows/index.ts';
 import { identityModule } from './identity/index.ts';
 import { itemsModule } from './items/index.ts';
@@ -40,6 +41,7 @@ export const MODULES: Module[] = [
   searchModule,
   favouritesModule,
   followsModule,
+  fitModule,
   chatModule,
   withdrawalsModule,
   offersModule,

@@ -4,6 +4,7 @@ import {
   type Item,
   type Review,
   type SavedSearch,
+  type SearchFilters,
   type SearchItemsApiArg,
   type SearchPage,
   type User,
@@ -16,7 +17,10 @@ const FEED_URLS = {
   newest: '/items',
 };
 
-export interface FeedSelection {
+export interface FeedSelection extends Pick<
+  SearchFilters,
+  'clothingSize' | 'shoeSize'
+> {
   feed: keyof typeof FEED_URLS;
   category?: Category;
 }
@@ -24,9 +28,9 @@ export interface FeedSelection {
 export const discoveryApi = api.injectEndpoints({
   endpoints: build => ({
     feedItems: build.infiniteQuery<Page<Item>, FeedSelection, Cursor>({
-      ...definePagedQuery(({ feed, category }: FeedSelection) => ({
+      ...definePagedQuery(({ feed, ...params }: FeedSelection) => ({
         url: FEED_URLS[feed],
-        params: { category },
+        params,
       })),
       providesTags: (_result, _error, { feed }) =>
         feed === 'following' ? ['Items', 'Follows'] : ['Items'],

@@ -15,6 +15,7 @@ export const addTagTypes = [
   "Offers",
   "Follows",
   "Favourites",
+  "FitProfile",
   "Messages",
   "PayoutAccount",
   "Orders",
@@ -306,6 +307,11 @@ const injectedRtkApi = api
             excludedMaterial: queryArg.excludedMaterial,
             minPriceMinor: queryArg.minPriceMinor,
             maxPriceMinor: queryArg.maxPriceMinor,
+            clothingSize: queryArg.clothingSize,
+            shoeSize: queryArg.shoeSize,
+            pitToPitMm: queryArg.pitToPitMm,
+            waistMm: queryArg.waistMm,
+            insideLegMm: queryArg.insideLegMm,
             sellerId: queryArg.sellerId,
             suggestedItemType: queryArg.suggestedItemType,
             sort: queryArg.sort,
@@ -518,7 +524,26 @@ const injectedRtkApi = api
             excludedMaterial: queryArg.excludedMaterial,
             minPriceMinor: queryArg.minPriceMinor,
             maxPriceMinor: queryArg.maxPriceMinor,
+            clothingSize: queryArg.clothingSize,
+            shoeSize: queryArg.shoeSize,
+            pitToPitMm: queryArg.pitToPitMm,
+            waistMm: queryArg.waistMm,
+            insideLegMm: queryArg.insideLegMm,
             sellerId: queryArg.sellerId,
+          },
+        }),
+        providesTags: ["Items"],
+      }),
+      listSizeMatches: build.query<
+        ListSizeMatchesApiResponse,
+        ListSizeMatchesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/search/size-matches`,
+          params: {
+            clothingSize: queryArg.clothingSize,
+            shoeSize: queryArg.shoeSize,
+            itemId: queryArg.itemId,
           },
         }),
         providesTags: ["Items"],
@@ -567,6 +592,8 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
             limit: queryArg.limit,
             category: queryArg.category,
+            clothingSize: queryArg.clothingSize,
+            shoeSize: queryArg.shoeSize,
           },
         }),
         providesTags: ["Items"],
@@ -581,6 +608,8 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
             limit: queryArg.limit,
             category: queryArg.category,
+            clothingSize: queryArg.clothingSize,
+            shoeSize: queryArg.shoeSize,
           },
         }),
         providesTags: ["Items", "Follows"],
@@ -659,6 +688,23 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/follows/ids` }),
         providesTags: [],
+      }),
+      getFitProfile: build.query<GetFitProfileApiResponse, GetFitProfileApiArg>(
+        {
+          query: () => ({ url: `/me/fit-profile` }),
+          providesTags: ["FitProfile"],
+        },
+      ),
+      replaceFitProfile: build.mutation<
+        ReplaceFitProfileApiResponse,
+        ReplaceFitProfileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/fit-profile`,
+          method: "PUT",
+          body: queryArg.fitProfile,
+        }),
+        invalidatesTags: ["FitProfile"],
       }),
       openItemThread: build.mutation<
         OpenItemThreadApiResponse,
@@ -1566,6 +1612,11 @@ export type SearchItemsApiArg = {
   excludedMaterial?: string[];
   minPriceMinor?: number;
   maxPriceMinor?: number;
+  clothingSize?: string[];
+  shoeSize?: string[];
+  pitToPitMm?: number;
+  waistMm?: number;
+  insideLegMm?: number;
   sellerId?: string;
   suggestedItemType?: string[];
   sort?: SearchSort;
@@ -1696,7 +1747,20 @@ export type CountSearchResultsApiArg = {
   excludedMaterial?: string[];
   minPriceMinor?: number;
   maxPriceMinor?: number;
+  clothingSize?: string[];
+  shoeSize?: string[];
+  pitToPitMm?: number;
+  waistMm?: number;
+  insideLegMm?: number;
   sellerId?: string;
+};
+export type ListSizeMatchesApiResponse = /** status 200 Default Response */ {
+  ids: string[];
+};
+export type ListSizeMatchesApiArg = {
+  clothingSize?: string[];
+  shoeSize?: string[];
+  itemId: string[];
 };
 export type ListSearchSuggestionsApiResponse =
   /** status 200 Default Response */ {
@@ -1728,6 +1792,8 @@ export type GetPersonalizedFeedApiArg = {
   cursor?: string;
   limit?: number;
   category?: Category;
+  clothingSize?: string[];
+  shoeSize?: string[];
 };
 export type GetFollowingFeedApiResponse = /** status 200 Default Response */ {
   items: Item[];
@@ -1737,6 +1803,8 @@ export type GetFollowingFeedApiArg = {
   cursor?: string;
   limit?: number;
   category?: Category;
+  clothingSize?: string[];
+  shoeSize?: string[];
 };
 export type AddFavouriteApiResponse = /** status 200 Default Response */ {
   favouriteCount: number;
@@ -1782,6 +1850,14 @@ export type ListFollowedIdsApiResponse = /** status 200 Default Response */ {
   ids: string[];
 };
 export type ListFollowedIdsApiArg = void;
+export type GetFitProfileApiResponse =
+  /** status 200 Default Response */ FitProfile;
+export type GetFitProfileApiArg = void;
+export type ReplaceFitProfileApiResponse =
+  /** status 200 Default Response */ FitProfile;
+export type ReplaceFitProfileApiArg = {
+  fitProfile: FitProfile;
+};
 export type OpenItemThreadApiResponse =
   /** status 200 Default Response */ ThreadDetail;
 export type OpenItemThreadApiArg = {
@@ -2526,6 +2602,11 @@ export type SearchFilters = {
   excludedMaterial?: string[];
   minPriceMinor?: number;
   maxPriceMinor?: number;
+  clothingSize?: string[];
+  shoeSize?: string[];
+  pitToPitMm?: number;
+  waistMm?: number;
+  insideLegMm?: number;
 };
 export type QueryInterpretation = {
   filters: SearchFilters;
@@ -2540,6 +2621,16 @@ export type ListingSuggestion = {
   material?: string;
   department?: string;
   parcelSize?: ParcelSize;
+};
+export type FitProfile = {
+  sizePreferences: {
+    clothing: string[];
+    shoes: string[];
+  };
+  referenceMeasurements: {
+    top: Measurements | null;
+    trousers: Measurements | null;
+  };
 };
 export type Message = {
   id: string;
@@ -3156,6 +3247,7 @@ export const {
   useBlockUserMutation,
   useUnblockUserMutation,
   useCountSearchResultsQuery,
+  useListSizeMatchesQuery,
   useListSearchSuggestionsQuery,
   useInterpretQueryMutation,
   useSuggestListingDetailsMutation,
@@ -3169,6 +3261,8 @@ export const {
   useUnfollowUserMutation,
   useListFollowedUsersQuery,
   useListFollowedIdsQuery,
+  useGetFitProfileQuery,
+  useReplaceFitProfileMutation,
   useOpenItemThreadMutation,
   useListThreadsQuery,
   useOpenOrderThreadMutation,

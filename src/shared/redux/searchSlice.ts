@@ -1,4 +1,6 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { api, type FitProfile } from '../api/generatedApi';
+import type { LengthUnit } from '../utils/measurements';
 import { signedOut } from './sessionSlice';
 
 const MAX_RECENT_SEARCH_COUNT = 6;
@@ -11,10 +13,17 @@ export interface SearchRequest {
   mode: SearchMode;
 }
 
+/** "My sizes" and "Fits like mine". */
+export type FitFilterKind = keyof FitProfile;
+
 const initialState = {
   /** Newest first. */
   recentSearches: [] as SearchRequest[],
   isFeedPersonalized: true,
+  /** The server's latest copy, so that Home's first request is already filtered. */
+  fitProfile: null as FitProfile | null,
+  enabledFitFilters: { sizePreferences: false, referenceMeasurements: false },
+  lengthUnit: 'cm' as LengthUnit,
 };
 
 export const searchSlice = createSlice({
@@ -37,12 +46,34 @@ export const searchSlice = createSlice({
     feedPersonalizationChanged(state, action: PayloadAction<boolean>) {
       state.isFeedPersonalized = action.payload;
     },
+    fitFilterChanged(
+      state,
+      { payload }: PayloadAction<{ kind: FitFilterKind; isEnabled: boolean }>,
+    ) {
+      state.enabledFitFilters[payload.kind] = payload.isEnabled;
+    },
+    lengthUnitSelected(state, action: PayloadAction<LengthUnit>) {
+      state.lengthUnit = action.payload;
+    },
   },
-  extraReducers: builder => builder.addCase(signedOut, () => initialState),
+  extraReducers: builder =>
+    builder
+      .addCase(signedOut, () => initialState)
+      .addMatcher(
+        isAnyOf(
+          api.endpoints.getFitProfile.matchFulfilled,
+          api.endpoints.replaceFitProfile.matchFulfilled,
+        ),
+        (state, { payload }) => {
+          state.fitProfile = payload;
+        },
+      ),
 });
 
 export const {
   feedPersonalizationChanged,
+  fitFilterChanged,
+  lengthUnitSelected,
   recentSearchesCleared,
   searchSubmitted,
 } = searchSlice.actions;

@@ -1,5 +1,10 @@
-import type { ListingOptions, SearchFilters } from '../api/generatedApi';
+import type {
+  ListingOptions,
+  Measurements,
+  SearchFilters,
+} from '../api/generatedApi';
 import { CATEGORY_LABELS, CONDITION_LABELS, toOptions } from './itemLabels';
+import { formatLength, MEASUREMENT_LABELS } from './measurements';
 import { formatShortPrice } from './price';
 
 export type FilterName = keyof SearchFilters;
@@ -7,7 +12,7 @@ export type FilterName = keyof SearchFilters;
 /** The filters that take several values. */
 export type ListFilterName = Exclude<
   FilterName,
-  'query' | 'minPriceMinor' | 'maxPriceMinor'
+  'query' | 'minPriceMinor' | 'maxPriceMinor' | keyof Measurements
 >;
 
 export interface AppliedFilter {
@@ -16,6 +21,11 @@ export interface AppliedFilter {
   value?: string;
   label: string;
 }
+
+export const SIZE_GROUPS = [
+  { category: 'clothing', title: 'Clothing (UK)' },
+  { category: 'shoes', title: 'Shoes (UK)' },
+] as const;
 
 const DISPLAY_ORDER: FilterName[] = [
   'category',
@@ -33,6 +43,11 @@ const DISPLAY_ORDER: FilterName[] = [
   'excludedItemType',
   'excludedColour',
   'excludedMaterial',
+  'clothingSize',
+  'shoeSize',
+  'pitToPitMm',
+  'waistMm',
+  'insideLegMm',
   'query',
 ];
 
@@ -46,6 +61,8 @@ export function getFilterOptions(
     case 'condition':
       return toOptions(CONDITION_LABELS);
     case 'size':
+    case 'clothingSize':
+    case 'shoeSize':
       return options?.sizes ?? [];
     case 'style':
       return options?.styles ?? [];
@@ -81,6 +98,10 @@ export function getValueLabel(
     return `No ${name === 'excludedBrand' ? label : label.toLowerCase()}`;
   }
 
+  if (name === 'clothingSize' || name === 'shoeSize') {
+    return `${name === 'shoeSize' ? 'Shoes' : 'Clothing'} in ${label}`;
+  }
+
   return name === 'size' && !/size/i.test(label) ? `Size ${label}` : label;
 }
 
@@ -100,6 +121,19 @@ function describeFilter(
     return amountMinor === undefined
       ? []
       : [{ name, label: `${bound} ${formatShortPrice(amountMinor)}` }];
+  }
+
+  if (name === 'pitToPitMm' || name === 'waistMm' || name === 'insideLegMm') {
+    const valueMm = filters[name];
+
+    return valueMm === undefined
+      ? []
+      : [
+          {
+            name,
+            label: `${MEASUREMENT_LABELS[name]} about ${formatLength(valueMm, 'cm')}`,
+          },
+        ];
   }
 
   return (filters[name] ?? []).map(value => ({

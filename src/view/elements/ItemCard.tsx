@@ -8,6 +8,7 @@ import {
   Tag,
   Text,
   Touchable,
+  type TouchableProps,
 } from '../../design-system';
 import { useAccount } from '../../hooks/useAccount';
 import type { Item } from '../../shared/api/generatedApi';
@@ -20,6 +21,36 @@ import { PhotoView } from './PhotoView';
 import { PriceLine } from './PriceLine';
 
 export const CARD_PHOTO_ASPECT_RATIO = 5 / 6;
+
+interface ItemCardFrameProps extends TouchableProps {
+  item: Item;
+}
+
+/** A card's photo and texts. `children` are drawn over them. */
+export function ItemCardFrame({
+  item,
+  children,
+  style,
+  ...touchableProps
+}: ItemCardFrameProps): ReactElement {
+  const styles = useStyles();
+
+  return (
+    <Touchable {...touchableProps} style={[styles.card, style]}>
+      <PhotoView photo={item.photos[0]} size="card" style={styles.photo} />
+      <View style={styles.texts}>
+        <Text variant="label" numberOfLines={1}>
+          {item.title}
+        </Text>
+        <Text variant="footnote" color="textSecondary" numberOfLines={1}>
+          {formatItemDetails(item)}
+        </Text>
+        <PriceLine item={item} />
+      </View>
+      {children}
+    </Touchable>
+  );
+}
 
 export const ItemCard = memo(function ItemCard({
   item,
@@ -38,17 +69,7 @@ export const ItemCard = memo(function ItemCard({
 
   return (
     <View style={styles.container}>
-      <Touchable role="link" onPress={openItem} style={styles.card}>
-        <PhotoView photo={item.photos[0]} size="card" style={styles.photo} />
-        <View style={styles.texts}>
-          <Text variant="label" numberOfLines={1}>
-            {item.title}
-          </Text>
-          <Text variant="footnote" color="textSecondary" numberOfLines={1}>
-            {formatItemDetails(item)}
-          </Text>
-          <PriceLine item={item} />
-        </View>
+      <ItemCardFrame item={item} role="link" onPress={openItem}>
         {(isOwnItem || item.displayStatus !== 'active') && (
           <Tag
             label={ITEM_STATUS_LABELS[item.displayStatus]}
@@ -56,7 +77,7 @@ export const ItemCard = memo(function ItemCard({
             style={styles.status}
           />
         )}
-      </Touchable>
+      </ItemCardFrame>
       <View style={styles.favourite}>
         <FavouriteButton item={item} />
       </View>

@@ -1,5 +1,5 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Column,
@@ -12,17 +12,12 @@ import type { Item } from '../../shared/api/generatedApi';
 import { CARD_PHOTO_ASPECT_RATIO, ItemCard } from './ItemCard';
 import { PagedList, type PagedListProps } from './PagedList';
 
-function renderCard({ item, index }: ListRenderItemInfo<Item>): ReactElement {
-  return (
-    <View
-      style={[
-        styles.cell,
-        index % 2 === 0 ? styles.leftCell : styles.rightCell,
-      ]}
-    >
-      <ItemCard item={item} />
-    </View>
-  );
+interface ItemGridProps extends Omit<PagedListProps<Item>, 'renderItem'> {
+  renderCard?(item: Item): ReactElement;
+}
+
+function renderItemCard(item: Item): ReactElement {
+  return <ItemCard item={item} />;
 }
 
 export function ItemGridSkeleton(): ReactElement {
@@ -49,15 +44,30 @@ export function ItemGridSkeleton(): ReactElement {
   );
 }
 
-export function ItemGrid(
-  props: Omit<PagedListProps<Item>, 'renderItem'>,
-): ReactElement {
+export function ItemGrid({
+  renderCard = renderItemCard,
+  ...listProps
+}: ItemGridProps): ReactElement {
+  const renderCell = useCallback(
+    ({ item, index }: ListRenderItemInfo<Item>) => (
+      <View
+        style={[
+          styles.cell,
+          index % 2 === 0 ? styles.leftCell : styles.rightCell,
+        ]}
+      >
+        {renderCard(item)}
+      </View>
+    ),
+    [renderCard],
+  );
+
   return (
     <PagedList
       numColumns={2}
-      renderItem={renderCard}
+      renderItem={renderCell}
       skeleton={<ItemGridSkeleton />}
-      {...props}
+      {...listProps}
     />
   );
 }

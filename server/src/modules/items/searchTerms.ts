@@ -3,6 +3,7 @@ import { getBrandKey, getSizeKey } from '../taxonomy/keys.ts';
 import { correctSpelling } from '../taxonomy/spelling.ts';
 import { getDocumentTerms } from '../taxonomy/terms.ts';
 import { findItemType, getItemTypeLineage } from '../taxonomy/vocabulary.ts';
+import { createMeasurementTerms } from './measurementTerms.ts';
 import type { ListingBody } from './schemas.ts';
 
 type SearchableListing = Required<Omit<ListingBody, 'photoUrls'>>;
@@ -98,6 +99,7 @@ export function createSearchTerms(listing: SearchableListing): string {
   const terms = new Set([
     ...facetTerms,
     createPriceBandTerm(getPriceBand(listing.priceMinor)),
+    ...createMeasurementTerms(listing.measurements),
     ...titleKeywords,
     ...titleKeywords.map(createTitleTerm),
     ...getKeywords(listing.description),

@@ -8,6 +8,7 @@ import {
 import type { SearchFilters } from '../taxonomy/searchFilters.ts';
 import { correctSpelling } from '../taxonomy/spelling.ts';
 import { getQueryTerms } from '../taxonomy/terms.ts';
+import { createFitGroups } from './fitCriteria.ts';
 
 /** A search in the terms of `items.search_terms`. */
 export interface SearchCriteria {
@@ -33,7 +34,11 @@ export function createCriteria(filters: SearchFilters): SearchCriteria {
   return {
     correctedQuery,
     keywords,
-    termGroups: [...keywords.map(keyword => [keyword]), ...facetGroups],
+    termGroups: [
+      ...keywords.map(keyword => [keyword]),
+      ...facetGroups,
+      ...createFitGroups(filters),
+    ],
     excludedTerms: [
       ...createFacetTerms('brand', filters.excludedBrand),
       ...createFacetTerms('itemType', filters.excludedItemType),

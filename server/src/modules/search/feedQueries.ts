@@ -8,7 +8,11 @@ import {
 } from '../../database/query.ts';
 import { getRowLimit } from '../../http/pagination.ts';
 import { ITEM_COLUMNS, type ItemRow } from '../items/queries.ts';
-import { buildCategoryClause, IS_LISTED } from './conditions.ts';
+import {
+  buildCategoryClause,
+  buildTermCondition,
+  IS_LISTED,
+} from './conditions.ts';
 import type { FeedQuery } from './feedSchemas.ts';
 
 const PREFERENCE_FAVOURITE_COUNT = 30;
@@ -20,6 +24,14 @@ const MAX_RANK_BOOST = 2 * RANK_BOOST;
 export interface RankKeyset {
   rank: string;
   id: string;
+}
+
+export interface FeedSelection extends FeedQuery {
+  termQuery: string | null;
+}
+
+function buildFeedCondition({ category, termQuery }: FeedSelection): Sql {
+  return sql`${IS_LISTED} AND ${buildTermCondition(termQuery)} ${buildCategoryClause(category)}`;
 }
 
 /** Returns the search terms of the user's latest favourites, up to `maxFavouriteId`. */
@@ -60,7 +72,7 @@ function buildBoost(termQuery: string | null): Sql {
 export function selectPersonalizedPage(
   database: Database,
   preferences: { brandQuery: string | null; itemTypeQuery: string | null },
-  query: FeedQuery,
+  query: FeedSelection,
   after: RankKeyset | undefined,
 ): Promise<(ItemRow & RankKeyset)[]> {
   const rowLimit = getRowLimit(query);
@@ -73,7 +85,7 @@ export function selectPersonalizedPage(
         SELECT ${ITEM_COLUMNS},
           id + ${buildBoost(preferences.brandQuery)} + ${buildBoost(preferences.itemTypeQuery)} AS rank
         FROM items
-        WHERE ${IS_LISTED} ${buildCategoryClause(query.category)}
+        WHERE ${buildFeedCondition(query)}
           ${after ? sql`AND id <= ${after.rank}` : empty}
         ORDER BY id DESC
         LIMIT ${rowLimit + 2 * MAX_RANK_BOOST + 1}
@@ -92,13 +104,12 @@ export function selectPersonalizedPage(
 export function selectFollowingPage(
   database: Database,
   followerId: string,
-  query: FeedQuery,
+  query: FeedSelection,
 ): Promise<ItemRow[]> {
   const rowLimit = getRowLimit(query);
   const sellerItemIds = sql`
     SELECT items.id FROM items
-    WHERE items.seller_id = sellers.seller_id AND ${IS_LISTED}
-      ${buildCategoryClause(query.category)}
+    WHERE items.seller_id = sellers.seller_id AND ${buildFeedCondition(query)}
       ${query.cursor ? sql`AND items.id < ${query.cursor}` : empty}
     ORDER BY items.id DESC
   `;

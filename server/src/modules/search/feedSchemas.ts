@@ -1,10 +1,12 @@
 import { type Static, Type } from 'typebox';
 import { PageQuerySchema } from '../../http/pagination.ts';
 import { CategorySchema } from '../items/schemas.ts';
+import { SIZE_PREFERENCE_FILTERS } from './schemas.ts';
 
 export const FeedQuerySchema = Type.Object({
   ...PageQuerySchema.properties,
   category: Type.Optional(CategorySchema),
+  ...SIZE_PREFERENCE_FILTERS,
 });
 
 export type FeedQuery = Static<typeof FeedQuerySchema>;

@@ -3,8 +3,9 @@ import { createPage, type Page } from '../../http/pagination.ts';
 import { toItem } from '../items/presenter.ts';
 import type { Item } from '../items/schemas.ts';
 import type { Facet } from '../items/searchTerms.ts';
-import { formatAnyTerm } from './criteria.ts';
+import { createCriteria, formatAnyTerm, formatTermQuery } from './criteria.ts';
 import {
+  type FeedSelection,
   selectFollowingPage,
   selectPersonalizedPage,
   selectPreferredTerms,
@@ -14,6 +15,17 @@ import type { FeedQuery } from './feedSchemas.ts';
 function formatFacetQuery(terms: string[], facet: Facet): string | null {
   const facetTerms = terms.filter(term => term.startsWith(`${facet}:`));
   return facetTerms.length > 0 ? formatAnyTerm(facetTerms) : null;
+}
+
+function createFeedSelection(query: FeedQuery): FeedSelection {
+  const { category, clothingSize, shoeSize } = query;
+  const hasSizes = clothingSize !== undefined || shoeSize !== undefined;
+  const filters = { category: category && [category], clothingSize, shoeSize };
+
+  return {
+    ...query,
+    termQuery: hasSizes ? formatTermQuery(createCriteria(filters)) : null,
+  };
 }
 
 export async function getPersonalizedFeed(
@@ -34,7 +46,7 @@ export async function getPersonalizedFeed(
       brandQuery: formatFacetQuery(terms, 'brand'),
       itemTypeQuery: formatFacetQuery(terms, 'itemType'),
     },
-    query,
+    createFeedSelection(query),
     rank && id ? { rank, id } : undefined,
   );
 
@@ -51,6 +63,10 @@ export async function getFollowingFeed(
   userId: string,
   query: FeedQuery,
 ): Promise<Page<Item>> {
-  const rows = await selectFollowingPage(context.pool, userId, query);
+  const rows = await selectFollowingPage(
+    context.pool,
+    userId,
+    createFeedSelection(query),
+  );
   return createPage(rows, query, row => toItem(context, row));
 }

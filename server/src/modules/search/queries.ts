@@ -202,3 +202,21 @@ export async function countMatchingItems(
 
   return count;
 }
+
+/** Includes reserved and sold items, which a show still lists. */
+export async function selectMatchingIds(
+  database: Database,
+  itemIds: string[],
+  termQuery: string | null,
+): Promise<string[]> {
+  const rows = await queryRows<{ id: string }>(
+    database,
+    sql`
+      SELECT id FROM items
+      WHERE id = ANY(${itemIds}) AND status <> 'removed' AND ${buildTermCondition(termQuery)}
+      ORDER BY id
+    `,
+  );
+
+  return rows.map(row => row.id);
+}

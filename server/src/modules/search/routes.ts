@@ -1,5 +1,6 @@
 import { Type } from 'typebox';
 import type { Context } from '../../context.ts';
+import { IdSchema } from '../../http/schemas.ts';
 import type { App } from '../../module.ts';
 import { deriveAttributes } from '../taxonomy/attributes.ts';
 import { getCompletions } from '../taxonomy/suggestions.ts';
@@ -11,8 +12,9 @@ import {
   SearchPageSchema,
   SearchQuerySchema,
   SearchTextSchema,
+  SizeMatchQuerySchema,
 } from './schemas.ts';
-import { countResults, searchItems } from './service.ts';
+import { countResults, findSizeMatches, searchItems } from './service.ts';
 
 const SUGGESTION_COUNT = 8;
 
@@ -43,6 +45,20 @@ export function registerSearchRoutes(app: App, context: Context): void {
       },
     },
     request => countResults(context, request.query),
+  );
+
+  app.get(
+    '/search/size-matches',
+    {
+      schema: {
+        operationId: 'listSizeMatches',
+        description: 'Those of the given items that pass the size filters.',
+        tags: ['Items'],
+        querystring: SizeMatchQuerySchema,
+        response: { 200: Type.Object({ ids: Type.Array(IdSchema) }) },
+      },
+    },
+    async request => ({ ids: await findSizeMatches(context, request.query) }),
   );
 
   app.get(

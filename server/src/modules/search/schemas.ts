@@ -17,6 +17,7 @@ import {
   ConditionSchema,
   createVocabularySchema,
   ItemSchema,
+  MeasurementsSchema,
   ParcelSizeSchema,
 } from '../items/schemas.ts';
 import {
@@ -50,6 +51,11 @@ const PriceBoundSchema = Type.Optional(
   Type.Integer({ minimum: 0, maximum: 2 ** 31 - 1 }),
 );
 
+export const SIZE_PREFERENCE_FILTERS = {
+  clothingSize: FreeTextValuesSchema,
+  shoeSize: FreeTextValuesSchema,
+};
+
 export const SearchFiltersSchema = Type.Object(
   {
     query: Type.Optional(SearchTextSchema),
@@ -68,6 +74,10 @@ export const SearchFiltersSchema = Type.Object(
     excludedMaterial: MaterialsSchema,
     minPriceMinor: PriceBoundSchema,
     maxPriceMinor: PriceBoundSchema,
+    ...SIZE_PREFERENCE_FILTERS,
+    pitToPitMm: MeasurementsSchema.properties.pitToPitMm,
+    waistMm: MeasurementsSchema.properties.waistMm,
+    insideLegMm: MeasurementsSchema.properties.insideLegMm,
   },
   { title: 'SearchFilters' },
 );
@@ -119,6 +129,13 @@ export const ResultCountSchema = Type.Object(
 );
 
 export type ResultCount = Static<typeof ResultCountSchema>;
+
+export const SizeMatchQuerySchema = Type.Object({
+  ...SIZE_PREFERENCE_FILTERS,
+  itemId: Type.Array(IdSchema, { maxItems: 60 }),
+});
+
+export type SizeMatchQuery = Static<typeof SizeMatchQuerySchema>;
 
 export const InterpretationSchema = Type.Object(
   {

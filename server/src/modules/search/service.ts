@@ -11,6 +11,7 @@ import {
 import {
   countMatchingItems,
   type Keyset,
+  selectMatchingIds,
   selectMatchingItems,
 } from './queries.ts';
 import type {
@@ -18,6 +19,7 @@ import type {
   ResultCount,
   SearchPage,
   SearchQuery,
+  SizeMatchQuery,
 } from './schemas.ts';
 
 const MAX_RESULT_COUNT = 500;
@@ -119,4 +121,12 @@ export async function countResults(
     count: Math.min(count, MAX_RESULT_COUNT),
     isCapped: count > MAX_RESULT_COUNT,
   };
+}
+
+export function findSizeMatches(
+  context: Context,
+  { itemId: itemIds, clothingSize, shoeSize }: SizeMatchQuery,
+): Promise<string[]> {
+  const criteria = createCriteria({ clothingSize, shoeSize });
+  return selectMatchingIds(context.pool, itemIds, formatTermQuery(criteria));
 }

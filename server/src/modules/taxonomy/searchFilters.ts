@@ -21,4 +21,11 @@ export interface SearchFilters {
   excludedMaterial?: string[];
   minPriceMinor?: number;
   maxPriceMinor?: number;
+  /** Unlike `size`, each of these leaves the other categories unfiltered. */
+  clothingSize?: string[];
+  shoeSize?: string[];
+  /** A reference top's and reference trousers' measurements. An item must be close to either. */
+  pitToPitMm?: number;
+  waistMm?: number;
+  insideLegMm?: number;
 }

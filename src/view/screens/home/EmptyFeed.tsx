@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import Shirt from 'lucide-react-native/icons/shirt';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../../design-system';
+import { useFitFilter } from '../../../hooks/useFitFilter';
 import { CATEGORY_LABELS } from '../../../shared/utils/itemLabels';
 import type { FeedFilter } from './FeedControls';
 
@@ -13,6 +15,21 @@ interface EmptyFeedProps {
 export function EmptyFeed({ filter, onChange }: EmptyFeedProps): ReactElement {
   const navigation = useNavigation();
   const { tab, category } = filter;
+  const sizeFilter = useFitFilter('sizePreferences');
+
+  if (sizeFilter.isActive) {
+    return (
+      <EmptyState
+        icon={Shirt}
+        title="Nothing in your sizes here yet"
+        message="New items arrive all the time."
+        action={{
+          label: 'Show all sizes',
+          onPress: () => sizeFilter.setEnabled(false),
+        }}
+      />
+    );
+  }
 
   if (category) {
     return (

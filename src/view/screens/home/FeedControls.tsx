@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Chip, ChipRow, Row, TabSwitcher } from '../../../design-system';
 import type { Category } from '../../../shared/api/generatedApi';
 import { CATEGORY_LABELS, toOptions } from '../../../shared/utils/itemLabels';
+import { FitFilterChip } from '../../elements/fit/FitFilterChip';
 import { FeedSettingsButton } from './FeedSettingsButton';
 
 const TABS = [
@@ -40,6 +41,7 @@ export function FeedControls({
         {filter.tab === 'all' && <FeedSettingsButton />}
       </Row>
       <ChipRow>
+        <FitFilterChip kind="sizePreferences" />
         {CATEGORY_OPTIONS.map(({ value, label }) => (
           <Chip
             key={label}

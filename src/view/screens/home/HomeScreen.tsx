@@ -4,6 +4,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, IconButton, Logo, SPACING } from '../../../design-system';
+import { useFitFilter } from '../../../hooks/useFitFilter';
 import type { Item } from '../../../shared/api/generatedApi';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { ItemGrid } from '../../elements/ItemGrid';
@@ -22,13 +23,17 @@ export function HomeScreen(): ReactElement {
   const mainFeed = useAppSelector(state =>
     state.search.isFeedPersonalized ? 'personalized' : 'newest',
   );
+  const sizeFilter = useFitFilter('sizePreferences');
   const query = useFeed({
     feed: filter.tab === 'all' ? mainFeed : 'following',
     category: filter.category,
+    clothingSize: sizeFilter.filters.clothingSize,
+    shoeSize: sizeFilter.filters.shoeSize,
   });
   const isMarketplaceEmpty =
     filter.tab === 'all' &&
     !filter.category &&
+    !sizeFilter.isActive &&
     query.currentData?.pages[0]?.items.length === 0;
 
   useScrollToTop(listRef);

@@ -13,8 +13,9 @@ function removeDuplicates(items: Item[]): Item[] {
 }
 
 /** The feed's query, with the persisted items in place of a first response. */
-export function useFeed({ feed, category }: FeedSelection): PagedQuery<Item> {
-  const query = useFeedItemsInfiniteQuery({ feed, category });
+export function useFeed(selection: FeedSelection): PagedQuery<Item> {
+  const { feed, category } = selection;
+  const query = useFeedItemsInfiniteQuery(selection);
   const cachedItems = useAppSelector(state => state.feedCache.items);
   const pages = query.currentData?.pages;
   // The cache holds a small part of a category, which is only better than an error.

@@ -32,7 +32,11 @@ export function ProfileContent({
 
   const header = (
     <Column gap="sm" style={styles.header}>
-      <ProfileSummary user={user} isBlocked={isBlocked} />
+      <ProfileSummary
+        user={user}
+        isBlocked={isBlocked}
+        canBundle={!listings || listings.count > 1}
+      />
       <TabSwitcher<ProfileTab>
         tabs={[
           {

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   Avatar,
   Button,
   Column,
   Notice,
   Row,
+  SPACING,
   Text,
 } from '../../../design-system';
 import { useAccount } from '../../../hooks/useAccount';
@@ -22,9 +24,15 @@ export const AVATAR_SIZE = 76;
 interface ProfileSummaryProps {
   user: User;
   isBlocked: boolean;
+  /** Whether the user has at least two listings. */
+  canBundle: boolean;
 }
 
-function ProfileAction({ user, isBlocked }: ProfileSummaryProps): ReactElement {
+function ProfileAction({
+  user,
+  isBlocked,
+  canBundle,
+}: ProfileSummaryProps): ReactElement {
   const navigation = useNavigation();
 
   if (user.id === useAccount().id) {
@@ -43,13 +51,26 @@ function ProfileAction({ user, isBlocked }: ProfileSummaryProps): ReactElement {
       message="You've blocked this member. You can unblock them from the menu."
     />
   ) : (
-    <FollowButton user={user} />
+    <Row gap="sm" align="stretch">
+      <Column isFlexible>
+        <FollowButton user={user} />
+      </Column>
+      {canBundle && (
+        <Button
+          label="Shop a bundle"
+          variant="secondary"
+          style={styles.bundleButton}
+          onPress={() => navigation.navigate('Bundle', { sellerId: user.id })}
+        />
+      )}
+    </Row>
   );
 }
 
 export function ProfileSummary({
   user,
   isBlocked,
+  canBundle,
 }: ProfileSummaryProps): ReactElement {
   return (
     <Column gap="md">
@@ -71,7 +92,11 @@ export function ProfileSummary({
       </Row>
       {user.bio !== '' && <Text color="textSecondary">{user.bio}</Text>}
       <BadgeChips badges={user.badges} />
-      <ProfileAction user={user} isBlocked={isBlocked} />
+      <ProfileAction user={user} isBlocked={isBlocked} canBundle={canBundle} />
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  bundleButton: { flexBasis: '50%', paddingHorizontal: SPACING.sm },
+});

@@ -23,6 +23,7 @@ import { ItemGrid } from '../../elements/ItemGrid';
 import { formatResultCount } from './formatResultCount';
 import { getAlertFilters, type SearchState } from './searchState';
 import { SortButton } from './SortButton';
+import { useFiltersWithFit } from './useFiltersWithFit';
 import { useSaveSearch } from './useSaveSearch';
 
 interface SearchResultsProps {
@@ -36,7 +37,8 @@ export function SearchResults({
   filterChips,
   onSortChange,
 }: SearchResultsProps): ReactElement {
-  const { filters, sort, suggestedItemTypes } = state;
+  const { sort, suggestedItemTypes } = state;
+  const filters = useFiltersWithFit(state.filters);
   const listRef = useRef<FlashListRef<Item>>(null);
   const query = useSearchResultsInfiniteQuery({
     ...filters,
@@ -44,7 +46,7 @@ export function SearchResults({
     suggestedItemType: suggestedItemTypes,
   });
   const { currentData: resultCount } = useCountSearchResultsQuery(filters);
-  const alertFilters = getAlertFilters(state);
+  const alertFilters = getAlertFilters({ ...state, filters });
   const { isSaved, button: saveButton } = useSaveSearch(alertFilters);
   const isSaveable = hasFilters(alertFilters);
   const firstPage = query.currentData?.pages[0];

@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
+import { useFitFilter } from '../../../hooks/useFitFilter';
 import type { TabParamList } from '../../../navigation/routes';
 import type { SearchFilters } from '../../../shared/api/generatedApi';
 import type { SearchRequest } from '../../../shared/redux/searchSlice';
@@ -28,8 +29,12 @@ export function SearchScreen({
   const { state, dispatch, submit, interpretationError } = useSearch();
   const { text, mode, filters, status } = state;
   const filterSheets = useFilterSheets({ filters, onChange: changeFilters });
-  const filterChips = mode === 'keywords' && (
-    <FilterChips onOpen={filterSheets.openSection} />
+  const measurementFilter = useFitFilter('referenceMeasurements');
+  const hasCriteria = !isSearchEmpty(state) || measurementFilter.isActive;
+  const filterChips = (
+    <FilterChips
+      onOpen={mode === 'keywords' ? filterSheets.openSection : undefined}
+    />
   );
 
   useEffect(() => {
@@ -77,7 +82,11 @@ export function SearchScreen({
 
     return (
       <>
-        {filterChips || <DescriptionExamples onSelect={runSearch} />}
+        {mode === 'keywords' ? (
+          filterChips
+        ) : (
+          <DescriptionExamples onSelect={runSearch} />
+        )}
         <RecentSearches onSelect={runSearch} />
         <CategoryBrowser onSelect={changeFilters} />
         <SavedSearchesLink />
@@ -98,7 +107,7 @@ export function SearchScreen({
         />
       }
     >
-      {status === 'applied' && !isSearchEmpty(state) ? (
+      {status === 'applied' && hasCriteria ? (
         <SearchResults
           state={state}
           filterChips={

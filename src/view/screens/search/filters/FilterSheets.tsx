@@ -15,6 +15,7 @@ import {
   listAppliedFilters,
 } from '../../../../shared/utils/searchFilters';
 import { formatResultCount } from '../formatResultCount';
+import { useFiltersWithFit } from '../useFiltersWithFit';
 import {
   clearSection,
   type FilterEditorProps,
@@ -44,7 +45,9 @@ function SheetActions({
   onClear,
   onDone,
 }: SheetActionsProps): ReactElement {
-  const { data: resultCount } = useCountSearchResultsQuery(filters);
+  const { data: resultCount } = useCountSearchResultsQuery(
+    useFiltersWithFit(filters),
+  );
 
   return (
     <Row gap="sm">

@@ -2,26 +2,24 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Chip, ChipRow, Text } from '../../../../design-system';
 import type { ListingOptions } from '../../../../shared/api/generatedApi';
-import { toggleFilterValue } from '../../../../shared/utils/searchFilters';
+import {
+  SIZE_GROUPS,
+  toggleFilterValue,
+} from '../../../../shared/utils/searchFilters';
 import type { FilterEditorProps } from './filterSections';
-
-const GROUPS = [
-  { category: 'clothing', title: 'Clothing (UK)' },
-  { category: 'shoes', title: 'Shoes (UK)' },
-] as const;
 
 export function SizeFilter({
   filters,
   onChange,
   sizes,
 }: FilterEditorProps & Pick<ListingOptions, 'sizes'>): ReactElement {
-  const chosenGroups = GROUPS.filter(({ category }) =>
+  const chosenGroups = SIZE_GROUPS.filter(({ category }) =>
     filters.category?.includes(category),
   );
 
   return (
     <>
-      {(chosenGroups.length > 0 ? chosenGroups : GROUPS).map(group => (
+      {(chosenGroups.length > 0 ? chosenGroups : SIZE_GROUPS).map(group => (
         <View key={group.category}>
           <Text role="heading" variant="label" color="textSecondary">
             {group.title}

@@ -1,0 +1,63 @@
+import Package from 'lucide-react-native/icons/package';
+import type { ReactElement } from 'react';
+import { Button, Notice } from '../../../design-system';
+import { isTransientError } from '../../../shared/api/apiError';
+import type { PurchaseRefusal } from '../../elements/checkout/purchaseRefusal';
+import type { Bundle } from './useBundle';
+
+interface BundleProblemProps {
+  error: PurchaseRefusal;
+  bundle: Bundle;
+}
+
+/** Why the selection has no price, and the way on. */
+export function BundleProblem({
+  error,
+  bundle,
+}: BundleProblemProps): ReactElement {
+  const { code, message, itemIds: soldItemIds } = error;
+
+  if (code === 'bundle_too_large') {
+    return (
+      <>
+        <Notice tone="warning" icon={Package} message={message} />
+        <Button
+          label="Remove the last item"
+          variant="secondary"
+          onPress={() => bundle.removeItems(bundle.itemIds.slice(-1))}
+        />
+      </>
+    );
+  }
+
+  if (soldItemIds) {
+    return (
+      <>
+        <Notice tone="warning" message="Something you picked has just sold." />
+        <Button
+          label="Remove sold items"
+          variant="secondary"
+          onPress={() => bundle.removeItems(soldItemIds)}
+        />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <Notice
+        tone={code === 'already_bought' ? 'success' : 'danger'}
+        message={message}
+      />
+      {isTransientError(error) ? (
+        <Button label="Retry" variant="secondary" onPress={bundle.retryQuote} />
+      ) : (
+        <Button
+          label="Start a new bundle"
+          variant="secondary"
+          onPress={() => bundle.removeItems(bundle.itemIds)}
+        />
+      )}
+    </>
+  );
+}

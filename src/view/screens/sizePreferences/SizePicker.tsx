@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Chip, ChipRow, SkeletonRows, Text } from '../../../design-system';
+import { useListingOptions } from '../../../hooks/useListingOptions';
+import type { FitProfile } from '../../../shared/api/generatedApi';
+import { SIZE_GROUPS } from '../../../shared/utils/searchFilters';
+import { QueryView } from '../../elements/QueryView';
+
+type SizePreferences = FitProfile['sizePreferences'];
+
+interface SizePickerProps {
+  value: SizePreferences;
+  onChange(value: SizePreferences): void;
+}
+
+export function SizePicker({ value, onChange }: SizePickerProps): ReactElement {
+  const optionsQuery = useListingOptions();
+
+  function toggleSize(category: keyof SizePreferences, size: string): void {
+    const sizes = value[category];
+
+    onChange({
+      ...value,
+      [category]: sizes.includes(size)
+        ? sizes.filter(member => member !== size)
+        : [...sizes, size],
+    });
+  }
+
+  return (
+    <>
+      <Text variant="detail" color="textSecondary">
+        Choose every size you wear. Then one tap on My sizes filters Home,
+        Search and live shows. Only you can see them.
+      </Text>
+      <QueryView query={optionsQuery} skeleton={<SkeletonRows />}>
+        {({ sizes }) =>
+          SIZE_GROUPS.map(({ category, title }) => (
+            <View key={category}>
+              <Text role="heading" variant="label">
+                {title}
+              </Text>
+              <ChipRow isWrapping>
+                {sizes
+                  .filter(size => size.category === category)
+                  .map(({ label }) => (
+                    <Chip
+                      key={label}
+                      label={label}
+                      accessibilityLabel={`${label}, ${category}`}
+                      isSelected={value[category].includes(label)}
+                      onPress={() => toggleSize(category, label)}
+                    />
+                  ))}
+              </ChipRow>
+            </View>
+          ))
+        }
+      </QueryView>
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { SkeletonRows } from '../../../design-system';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useGetFitProfileQuery } from '../../../shared/api/generatedApi';
+import { QueryView } from '../../elements/QueryView';
+import { ScrollScreen } from '../../elements/Screen';
+import { FitProfileForm } from './FitProfileForm';
+
+export function SizePreferencesScreen({
+  route,
+}: ScreenProps<'SizePreferences'>): ReactElement {
+  const query = useGetFitProfileQuery();
+
+  return query.currentData ? (
+    <FitProfileForm
+      profile={query.currentData}
+      initialSection={route.params?.section ?? 'sizePreferences'}
+    />
+  ) : (
+    <ScrollScreen title="My sizes">
+      <QueryView query={query} skeleton={<SkeletonRows />}>
+        {() => null}
+      </QueryView>
+    </ScrollScreen>
+  );
+}
