@@ -15,8 +15,14 @@ export function createLogger(
           route: request.routeOptions.url,
         }),
       },
-      // PostgreSQL errors quote row values, and pool errors hold the client.
-      redact: ['err.detail', 'err.where', 'err.client'],
+      // PostgreSQL errors quote row values, pool errors hold the client,
+      // and the multipart parser traces the Authorization header.
+      redact: [
+        'err.detail',
+        'err.where',
+        'err.client',
+        'busboyOptions.headers',
+      ],
     },
     destination,
   );
