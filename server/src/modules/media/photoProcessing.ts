@@ -6,6 +6,8 @@ import sharp, { type Sharp } from 'sharp';
 import { ApiError } from '../../http/errors.ts';
 
 const MAX_MEGAPIXELS = 64;
+/** A progressive, interlaced or WebP image is decoded whole, at up to 8 bytes a pixel. */
+const MAX_BUFFERED_MEGAPIXELS = 25;
 /** The first bytes of a JPEG, PNG or WebP. */
 const ACCEPTED_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
 
@@ -20,6 +22,8 @@ const limitProcessing = pLimit(2);
 
 // No upload is read twice, so the cache would only hold memory and deleted files.
 sharp.cache(false);
+// With one thread a photo, uploads occupy two cores at most.
+sharp.concurrency(1);
 
 export interface ProcessedPhoto {
   blurhash: string;
@@ -41,12 +45,18 @@ async function assertAcceptablePhoto(path: string): Promise<void> {
     throwUnreadablePhoto();
   }
 
-  const { width, height } = await sharp(path, { limitInputPixels: false })
+  const { format, isProgressive, width, height } = await sharp(path, {
+    limitInputPixels: false,
+  })
     .metadata()
     .catch(throwUnreadablePhoto);
+  const maxMegapixels =
+    isProgressive || format === 'webp'
+      ? MAX_BUFFERED_MEGAPIXELS
+      : MAX_MEGAPIXELS;
 
-  if (width * height > MAX_MEGAPIXELS * 1e6) {
-    const message = `That photo is too big. The limit is ${MAX_MEGAPIXELS} megapixels.`;
+  if (width * height > maxMegapixels * 1e6) {
+    const message = `That photo is too big. The limit is ${maxMegapixels} megapixels.`;
     throw new ApiError(413, 'photo_too_large', message);
   }
 }

@@ -133,6 +133,16 @@ describe('refusals', () => {
       '64 megapixels',
     );
   });
+
+  test('a progressive JPEG over 25 megapixels names the limit', async () => {
+    const content = createImage({ width: 5100, height: 5000 })
+      .jpeg({ progressive: true })
+      .toBuffer();
+
+    expect((await uploadContent(content)).body.message).toContain(
+      '25 megapixels',
+    );
+  });
 });
 
 describe('access', () => {
