@@ -109,6 +109,7 @@ export const LISTING_OPTIONS = {
 export function createItemDetail(fields = {}) {
   return createItem({
     seller: createUser(),
+    shareUrl: 'https://api.test/share/items/10',
     orderId: null,
     availableActions: ['buy', 'offer', 'message'],
     ...fields,

@@ -25,6 +25,8 @@ CREATE TABLE items (
   -- The seller's reservation, which may name the one buyer who can still pay.
   is_reserved_by_seller boolean NOT NULL DEFAULT false,
   reserved_for_user_id bigint REFERENCES users,
+  -- The seller is in holiday mode, whatever the status.
+  is_paused boolean NOT NULL DEFAULT false,
   -- The purchase lock: the checkout that holds the item, or whose order does.
   checkout_id bigint,
   idempotency_key text,
@@ -40,4 +42,4 @@ CREATE TABLE items (
 CREATE UNIQUE INDEX items_idempotency ON items (seller_id, idempotency_key)
   WHERE idempotency_key IS NOT NULL;
 CREATE INDEX items_seller ON items (seller_id, id);
-CREATE INDEX items_active ON items (id) WHERE status = 'active';
+CREATE INDEX items_active ON items (id) WHERE status = 'active' AND NOT is_paused;

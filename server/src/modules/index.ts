@@ -18,6 +18,7 @@ import { moderationModule } from './moderation/index.ts';
 import { notificationsModule } from './notifications/index.ts';
 import { offersModule } from './offers/index.ts';
 import { ordersModule } from './orders/index.ts';
+import { relatedItemsModule } from './relatedItems/index.ts';
 import { reviewsModule } from './reviews/index.ts';
 import { savedSearchesModule } from './savedSearches/index.ts';
 import { searchModule } from './search/index.ts';
@@ -39,6 +40,7 @@ export const MODULES: Module[] = [
   identityModule,
   blocksModule,
   searchModule,
+  relatedItemsModule,
   favouritesModule,
   followsModule,
   fitModule,

@@ -368,15 +368,82 @@ const injectedRtkApi = api
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
+            status: queryArg.status,
           },
         }),
         providesTags: ["Items"],
+      }),
+      getInventorySummary: build.query<
+        GetInventorySummaryApiResponse,
+        GetInventorySummaryApiArg
+      >({
+        query: () => ({ url: `/me/inventory` }),
+        providesTags: ["Items"],
+      }),
+      setListingsPaused: build.mutation<
+        SetListingsPausedApiResponse,
+        SetListingsPausedApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/inventory`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Items"],
+      }),
+      changeItemPrices: build.mutation<
+        ChangeItemPricesApiResponse,
+        ChangeItemPricesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/inventory/price-changes`,
+          method: "POST",
+          body: queryArg.priceChange,
+        }),
+        invalidatesTags: ["Items"],
+      }),
+      removeItems: build.mutation<RemoveItemsApiResponse, RemoveItemsApiArg>({
+        query: (queryArg) => ({
+          url: `/me/inventory/removals`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Items"],
+      }),
+      relistItem: build.mutation<RelistItemApiResponse, RelistItemApiArg>({
+        query: (queryArg) => ({
+          url: `/items/${encodeURIComponent(String(queryArg.id))}/relist`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Items"],
       }),
       getListingOptions: build.query<
         GetListingOptionsApiResponse,
         GetListingOptionsApiArg
       >({
         query: () => ({ url: `/listing-options` }),
+        providesTags: [],
+      }),
+      getPriceGuidance: build.query<
+        GetPriceGuidanceApiResponse,
+        GetPriceGuidanceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/price-guidance`,
+          params: {
+            itemType: queryArg.itemType,
+            brand: queryArg.brand,
+          },
+        }),
+        providesTags: [],
+      }),
+      getItemSharePage: build.query<
+        GetItemSharePageApiResponse,
+        GetItemSharePageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/share/items/${encodeURIComponent(String(queryArg.id))}`,
+        }),
         providesTags: [],
       }),
       listCards: build.query<ListCardsApiResponse, ListCardsApiArg>({
@@ -613,6 +680,15 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ["Items", "Follows"],
+      }),
+      getRelatedItems: build.query<
+        GetRelatedItemsApiResponse,
+        GetRelatedItemsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/items/${encodeURIComponent(String(queryArg.id))}/related`,
+        }),
+        providesTags: ["Items"],
       }),
       addFavourite: build.mutation<AddFavouriteApiResponse, AddFavouriteApiArg>(
         {
@@ -1654,11 +1730,56 @@ export type ListSellerItemsApiResponse = /** status 200 Default Response */ {
 export type ListSellerItemsApiArg = {
   cursor?: string;
   limit?: number;
+  /** Active includes paused items, and sold those that a purchase holds. */
+  status?: "active" | "reserved" | "sold";
+  id: string;
+};
+export type GetInventorySummaryApiResponse =
+  /** status 200 Default Response */ InventorySummary;
+export type GetInventorySummaryApiArg = void;
+export type SetListingsPausedApiResponse =
+  /** status 200 Default Response */ InventorySummary;
+export type SetListingsPausedApiArg = {
+  body: {
+    listingsPaused: boolean;
+  };
+};
+export type ChangeItemPricesApiResponse =
+  /** status 200 Default Response */ InventorySummary;
+export type ChangeItemPricesApiArg = {
+  /** Takes exactly one of `priceMinor` and `discountPercent`. */
+  priceChange: PriceChange;
+};
+export type RemoveItemsApiResponse =
+  /** status 200 Default Response */ InventorySummary;
+export type RemoveItemsApiArg = {
+  body: {
+    itemIds: string[];
+  };
+};
+export type RelistItemApiResponse =
+  /** status 201 Default Response */ ItemDetail;
+export type RelistItemApiArg = {
   id: string;
 };
 export type GetListingOptionsApiResponse =
   /** status 200 Default Response */ ListingOptions;
 export type GetListingOptionsApiArg = void;
+export type GetPriceGuidanceApiResponse = /** status 200 Default Response */ {
+  range: {
+    lowMinor: number;
+    highMinor: number;
+    saleCount: number;
+  } | null;
+};
+export type GetPriceGuidanceApiArg = {
+  itemType: string;
+  brand?: string;
+};
+export type GetItemSharePageApiResponse = unknown;
+export type GetItemSharePageApiArg = {
+  id: string;
+};
 export type ListCardsApiResponse = /** status 200 Default Response */ {
   items: Card[];
   nextCursor: string | null;
@@ -1805,6 +1926,13 @@ export type GetFollowingFeedApiArg = {
   category?: Category;
   clothingSize?: string[];
   shoeSize?: string[];
+};
+export type GetRelatedItemsApiResponse = /** status 200 Default Response */ {
+  sellerItems: Item[];
+  similarItems: Item[];
+};
+export type GetRelatedItemsApiArg = {
+  id: string;
 };
 export type AddFavouriteApiResponse = /** status 200 Default Response */ {
   favouriteCount: number;
@@ -2308,7 +2436,8 @@ export type Account = {
   role: "user" | "moderator";
   payoutReady: boolean;
 };
-export type NotificationTopic = "messages" | "saved_searches" | "shows";
+export type NotificationTopic =
+  "messages" | "price_drops" | "saved_searches" | "shows";
 export type NotificationPreferences = {
   mutedPushTopics: NotificationTopic[];
   mutedEmailTopics: NotificationTopic[];
@@ -2380,7 +2509,8 @@ export type Measurements = {
   insideLegMm?: number;
 };
 export type ParcelSize = "small" | "medium" | "large";
-export type DisplayStatus = "active" | "reserved" | "sold" | "removed";
+export type DisplayStatus =
+  "active" | "paused" | "reserved" | "sold" | "removed";
 export type ItemAction =
   | "buy"
   | "resume_checkout"
@@ -2418,6 +2548,7 @@ export type ItemDetail = {
   displayStatus: DisplayStatus;
   createdAt: string;
   seller: User;
+  shareUrl: string;
   /** The item's order, for its buyer and seller alone. */
   orderId: string | null;
   availableActions: ItemAction[];
@@ -2490,6 +2621,17 @@ export type ListingChanges = {
   material?: string | null;
   styles?: string[];
   measurements?: Measurements | null;
+};
+export type InventorySummary = {
+  activeCount: number;
+  reservedCount: number;
+  soldCount: number;
+  listingsPaused: boolean;
+};
+export type PriceChange = {
+  itemIds: string[];
+  priceMinor?: number;
+  discountPercent?: number;
 };
 export type VocabularyOption = {
   value: string;
@@ -3230,7 +3372,14 @@ export const {
   useReserveItemMutation,
   useUnreserveItemMutation,
   useListSellerItemsQuery,
+  useGetInventorySummaryQuery,
+  useSetListingsPausedMutation,
+  useChangeItemPricesMutation,
+  useRemoveItemsMutation,
+  useRelistItemMutation,
   useGetListingOptionsQuery,
+  useGetPriceGuidanceQuery,
+  useGetItemSharePageQuery,
   useListCardsQuery,
   useStartCardSetupMutation,
   useCompleteCardSetupMutation,
@@ -3253,6 +3402,7 @@ export const {
   useSuggestListingDetailsMutation,
   useGetPersonalizedFeedQuery,
   useGetFollowingFeedQuery,
+  useGetRelatedItemsQuery,
   useAddFavouriteMutation,
   useRemoveFavouriteMutation,
   useListFavouritesQuery,

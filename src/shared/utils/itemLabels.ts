@@ -22,6 +22,7 @@ export const CONDITION_LABELS: Record<Condition, string> = {
 
 export const ITEM_STATUS_LABELS: Record<DisplayStatus, string> = {
   active: 'Active',
+  paused: 'Paused',
   reserved: 'Reserved',
   sold: 'Sold',
   removed: 'Removed',

@@ -12,6 +12,7 @@ const OWNED_ROWS = [
   ['notifications', 'user_id'],
   ['saved_searches', 'user_id'],
   ['bundle_discounts', 'seller_id'],
+  ['listing_pauses', 'seller_id'],
   ['blocks', 'blocker_id'],
   ['blocks', 'blocked_id'],
   ['follows', 'seller_id'],
@@ -70,7 +71,7 @@ function buildContentStatements(userId: string): Sql[] {
     sql`
       UPDATE items
       SET status = 'removed', title = 'Deleted listing', description = '', brand = NULL,
-        size = NULL, photos = '[]', search_terms = '', favourite_count = 0
+        size = NULL, measurements = NULL, photos = '[]', search_terms = '', favourite_count = 0
       WHERE seller_id = ${userId}
     `,
     sql`

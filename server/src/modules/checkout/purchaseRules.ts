@@ -53,6 +53,12 @@ export async function lockParties(
 }
 
 export function assertItemsAvailable(items: ItemRow[], buyerId: string): void {
+  if (items.some(item => item.isPaused && item.checkoutId === null)) {
+    const message =
+      "This seller is away, so their items can't be bought for now.";
+    throw new ApiError(409, 'seller_unavailable', message);
+  }
+
   const itemIds = items
     .filter(item => !isAvailableTo(item, buyerId))
     .map(item => item.id);

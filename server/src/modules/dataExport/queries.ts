@@ -49,8 +49,9 @@ function buildActivityQueries(userId: string): SectionQueries {
   return {
     listings: sql`
       SELECT id, title, description, category, brand, size, condition, department, item_type,
-        colour, material, styles, price_minor, parcel_size, photos, status, created_at
+        colour, material, styles, measurements, price_minor, parcel_size, photos, status, created_at
       FROM items WHERE seller_id = ${userId} ORDER BY id`,
+    holidayMode: sql`SELECT created_at FROM listing_pauses WHERE seller_id = ${userId}`,
     bundleDiscounts: sql`
       SELECT min_item_count, percent
       FROM bundle_discounts WHERE seller_id = ${userId} ORDER BY min_item_count`,

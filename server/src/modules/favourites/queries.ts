@@ -83,3 +83,41 @@ export function selectFavouriteIds(
     sql`SELECT ARRAY(SELECT item_id FROM favourites WHERE user_id = ${userId}) AS ids`,
   );
 }
+
+/** The users who favourited the item, without its seller and anyone in a block with them. */
+export function selectAlertRecipients(
+  database: Database,
+  { id, sellerId }: Pick<ItemRow, 'id' | 'sellerId'>,
+): Promise<{ userId: string }[]> {
+  return queryRows(
+    database,
+    sql`
+      SELECT user_id
+      FROM favourites
+      WHERE item_id = ${id} AND user_id <> ${sellerId} AND NOT EXISTS (
+        SELECT FROM blocks
+        WHERE (blocker_id, blocked_id) IN ((user_id, ${sellerId}), (${sellerId}, user_id))
+      )
+    `,
+  );
+}
+
+/** Returns false when the item's last alert is later than `windowStart`. */
+export async function claimPriceDropAlert(
+  transaction: Transaction,
+  itemId: string,
+  windowStart: Date,
+  now: Date,
+): Promise<boolean> {
+  const rowCount = await executeStatement(
+    transaction,
+    sql`
+      INSERT INTO price_drop_alerts (item_id, last_notified_at)
+      VALUES (${itemId}, ${now})
+      ON CONFLICT (item_id) DO UPDATE SET last_notified_at = ${now}
+      WHERE price_drop_alerts.last_notified_at <= ${windowStart}
+    `,
+  );
+
+  return rowCount === 1;
+}

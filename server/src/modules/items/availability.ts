@@ -11,7 +11,7 @@ export function isAvailableTo(
     item.checkoutId === null &&
     item.reservedForUserId === buyerId;
 
-  return item.status === 'active' || isReservedForBuyer;
+  return !item.isPaused && (item.status === 'active' || isReservedForBuyer);
 }
 
 function getSellerActions(item: ItemRow): ItemAction[] {

@@ -9,10 +9,6 @@ import {
   sql,
 } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
-import {
-  buildNewestFirstClause,
-  type PageQuery,
-} from '../../http/pagination.ts';
 import type { StoredPhoto } from '../media/schemas.ts';
 import type { Item, ListingBody } from './schemas.ts';
 import { createSearchTerms } from './searchTerms.ts';
@@ -32,6 +28,7 @@ export interface ItemRow extends Listing, ItemState {
   id: string;
   sellerId: string;
   favouriteCount: number;
+  isPaused: boolean;
   checkoutId: string | null;
   createdAt: Date;
 }
@@ -42,7 +39,7 @@ export const ITEM_COLUMNS = sql`
   items.size, items.condition, items.department, items.item_type, items.colour,
   items.material, items.styles, items.measurements, items.price_minor, items.parcel_size,
   items.photos, items.favourite_count, items.status, items.is_reserved_by_seller,
-  items.reserved_for_user_id, items.checkout_id, items.created_at
+  items.reserved_for_user_id, items.is_paused, items.checkout_id, items.created_at
 `;
 
 const LISTING_COLUMNS = sql`
@@ -60,20 +57,27 @@ function buildListingValues(listing: Listing): Sql {
   `;
 }
 
-/** Returns undefined when the seller has already published with `idempotencyKey`. */
+/**
+ * Returns undefined when the seller has already published with `idempotencyKey`.
+ * The caller holds `lockListingPause`.
+ */
 export function insertItem(
   database: Database,
   origin: { sellerId: string; idempotencyKey?: string },
   listing: Listing,
   now: Date,
-): Promise<{ id: string } | undefined> {
+): Promise<Pick<ItemRow, 'id' | 'isPaused'> | undefined> {
   return queryOptionalRow(
     database,
     sql`
-      INSERT INTO items (seller_id, idempotency_key, created_at, ${LISTING_COLUMNS})
-      VALUES (${origin.sellerId}, ${origin.idempotencyKey}, ${now}, ${buildListingValues(listing)})
+      INSERT INTO items (seller_id, idempotency_key, created_at, is_paused, ${LISTING_COLUMNS})
+      VALUES (
+        ${origin.sellerId}, ${origin.idempotencyKey}, ${now},
+        EXISTS (SELECT FROM listing_pauses WHERE seller_id = ${origin.sellerId}),
+        ${buildListingValues(listing)}
+      )
       ON CONFLICT (seller_id, idempotency_key) WHERE idempotency_key IS NOT NULL DO NOTHING
-      RETURNING id
+      RETURNING id, is_paused
     `,
   );
 }
@@ -125,22 +129,6 @@ export function lockItems(
       WHERE id = ANY(${itemIds})
       ORDER BY id
       FOR NO KEY UPDATE
-    `,
-  );
-}
-
-export function selectSellerItemPage(
-  database: Database,
-  sellerId: string,
-  query: PageQuery,
-): Promise<ItemRow[]> {
-  return queryRows(
-    database,
-    sql`
-      SELECT ${ITEM_COLUMNS}
-      FROM items
-      WHERE seller_id = ${sellerId} AND status <> 'removed'
-      ${buildNewestFirstClause(sql`id`, query)}
     `,
   );
 }

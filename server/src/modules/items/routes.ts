@@ -1,19 +1,16 @@
 import { Type } from 'typebox';
 import type { Context } from '../../context.ts';
-import { createPageSchema, PageQuerySchema } from '../../http/pagination.ts';
 import { IdempotencyKeySchema, IdParamsSchema } from '../../http/schemas.ts';
 import { getUserId } from '../../http/session.ts';
 import type { App } from '../../module.ts';
 import {
   ItemDetailSchema,
-  ItemSchema,
   ListingBodySchema,
   ListingChangesSchema,
 } from './schemas.ts';
 import {
   editItem,
   getItem,
-  listSellerItems,
   publishItem,
   removeItem,
   reserveItem,
@@ -90,20 +87,5 @@ export function registerItemRoutes(app: App, context: Context): void {
     '/items/:id/reservation',
     { schema: { ...ITEM_ROUTE_SCHEMA, operationId: 'unreserveItem' } },
     request => unreserveItem(context, getUserId(request), request.params.id),
-  );
-
-  app.get(
-    '/users/:id/items',
-    {
-      config: { access: 'public' },
-      schema: {
-        operationId: 'listSellerItems',
-        tags: ['Items'],
-        params: IdParamsSchema,
-        querystring: PageQuerySchema,
-        response: { 200: createPageSchema(ItemSchema) },
-      },
-    },
-    request => listSellerItems(context, request.params.id, request.query),
   );
 }

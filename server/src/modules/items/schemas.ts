@@ -159,11 +159,14 @@ export const ItemSchema = Type.Object(
     photos: Type.Array(PhotoSchema),
     favouriteCount: Type.Integer(),
     status: createEnumSchema(['active', 'reserved', 'sold', 'removed']),
-    displayStatus: createEnumSchema(['active', 'reserved', 'sold', 'removed'], {
-      title: 'DisplayStatus',
-      description:
-        'The status that users see: an item is sold once a purchase holds it.',
-    }),
+    displayStatus: createEnumSchema(
+      ['active', 'paused', 'reserved', 'sold', 'removed'],
+      {
+        title: 'DisplayStatus',
+        description:
+          'The status that users see: an item is sold once a purchase holds it, and paused while its seller is in holiday mode.',
+      },
+    ),
     createdAt: TimestampSchema,
   },
   { title: 'Item' },
@@ -191,6 +194,7 @@ export const ItemDetailSchema = Type.Object(
   {
     ...ItemSchema.properties,
     seller: UserSchema,
+    shareUrl: Type.String(),
     orderId: createNullableSchema(
       Type.String({
         description: "The item's order, for its buyer and seller alone.",

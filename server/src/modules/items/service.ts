@@ -1,32 +1,25 @@
 import type { Context } from '../../context.ts';
-import {
-  type Transaction,
-  withTransaction,
-} from '../../database/transaction.ts';
-import { ApiError, createNotFoundError } from '../../http/errors.ts';
-import {
-  createPage,
-  type Page,
-  type PageQuery,
-} from '../../http/pagination.ts';
+import { withTransaction } from '../../database/transaction.ts';
+import { createNotFoundError } from '../../http/errors.ts';
 import { enqueueJob } from '../../jobs/enqueueJob.ts';
 import { attachPhotos } from '../media/service.ts';
 import { getUser } from '../users/service.ts';
 import { getItemActions } from './availability.ts';
-import { publishItemsChanged } from './events.ts';
-import { toItem } from './presenter.ts';
+import {
+  applyListingChanges,
+  changeItemsStatus,
+  lockEditableItems,
+} from './editing.ts';
+import { lockListingPause } from './pauseQueries.ts';
+import { createShareUrl, toItem } from './presenter.ts';
 import {
   insertItem,
   type ItemRow,
   type ItemState,
-  lockItems,
   selectItem,
   selectItemIdByIdempotencyKey,
-  selectSellerItemPage,
-  updateItemState,
-  updateListing,
 } from './queries.ts';
-import type { Item, ItemDetail, ListingBody } from './schemas.ts';
+import type { ItemDetail, ListingBody } from './schemas.ts';
 import { selectViewerPurchase } from './viewerQueries.ts';
 
 declare module '../../jobs/jobTypes.ts' {
@@ -78,20 +71,12 @@ export async function getItem(
   return {
     ...toItem(context, item),
     seller: await getUser(context, item.sellerId),
+    shareUrl: createShareUrl(context, itemId),
     orderId: purchase?.orderId ?? null,
     availableActions: purchase?.hasOpenCheckout
       ? ['resume_checkout', ...actions]
       : actions,
   };
-}
-
-export async function listSellerItems(
-  context: Context,
-  sellerId: string,
-  query: PageQuery,
-): Promise<Page<Item>> {
-  const rows = await selectSellerItemPage(context.pool, sellerId, query);
-  return createPage(rows, query, row => toItem(context, row));
 }
 
 export async function publishItem(
@@ -101,6 +86,8 @@ export async function publishItem(
   idempotencyKey: string | undefined,
 ): Promise<ItemDetail> {
   const { id } = await withTransaction(context.pool, async transaction => {
+    await lockListingPause(transaction, sellerId);
+
     const photos = await attachPhotos(
       transaction,
       sellerId,
@@ -123,34 +110,16 @@ export async function publishItem(
       );
     }
 
-    await enqueueJob(transaction, 'match_saved_searches', { itemId: item.id });
+    if (!item.isPaused) {
+      await enqueueJob(transaction, 'match_saved_searches', {
+        itemId: item.id,
+      });
+    }
+
     return item;
   });
 
   return getItem(context, id, sellerId);
-}
-
-/** The row lock serialises the seller's change with a checkout's purchase lock. */
-async function lockEditableItem(
-  transaction: Transaction,
-  sellerId: string,
-  itemId: string,
-): Promise<ItemRow> {
-  const [item] = await lockItems(transaction, [itemId]);
-
-  if (item?.sellerId !== sellerId || item.status === 'removed') {
-    throw createNotFoundError('item');
-  }
-
-  if (!getItemActions(item, sellerId).includes('edit')) {
-    throw new ApiError(
-      409,
-      'item_locked',
-      "Someone has bought this, so it can't be changed.",
-    );
-  }
-
-  return item;
 }
 
 export async function editItem(
@@ -160,13 +129,23 @@ export async function editItem(
   changes: Partial<ListingBody>,
 ): Promise<ItemDetail> {
   await withTransaction(context.pool, async transaction => {
-    const item = await lockEditableItem(transaction, sellerId, itemId);
-    const photos = changes.photoUrls
-      ? await attachPhotos(transaction, sellerId, 'listing', changes.photoUrls)
-      : item.photos;
+    for (const item of await lockEditableItems(transaction, sellerId, [
+      itemId,
+    ])) {
+      const photos = changes.photoUrls
+        ? await attachPhotos(
+            transaction,
+            sellerId,
+            'listing',
+            changes.photoUrls,
+          )
+        : item.photos;
 
-    await updateListing(transaction, itemId, { ...item, ...changes, photos });
-    publishItemsChanged(context, transaction, [itemId]);
+      await applyListingChanges(context, transaction, item, {
+        ...changes,
+        photos,
+      });
+    }
   });
 
   return getItem(context, itemId, sellerId);
@@ -177,17 +156,17 @@ async function changeItemState(
   sellerId: string,
   itemId: string,
   status: ItemState['status'],
-  reservedForUserId: string | null = null,
+  reservedForUserId?: string,
 ): Promise<ItemDetail> {
-  await withTransaction(context.pool, async transaction => {
-    await lockEditableItem(transaction, sellerId, itemId);
-    await updateItemState(transaction, itemId, {
+  await withTransaction(context.pool, transaction =>
+    changeItemsStatus(
+      context,
+      transaction,
+      { sellerId, itemIds: [itemId] },
       status,
-      isReservedBySeller: status === 'reserved',
       reservedForUserId,
-    });
-    publishItemsChanged(context, transaction, [itemId]);
-  });
+    ),
+  );
 
   return getItem(context, itemId, sellerId);
 }

@@ -9,6 +9,7 @@ import { PhotoSchema, type StoredPhoto } from '../media/schemas.ts';
 /** The subjects that a user can mute. */
 export const NOTIFICATION_TOPICS = [
   'messages',
+  'price_drops',
   'saved_searches',
   'shows',
 ] as const;

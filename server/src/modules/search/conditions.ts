@@ -5,7 +5,7 @@ import type { Category } from '../taxonomy/vocabulary.ts';
  * Whether a row of `items` appears in feeds, search and alerts. It must imply
  * the predicate of the `items_active*` partial indexes.
  */
-export const IS_LISTED = sql`items.status = 'active'`;
+export const IS_LISTED = sql`items.status = 'active' AND NOT items.is_paused`;
 
 // The operands below are values in a search, and columns of a saved search in
 // alert matching. NULL means no constraint, which the planner folds away.

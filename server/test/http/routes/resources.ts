@@ -73,6 +73,7 @@ export const RESOURCES = {
   dataExport: defineSignedLink('/me/exports'),
   paidSale: defineOrder('paid', 'seller'),
   labelledSale: defineOrder('label_created', 'seller'),
+  completedSale: defineOrder('completed', 'seller'),
   disputedSale: defineOrder('disputed', 'seller'),
   deliveredPurchase: defineOrder('delivered', 'buyer'),
   disputedPurchase: defineOrder('disputed', 'buyer'),

@@ -17,6 +17,7 @@ import { ReservationButton } from './ReservationButton';
 
 const STATUS_LABELS = {
   active: undefined,
+  paused: 'Seller away',
   reserved: 'Reserved',
   sold: 'Sold',
   removed: 'Removed',

@@ -25,6 +25,7 @@ import { PriceBreakdown } from '../../elements/orders/PriceBreakdown';
 
 const STATUS_TONES: Record<DisplayStatus, Tone> = {
   active: 'success',
+  paused: 'neutral',
   reserved: 'warning',
   sold: 'neutral',
   removed: 'danger',

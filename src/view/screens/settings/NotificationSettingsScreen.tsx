@@ -50,6 +50,11 @@ const CHANNELS: Record<
       },
       SAVED_SEARCHES,
       {
+        topic: 'price_drops',
+        title: 'Price drops',
+        subtitle: 'When a favourite gets cheaper',
+      },
+      {
         topic: 'shows',
         title: 'Live shows',
         subtitle: 'When a seller you follow goes live',
