@@ -24,7 +24,7 @@ export async function listReadyPaths() {
   return items.filter(path => path.ready).map(path => path.name);
 }
 
-export const test = baseTest.extend<object, { mediaServer: void }>({
+export const test = baseTest.extend<object, { mediaServer: undefined }>({
   openApp: ({ openApp }, provide) =>
     provide(async (member, path) => {
       const page = await openApp(member, path);

@@ -7,9 +7,10 @@ export function installTimestampCamera() {
   );
 
   navigator.mediaDevices.getUserMedia = async () => {
+    // The size that the app asks for: Chromium would crop the bands off any other.
     const canvas = Object.assign(document.createElement('canvas'), {
-      width: 720,
-      height: 1280,
+      width: 1280,
+      height: 720,
     });
     const context = canvas.getContext('2d');
     const bandHeight = canvas.height / bitCount;
