@@ -1,6 +1,6 @@
 // Scores the query interpreter and the listing suggestions on model-labelled data.
 // Usage: tsx scripts/evaluateInterpreter.ts [--show-failures]
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { pino } from 'pino';
 import { deriveAttributes } from '../src/modules/taxonomy/attributes.ts';
@@ -98,8 +98,12 @@ const METRICS: Metric[] = [
   },
 ];
 
+function getExamplesUrl(split: string, fileName: string): URL {
+  return new URL(`./evaluation/${split}/${fileName}`, import.meta.url);
+}
+
 function readExamples(split: string, fileName: string): string[][] {
-  const url = new URL(`./evaluation/${split}/${fileName}`, import.meta.url);
+  const url = getExamplesUrl(split, fileName);
   const [, ...rows] = readFileSync(url, 'utf8').trimEnd().split('\n');
   return rows.map(row => row.split('\t'));
 }
@@ -133,9 +137,11 @@ async function evaluateMetric(metric: Metric, split: string): Promise<void> {
 await encoder.start();
 // --show-failures skips the held-out examples, so that nobody tunes on them.
 for (const split of options['show-failures']
-  ? ['tuning']
-  : ['tuning', 'held-out']) {
-  for (const metric of METRICS) {
+  ? ['tuning', 'independent']
+  : ['tuning', 'independent', 'held-out']) {
+  for (const metric of METRICS.filter(({ fileName }) =>
+    existsSync(getExamplesUrl(split, fileName)),
+  )) {
     await evaluateMetric(metric, split);
   }
 }

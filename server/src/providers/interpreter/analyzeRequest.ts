@@ -35,9 +35,10 @@ function isAlternative(
   );
 }
 
-/** "Boots/trainers" is one noun phrase to the tokenizer, so the slash becomes a word. */
-function replaceSlashes(text: string): string {
+/** "Boots/trainers" is one noun phrase to the tokenizer, so a slash becomes a word too. */
+function expandAbbreviations(text: string): string {
   return text
+    .replace(/\blbd\b/gi, 'black dress')
     .replace(/\bw\/o\b/gi, 'without')
     .replace(/\bw\//gi, 'with ')
     .replaceAll('/', ' or ');
@@ -86,7 +87,7 @@ function selectProducts(
 /** Finds the vocabulary in `text` and what each part of it describes. */
 export function analyzeRequest(text: string): RequestAnalysis {
   const tokens = tokenizeText(
-    replaceSlashes(text).replace(/(?<=\p{L}{3}|\d)\.\s/gu, ' ; '),
+    expandAbbreviations(text).replace(/(?<=\p{L}{3}|\d)\.\s/gu, ' ; '),
   );
   const mentions = findMentions(tokens, 'request');
   const roles = assignTokenRoles(tokens, mentions);

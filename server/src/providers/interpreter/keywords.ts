@@ -1,8 +1,14 @@
 import type { Mention } from '../../modules/taxonomy/mentions.ts';
 import { isSubtype } from '../../modules/taxonomy/products.ts';
-import { getStems, type Token } from '../../modules/taxonomy/tokens.ts';
+import {
+  createWordSet,
+  getStems,
+  type Token,
+} from '../../modules/taxonomy/tokens.ts';
 import type { RequestAnalysis } from './analyzeRequest.ts';
 import { isContentWord, isSpecificNoun, isUnknownWord } from './wordClasses.ts';
+
+const FUNCTION_WORDS = createWordSet('a and of over the');
 
 function findMentionAt(
   { mentions }: RequestAnalysis,
@@ -75,7 +81,8 @@ function getMentionKeywords(
     const labelStems = getStems(mention.label);
     return mentionTokens
       .filter(token => !labelStems.includes(token.stem))
-      .map(token => token.word);
+      .map(token => token.word)
+      .filter(word => !FUNCTION_WORDS.has(word));
   }
 
   if (products.some(product => isSubtype(product, mention))) {

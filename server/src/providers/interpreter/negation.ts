@@ -18,12 +18,19 @@ const NEGATOR_PAIRS = new Set([
   'aside from',
   'rather than',
   'instead of',
+  'sick of',
+  'tired of',
+  'bored of',
 ]);
 // These words may stand between a negator and its object: "don't want anything made of wool".
 const NEGATION_LINKS = createWordSet(
   `a an the any anything more from by in of for to on with made out be too want like
-   wear do stand keen fan really contain containing have has real`,
+   wear do stand keen fan really contain containing have has real need necessarily fussed
+   bothered matter if it its about`,
 );
+// "Doesn't have to be leather" neither asks for leather nor excludes it.
+const INDIFFERENCE_PATTERN =
+  /\b(?:have to|need|necessarily|fussed|bothered|matter)\b/;
 const CONJUNCTIONS = createWordSet('or nor and');
 
 /** Returns the index after the mention, or the single word, at `index`. */
@@ -53,6 +60,13 @@ function findListEnd(
     }
 
     const mention = mentions.find(candidate => candidate.start === index);
+    // Words outside the vocabulary form a list too: "no rips or stains".
+    if (!mention && !kind && conjunction === 'or') {
+      index++;
+      listEnd = index;
+      continue;
+    }
+
     if (
       !mention ||
       (mention.kind !== kind && (conjunction ?? 'and') === 'and')
@@ -105,6 +119,12 @@ export function negateTerms(
     }
 
     const end = findListEnd(tokens, mentions, start);
+    const linkWords = tokens.slice(index, start).map(token => token.word);
+    if (INDIFFERENCE_PATTERN.test(linkWords.join(' '))) {
+      roles.fill('reference', index, end);
+      return;
+    }
+
     roles.fill('negated', index, end);
 
     // In "a coat, not a leather jacket" the second product is no request either.

@@ -13,12 +13,15 @@ const APPROXIMATE_PRICE_TOLERANCE = 0.2;
 
 const NUMBER_PATTERN = /\d+(?:\.\d{1,2})?/g;
 const NUMBER = String.raw`(?<![\w.])\d+(?:\.\d{1,2})?(?!\.?\d)`;
-const UNIT = String.raw`\s?(?:(?:pounds?|quid|gbp|squid|bucks)\b|£(?!\s?\d))`;
+const UNIT = String.raw`\s?(?:(?:pounds?|quid|gbp|squid|bucks|notes)\b|£(?!\s?\d))`;
 const OTHER_UNIT = String.raw`\s?(?:%|"|'?s\b|(?:inch(?:es)?|cm|mm|ft|foot|kg|l|litres?|years?|yrs?|months?|weeks?|days?|hours?|degrees?|miles?|denier|pairs?|people)\b)`;
 /** An amount with a currency. */
 const MONEY = String.raw`(?:(?:[£$]|gbp)\s?${NUMBER}(?:${UNIT})?|${NUMBER}${UNIT})`;
 /** An amount whose currency may be implied. */
 const AMOUNT = String.raw`(?:${MONEY}|${NUMBER}(?!${OTHER_UNIT}|[a-z]))`;
+const APPROXIMATE_AMOUNT = String.raw`(?:${MONEY}|${NUMBER})(?:[ -]?ish| or so| give or take)\b`;
+/** An approximate limit is still a limit: "£50ish max" has no minimum. */
+const LIMIT_AMOUNT = `(?:${APPROXIMATE_AMOUNT}|${AMOUNT})`;
 
 const APPROXIMATELY = String.raw`(?:around(?: about)?(?: the)?|about|roughly|approx(?:imately|\.)?|circa|close to|near|in the region of|~)`;
 const MORE_THAN =
@@ -74,33 +77,41 @@ const PRICE_RULES: [RegExp, (amounts: number[]) => PriceRange][] = [
     ),
     createRange,
   ],
-  [createPattern(`${NEGATION} ${MORE_THAN}${GAP}${AMOUNT}`), createMaximum],
-  [createPattern(`${NEGATION} ${LESS_THAN}${GAP}${AMOUNT}`), createMinimum],
   [
-    createPattern(
-      String.raw`(?:${LESS_THAN}|${MAXIMUM})${GAP}${AMOUNT}(?: ?ish\b| (?:max|tops)\s*(?=$|[,.;]))?`,
-    ),
+    createPattern(`${NEGATION} ${MORE_THAN}${GAP}${LIMIT_AMOUNT}`),
     createMaximum,
   ],
   [
-    createPattern(`(?:${MORE_THAN}|${MINIMUM})${GAP}${AMOUNT}|from ${MONEY}`),
+    createPattern(`${NEGATION} ${LESS_THAN}${GAP}${LIMIT_AMOUNT}`),
     createMinimum,
   ],
   [
     createPattern(
-      String.raw`${AMOUNT} (?:(?:or|and|&) (?:less|under|below|cheaper)|max(?:imum)?(?! mara)|at (?:the )?most|budget)\b|(?<=\S\s+)${MONEY} tops\b`,
+      String.raw`(?:${LESS_THAN}|${MAXIMUM})${GAP}${LIMIT_AMOUNT}(?: (?:max|tops)\s*(?=$|[,.;]))?`,
     ),
     createMaximum,
   ],
   [
     createPattern(
-      String.raw`${AMOUNT} (?:(?:or|and|&) (?:more|over|above|up)|min(?:imum)?|upwards)\b|${MONEY}(?:\s?\+| plus\b(?! size))`,
+      `(?:${MORE_THAN}|${MINIMUM})${GAP}${LIMIT_AMOUNT}|from ${MONEY}`,
     ),
     createMinimum,
   ],
   [
     createPattern(
-      String.raw`${APPROXIMATELY}\s?${AMOUNT}(?: mark\b|[ -]?ish\b)?|(?:${MONEY}|${NUMBER})(?:[ -]?ish| or so| give or take)\b`,
+      String.raw`${LIMIT_AMOUNT} (?:(?:or|and|&) (?:less|under|below|cheaper)|max(?:imum)?(?! mara)|at (?:the )?most|budget)\b|(?<=\S\s+)(?:${APPROXIMATE_AMOUNT}|${MONEY}|${APPROXIMATELY} ${NUMBER}) tops\b`,
+    ),
+    createMaximum,
+  ],
+  [
+    createPattern(
+      String.raw`${LIMIT_AMOUNT} (?:(?:or|and|&) (?:more|over|above|up)|min(?:imum)?|upwards)\b|${MONEY}(?:\s?\+| plus\b(?! size))`,
+    ),
+    createMinimum,
+  ],
+  [
+    createPattern(
+      String.raw`${APPROXIMATELY}\s?${AMOUNT}(?: mark\b|[ -]?ish\b)?|${APPROXIMATE_AMOUNT}`,
     ),
     createApproximateRange,
   ],

@@ -11,6 +11,11 @@ const PAIRING_VERBS = createWordSet(
   'go goes going wear worn wearing pair paired well nice good great works work layer',
 );
 const PAIRING_PREPOSITIONS = createWordSet('with over under underneath');
+const LAYERING_PREPOSITIONS = createWordSet('over under underneath beneath');
+const ARTICLES = createWordSet('a an');
+const OWNERSHIP_VERBS = createWordSet('have got own bought');
+const OWNERSHIP_PREFIXES = createWordSet('i ive already just');
+const REQUEST_VERBS = createWordSet('need want');
 const REFERENCE_WORDS = createWordSet(
   'match matches complement complements replace',
 );
@@ -18,6 +23,18 @@ const POSSESSIVES = createWordSet('my his her our their');
 const ITEM_WORDS = createWordSet(
   'but preferably ideally maybe need want thinking',
 );
+
+/** True for "got" in "got a red dress, need shoes", but not in "anyone got a red dress". */
+function introducesOwnedItem(tokens: Token[], index: number): boolean {
+  const previousWord = tokens[index - 1]?.word;
+
+  return (
+    OWNERSHIP_VERBS.has(tokens[index]?.word ?? '') &&
+    (previousWord === undefined || OWNERSHIP_PREFIXES.has(previousWord)) &&
+    tokens[index + 1]?.word !== 'to' &&
+    tokens.slice(index).some(token => REQUEST_VERBS.has(token.word))
+  );
+}
 
 function getClauseRole(
   tokens: Token[],
@@ -29,7 +46,13 @@ function getClauseRole(
   const previousWord = tokens[index - 1]?.word ?? '';
   const nextMention = mentions.find(mention => mention.start === index + 1);
 
-  if (REFERENCE_WORDS.has(word)) {
+  if (REFERENCE_WORDS.has(word) || introducesOwnedItem(tokens, index)) {
+    return 'reference';
+  }
+  if (
+    LAYERING_PREPOSITIONS.has(word) &&
+    ARTICLES.has(tokens[index + 1]?.word ?? '')
+  ) {
     return 'reference';
   }
   if (PAIRING_PREPOSITIONS.has(word) && PAIRING_VERBS.has(previousWord)) {

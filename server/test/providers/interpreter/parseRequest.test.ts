@@ -93,6 +93,9 @@ describe('prices', () => {
     ['under £1,200.50', undefined, 120050],
     ['no less than £50', 5000, undefined],
     ['£10-20', 1000, 2000],
+    ['boots £50ish max', undefined, 5000],
+    ['coat max 50ish', undefined, 5000],
+    ['jeans about 35 tops', undefined, 3500],
     ['air max 90', undefined, undefined],
     ['heels under 3 inches', undefined, undefined],
   ])('%s ranges from %s to %s', (text, minimum, maximum) => {
@@ -136,6 +139,20 @@ describe('negation', () => {
     );
   });
 
+  test('covers a list of words outside the vocabulary', () => {
+    expect(getFilters('no rips or stains jeans').query).toBeUndefined();
+  });
+
+  test.each(["coat, doesn't have to be wool", 'coat not fussed if its wool'])(
+    'is not indifference: %s',
+    text => {
+      expect(getFilters(text)).toEqual({
+        category: ['clothing'],
+        itemType: ['coat'],
+      });
+    },
+  );
+
   test('ends at a comma', () => {
     expect(getFilters('not black, blue jeans')).toMatchObject({
       excludedColour: ['black'],
@@ -155,6 +172,22 @@ describe('context', () => {
     expect(getFilters('a bag to go with my red dress')).toEqual({
       category: ['bags'],
     });
+  });
+
+  test('an item that the request is layered over sets no filter', () => {
+    expect(getFilters('something to throw over a black dress')).toEqual({});
+  });
+
+  test('an item named before the need sets no filter', () => {
+    expect(getFilters('got a red dress need shoes')).toEqual({
+      category: ['shoes'],
+    });
+  });
+
+  test('"anyone got" names the requested item', () => {
+    expect(getFilters('anyone got a red dress, need it soon').colour).toEqual([
+      'red',
+    ]);
   });
 
   test('an ordinary word after "from" is a brand', () => {
@@ -177,6 +210,14 @@ describe('keywords', () => {
     expect(
       getFilters('hiya, looking for a really gorgeous comfy hoodie pls').query,
     ).toBeUndefined();
+  });
+
+  test("an item type's function words are not keywords", () => {
+    expect(getFilters('over the knee boots').query).toBeUndefined();
+  });
+
+  test('"lbd" is a black dress, not a keyword', () => {
+    expect(getFilters('lbd')).toEqual(getFilters('black dress'));
   });
 
   test('an unlisted brand is a keyword', () => {
