@@ -105,7 +105,11 @@ export function getThreadActions(
   viewerId: string,
 ): ThreadAction[] {
   if (getWriteError(access)) {
-    return [];
+    // A block must not leave the item reserved for someone who cannot buy it.
+    return viewerId === thread.sellerId &&
+      isReservedForBuyer(item, thread.buyerId)
+      ? ['unreserve']
+      : [];
   }
 
   if (!isAvailableTo(item, thread.buyerId)) {

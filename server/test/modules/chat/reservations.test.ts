@@ -39,3 +39,14 @@ test('the buyer cannot reserve the item', async () => {
     403,
   );
 });
+
+test('the seller can undo a reservation after blocking its buyer', async () => {
+  const { buyer, seller, thread } = await createChat(server);
+  await seller.put(`/threads/${thread.id}/reservation`);
+
+  await seller.put(`/users/${buyer.id}/block`);
+
+  expect(
+    (await seller.get(`/threads/${thread.id}`)).body.availableActions,
+  ).toEqual(['unreserve']);
+});
