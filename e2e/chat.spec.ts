@@ -157,6 +157,29 @@ test('a photo reaches the other phone and opens full screen', async ({
     .toBeGreaterThan(0);
 });
 
+test('a photo whose URL expired before its first load is shown', async ({
+  api,
+  chat: { buyerPage, sellerPage },
+}) => {
+  await buyerPage.route(
+    url =>
+      url.pathname.endsWith('/card.webp') && url.searchParams.has('signature'),
+    async route => {
+      await api.post('/dev/clock/advance', { durationSeconds: 3600 });
+      await route.continue();
+    },
+    { times: 1 },
+  );
+
+  await pressButton(sellerPage, 'Add photos');
+  await choosePhotos(sellerPage);
+
+  const photo = getMessageList(buyerPage).locator('img[src*="card.webp"]');
+  await expect
+    .poll(() => photo.evaluate(image => image.naturalWidth))
+    .toBeGreaterThan(0);
+});
+
 test("a blocked member's message is refused, and stays on their screen", async ({
   chat: { buyerPage, sellerPage },
 }) => {

@@ -5,7 +5,7 @@ import type { Photo } from '../../shared/api/generatedApi';
 
 interface PhotoViewProps extends Pick<
   ImageProps,
-  'style' | 'contentFit' | 'accessibilityLabel'
+  'style' | 'contentFit' | 'accessibilityLabel' | 'onError'
 > {
   photo: Photo | null | undefined;
   size: 'card' | 'detail' | 'zoom';

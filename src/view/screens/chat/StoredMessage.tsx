@@ -1,10 +1,10 @@
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
-import { Icon, Row, Text, Touchable, useColors } from '../../../design-system';
+import { Icon, Row, Text, Touchable } from '../../../design-system';
 import type { Message, Offer, User } from '../../../shared/api/generatedApi';
-import { PhotoView } from '../../elements/PhotoView';
 import { Bubble, BUBBLE_STYLES } from './Bubble';
 import type { StoredRow } from './chatRows';
+import { MessagePhoto } from './MessagePhoto';
 import { OfferCard } from './OfferCard';
 import { SystemMessage } from './SystemMessage';
 
@@ -26,7 +26,6 @@ function UserMessage({
   onOpenMenu,
   onOpenPhoto,
 }: StoredMessageProps): ReactElement {
-  const { skeleton } = useColors();
   const { message, isOwn } = row;
   const senderName = isOwn ? 'You' : otherUser.username;
 
@@ -38,11 +37,7 @@ function UserMessage({
           onPress={() => onOpenPhoto(message)}
           onLongPress={() => onOpenMenu(message)}
         >
-          <PhotoView
-            photo={message.photo}
-            size="card"
-            style={[BUBBLE_STYLES.photo, { backgroundColor: skeleton }]}
-          />
+          <MessagePhoto message={message} />
         </Touchable>
       )}
       {message.text !== null && (

@@ -10,12 +10,10 @@ import {
 } from '../../../design-system';
 import { useAccount } from '../../../hooks/useAccount';
 import { useServices } from '../../../services/ServicesContext';
-import {
-  type Message,
-  useListMessagesQuery,
-} from '../../../shared/api/generatedApi';
+import type { Message } from '../../../shared/api/generatedApi';
 import { formatDayAndTime } from '../../../shared/utils/dates';
 import { PhotoGallery } from '../../elements/PhotoGallery';
+import { useFreshPhoto } from './useFreshPhoto';
 
 interface MessageActions {
   openMenu(message: Message): void;
@@ -31,13 +29,7 @@ function MessagePhotoViewer({
   message: Message;
   onClose(): void;
 }): ReactElement {
-  // The signed URLs expire while a chat stays open, so the message is read again.
-  const { currentData } = useListMessagesQuery({
-    id: message.threadId,
-    afterId: message.previousId ?? '0',
-    limit: 1,
-  });
-  const photo = currentData?.items[0]?.photo ?? message.photo;
+  const { photo } = useFreshPhoto(message);
 
   return (
     <PhotoGallery
