@@ -7,20 +7,24 @@ import { getIllustratedSources, readPhotoSources } from './listingSources.ts';
 import { seedChats } from './seedChats.ts';
 import { setHoursAgo } from './seedContext.ts';
 import { seedDiscovery } from './seedDiscovery.ts';
+import { seedFit } from './seedFit.ts';
 import { seedListings } from './seedListings.ts';
 import { seedMembers } from './seedMembers.ts';
 import { seedModeration } from './seedModeration.ts';
 import { seedOrders } from './seedOrders.ts';
+import { seedSelling } from './seedSelling.ts';
 import { seedShows } from './seedShows.ts';
 import { seedWallets } from './seedWallets.ts';
 
 const SEED_STEPS = [
+  seedFit,
   seedDiscovery,
   seedOrders,
   seedWallets,
   seedChats,
   seedShows,
   seedModeration,
+  seedSelling,
 ];
 
 async function seedDemoData(

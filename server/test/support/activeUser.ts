@@ -44,6 +44,12 @@ async function setUpAccount({ server, user }) {
     }),
   );
   await unwrapResponse(
+    user.put('/me/fit-profile', {
+      sizePreferences: { clothing: ['M'], shoes: [] },
+      referenceMeasurements: { top: { pitToPitMm: 480 }, trousers: null },
+    }),
+  );
+  await unwrapResponse(
     user.put(`/users/${(await createUser(server)).id}/block`),
   );
 }
@@ -184,6 +190,8 @@ export async function createActiveUser(server: TestServer) {
     await runSteps({ server, user, partner });
     await server.runJobs();
   }
+
+  await unwrapResponse(user.patch('/me/inventory', { listingsPaused: true }));
 
   return { user, partner };
 }

@@ -1,4 +1,3 @@
-import type { OrderRole } from '../../shared/api/generatedApi';
 import { AddressesScreen } from '../../view/screens/addresses/AddressesScreen';
 import { CheckoutScreen } from '../../view/screens/checkout/CheckoutScreen';
 import { ClaimResponseScreen } from '../../view/screens/claim/ClaimResponseScreen';
@@ -6,14 +5,17 @@ import { ClaimScreen } from '../../view/screens/claim/ClaimScreen';
 import { ReportProblemScreen } from '../../view/screens/claim/ReportProblemScreen';
 import { LabelScreen } from '../../view/screens/label/LabelScreen';
 import { OrderDetailScreen } from '../../view/screens/orderDetail/OrderDetailScreen';
-import { OrdersScreen } from '../../view/screens/orders/OrdersScreen';
+import {
+  OrdersScreen,
+  type OrdersTab,
+} from '../../view/screens/orders/OrdersScreen';
 import { LeaveReviewScreen } from '../../view/screens/review/LeaveReviewScreen';
 import { defineScreen, type ScreenDefinition } from '../defineScreen';
 
 export type BuyingParamList = {
   Checkout: { itemIds: string[] };
   Addresses: undefined;
-  Orders: { role?: OrderRole } | undefined;
+  Orders: { tab?: OrdersTab } | undefined;
   OrderDetail: { orderId: string };
   Label: { orderId: string };
   ReportProblem: { orderId: string };

@@ -2,6 +2,7 @@ import type {
   Category,
   Condition,
   Item,
+  Measurements,
   ParcelSize,
 } from '../api/generatedApi';
 import { formatPriceInput } from './price';
@@ -34,6 +35,7 @@ export interface ListingValues extends ListingAttributes {
   title: string;
   priceText: string;
   description: string;
+  measurements: Measurements | null;
   /** What the seller picked, which a suggestion never overwrites. */
   chosenAttributes: AttributeName[];
   /** A request to publish has been sent, so the item may exist already. */
@@ -45,6 +47,7 @@ export const EMPTY_LISTING_VALUES: ListingValues = {
   title: '',
   priceText: '',
   description: '',
+  measurements: null,
   category: null,
   itemType: null,
   brand: null,
@@ -86,6 +89,7 @@ export function toListingValues(item: Item): ListingValues {
     title: item.title,
     priceText: formatPriceInput(item.priceMinor),
     description: item.description,
+    measurements: item.measurements,
     chosenAttributes: Object.keys(attributes) as AttributeName[],
     wasSent: false,
   };

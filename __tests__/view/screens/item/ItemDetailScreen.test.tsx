@@ -1,7 +1,13 @@
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { createItem, createItemDetail } from '../../../support/fixtures';
-import { mockApi, navigationRef, pressButton, renderScreen, setOnline } from '../../../support/renderApp';
+import {
+  mockApi,
+  navigationRef,
+  pressButton,
+  renderScreen,
+  setOnline,
+} from '../../../support/renderApp';
 
 function renderItem(fields = {}) {
   mockApi.onGet('/items/10').reply(200, createItemDetail(fields));
@@ -21,7 +27,10 @@ test('Buy opens Checkout for the item', async () => {
 
   await pressButton('Buy');
 
-  expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'Checkout', params: { itemIds: ['10'] } });
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'Checkout',
+    params: { itemIds: ['10'] },
+  });
 });
 
 test('Buy is disabled offline', async () => {
@@ -39,7 +48,10 @@ test('a sold item cannot be bought', async () => {
 });
 
 test('the seller confirms before deleting', async () => {
-  await renderItem({ sellerId: '1', availableActions: ['edit', 'reserve', 'delete'] });
+  await renderItem({
+    sellerId: '1',
+    availableActions: ['edit', 'reserve', 'delete'],
+  });
 
   await pressButton('Delete');
   await pressButton('Delete listing');
@@ -52,11 +64,46 @@ test('a photo opens the zoomable gallery', async () => {
 
   await pressButton('Zoom photo 1 of 1');
 
-  expect(screen.getByRole('button', { name: 'Close photos' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Close photos' }),
+  ).toBeOnTheScreen();
 });
 
 test('a removed item says so instead of showing its stale copy', async () => {
   await renderScreen('ItemDetail', { itemId: '10', preview: createItem() });
 
   expect(screen.getByText('No longer here')).toBeOnTheScreen();
+});
+
+test('a paused item cannot be bought', async () => {
+  await renderItem({ displayStatus: 'paused', availableActions: ['message'] });
+
+  expect(
+    screen.getByRole('button', { name: 'The seller is away' }),
+  ).toBeDisabled();
+});
+
+test('Shop a bundle starts from the item', async () => {
+  mockApi
+    .onGet('/items/10/related')
+    .reply(200, { sellerItems: [createItem({ id: '11' })], similarItems: [] });
+  await renderItem();
+
+  await pressButton(/Shop a bundle/);
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'Bundle',
+    params: { sellerId: '2', itemId: '10' },
+  });
+});
+
+test("Copy link copies the item's share URL", async () => {
+  const { services } = await renderItem();
+
+  await pressButton('Share');
+  await pressButton('Copy link');
+
+  expect(services.clipboard.copyText).toHaveBeenCalledWith(
+    'https://api.test/share/items/10',
+  );
 });

@@ -40,7 +40,7 @@ test('To send asks for the unshipped orders', async () => {
 });
 
 test('a seller without sales is invited to list an item', async () => {
-  await renderOrders([], { role: 'seller' });
+  await renderOrders([], { tab: 'seller' });
 
   expect(
     screen.getByRole('button', { name: 'List an item' }),

@@ -11,6 +11,7 @@ const OWNED_ROWS = [
   ['payout_accounts', 'user_id'],
   ['notifications', 'user_id'],
   ['saved_searches', 'user_id'],
+  ['fit_profiles', 'user_id'],
   ['bundle_discounts', 'seller_id'],
   ['listing_pauses', 'seller_id'],
   ['blocks', 'blocker_id'],

@@ -21,6 +21,8 @@ function buildAccountQueries(userId: string): SectionQueries {
   return {
     notificationPreferences: sql`
       SELECT muted_push_topics, muted_email_topics FROM users WHERE id = ${userId}`,
+    fitProfile: sql`
+      SELECT size_preferences, reference_measurements FROM fit_profiles WHERE user_id = ${userId}`,
     devices: sql`
       SELECT device_name, created_at, last_used_at
       FROM sessions WHERE user_id = ${userId} ORDER BY id`,

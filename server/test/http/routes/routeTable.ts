@@ -56,6 +56,8 @@ export const ROUTE_TABLE = [
   ['user', 'POST /me/identity/refresh'],
   ['user', 'GET /me/notification-preferences'],
   ['user', 'PATCH /me/notification-preferences', { channel: 'push', topic: 'shows', isEnabled: false }],
+  ['user', 'GET /me/fit-profile'],
+  ['user', 'PUT /me/fit-profile', { sizePreferences: { clothing: ['M'], shoes: [] }, referenceMeasurements: { top: { pitToPitMm: 480 }, trousers: null } }],
   ['user', 'GET /me/bundle-discounts'],
   ['user', 'PUT /me/bundle-discounts', { discounts: [{ minItemCount: 2, percent: 10 }] }],
 
@@ -106,6 +108,7 @@ export const ROUTE_TABLE = [
   ['public', 'GET /search/count?sellerId={trader}'],
   ['public', 'GET /search/suggestions?prefix=dre'],
   ['public', 'POST /search/interpretations', { text: 'black boots' }],
+  ['user', 'GET /search/size-matches?itemId={item}'],
   ['user', 'GET /feeds/personalized'],
   ['user', 'GET /feeds/following'],
   ['user', 'GET /saved-searches'],

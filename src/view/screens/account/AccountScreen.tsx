@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Heart from 'lucide-react-native/icons/heart';
+import Layers from 'lucide-react-native/icons/layers';
 import Package from 'lucide-react-native/icons/package';
 import Radio from 'lucide-react-native/icons/radio';
+import Ruler from 'lucide-react-native/icons/ruler';
 import Settings from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Shirt from 'lucide-react-native/icons/shirt';
@@ -29,6 +31,7 @@ import { formatPrice } from '../../../shared/utils/price';
 import { RatingSummary } from '../../elements/RatingSummary';
 import { ScrollScreen } from '../../elements/Screen';
 import { Username } from '../../elements/Username';
+import { ListingPauseRow } from './ListingPauseRow';
 
 function IdentityLink(): ReactElement {
   const navigation = useNavigation();
@@ -155,6 +158,19 @@ export function AccountScreen(): ReactElement {
           title="Following"
           onPress={() => navigate('Following')}
         />
+        <ListRow
+          icon={Ruler}
+          title="My sizes and fit"
+          onPress={() => navigate('SizePreferences')}
+        />
+      </ListGroup>
+      <ListGroup>
+        <ListRow
+          icon={Layers}
+          title="Bundle discounts"
+          onPress={() => navigate('BundleDiscounts')}
+        />
+        <ListingPauseRow />
       </ListGroup>
     </ScrollScreen>
   );

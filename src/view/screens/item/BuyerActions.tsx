@@ -2,8 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button, Row, Text, useSheet } from '../../../design-system';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import type { ItemDetail } from '../../../shared/api/generatedApi';
+import type {
+  DisplayStatus,
+  ItemDetail,
+} from '../../../shared/api/generatedApi';
 import { MakeOfferSheet } from '../../elements/MakeOfferSheet';
+
+const UNAVAILABLE_LABELS: Partial<Record<DisplayStatus, string>> = {
+  sold: 'Sold',
+  paused: 'The seller is away',
+};
 
 export function BuyerActions({ item }: { item: ItemDetail }): ReactElement {
   const navigation = useNavigation();
@@ -23,7 +31,7 @@ export function BuyerActions({ item }: { item: ItemDetail }): ReactElement {
     return (
       <Button
         label={
-          item.displayStatus === 'sold' ? 'Sold' : 'Not for sale right now'
+          UNAVAILABLE_LABELS[item.displayStatus] ?? 'Not for sale right now'
         }
         isDisabled
         onPress={openCheckout}

@@ -27,6 +27,7 @@ import {
   useGetItemQuery,
 } from '../../../shared/api/generatedApi';
 import { ErrorState } from '../../elements/ErrorState';
+import { FitComparison } from '../../elements/fit/FitComparison';
 import { ScrollScreen } from '../../elements/Screen';
 import { BuyerActions } from './BuyerActions';
 import { ItemFacts } from './ItemFacts';
@@ -34,8 +35,10 @@ import { ItemSummary } from './ItemSummary';
 import { ItemToolbar } from './ItemToolbar';
 import { PANEL_OVERLAP, PhotoCarousel } from './PhotoCarousel';
 import { PublishedNotice } from './PublishedNotice';
+import { RelatedItems } from './RelatedItems';
 import { SellerActions } from './SellerActions';
 import { SellerCard } from './SellerCard';
+import { ShareButton } from './ShareButton';
 
 function ItemActions({ item }: { item: ItemDetail }): ReactElement {
   const navigation = useNavigation();
@@ -60,7 +63,7 @@ function ItemActions({ item }: { item: ItemDetail }): ReactElement {
 
 export function ItemDetailScreen({
   route,
-}: ScreenProps<'ItemDetail'>): ReactElement {
+}: ScreenProps<'ItemDetail' | 'SharedItem'>): ReactElement {
   const styles = useStyles();
   const { itemId, preview, isJustPublished } = route.params;
   const {
@@ -102,13 +105,16 @@ export function ItemDetailScreen({
       <Animated.ScrollView onScroll={handleScroll} scrollEventThrottle={16}>
         <PhotoCarousel item={item} />
         <Column gap="lg" style={styles.panel}>
-          {isJustPublished && <PublishedNotice />}
+          {isJustPublished && item.displayStatus === 'active' && (
+            <PublishedNotice />
+          )}
           <ItemSummary item={item} />
           {item.description !== '' && (
             <Text color="textSecondary" selectable>
               {item.description}
             </Text>
           )}
+          <FitComparison item={item} />
           {detail && <SellerCard item={detail} />}
           {!detail && !failure && <SkeletonCards heights={[70]} />}
           <Row gap="sm">
@@ -118,9 +124,12 @@ export function ItemDetailScreen({
             </Text>
           </Row>
           <ItemFacts item={item} />
+          {detail && <RelatedItems item={detail} />}
         </Column>
       </Animated.ScrollView>
-      <ItemToolbar item={item} scrollOffset={scrollOffset} />
+      <ItemToolbar item={item} scrollOffset={scrollOffset}>
+        {detail && detail.status !== 'removed' && <ShareButton item={detail} />}
+      </ItemToolbar>
       <ActionBar>
         {detail ? <ItemActions item={detail} /> : pendingActions}
       </ActionBar>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Flag from 'lucide-react-native/icons/flag';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   interpolate,
@@ -24,12 +24,15 @@ import { useCarouselHeight } from './PhotoCarousel';
 interface ItemToolbarProps {
   item: Item;
   scrollOffset: SharedValue<number>;
+  /** Further buttons. */
+  children: ReactNode;
 }
 
 /** Floats over the photo, and turns solid once the details scroll under it. */
 export function ItemToolbar({
   item,
   scrollOffset,
+  children,
 }: ItemToolbarProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
@@ -60,14 +63,17 @@ export function ItemToolbar({
         variant="photo"
         onPress={navigation.goBack}
       />
-      {!isOwnItem && (
-        <IconButton
-          icon={Flag}
-          accessibilityLabel="Report this listing"
-          variant="photo"
-          onPress={() => report.open({ type: 'item', id: item.id })}
-        />
-      )}
+      <Row gap="sm">
+        {children}
+        {!isOwnItem && (
+          <IconButton
+            icon={Flag}
+            accessibilityLabel="Report this listing"
+            variant="photo"
+            onPress={() => report.open({ type: 'item', id: item.id })}
+          />
+        )}
+      </Row>
       {report.sheet}
     </Row>
   );

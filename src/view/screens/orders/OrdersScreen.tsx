@@ -23,7 +23,7 @@ import { PagedList } from '../../elements/PagedList';
 import { Screen } from '../../elements/Screen';
 import { OrderRow } from './OrderRow';
 
-type OrdersTab = OrderRole | 'to_send';
+export type OrdersTab = OrderRole | 'to_send';
 
 const FILTERS: Record<OrdersTab, OrderFilter> = {
   buyer: { role: 'buyer' },
@@ -71,7 +71,7 @@ function EmptyOrders({ tab }: { tab: OrdersTab }): ReactElement {
 }
 
 export function OrdersScreen({ route }: ScreenProps<'Orders'>): ReactElement {
-  const [tab, setTab] = useState<OrdersTab>(route.params?.role ?? 'buyer');
+  const [tab, setTab] = useState<OrdersTab>(route.params?.tab ?? 'buyer');
   const query = useOrdersInfiniteQuery(FILTERS[tab]);
   const toSendCount = useGetOrderCountsQuery().data?.toSendCount;
 

@@ -9,11 +9,10 @@ import {
   Icon,
   ListGroup,
   ListRow,
-  Text,
   useSheet,
 } from '../../../design-system';
 import type { ListingOptions } from '../../../shared/api/generatedApi';
-import { parsePrice } from '../../../shared/utils/price';
+import { MeasurementsField } from '../../elements/fit/MeasurementsField';
 import { FormTextField } from '../../elements/form/FormTextField';
 import {
   formatAttribute,
@@ -21,9 +20,10 @@ import {
   type PickerName,
 } from './attributeOptions';
 import { AttributeSheet } from './AttributeSheet';
-import type { ListingForm } from './listingForm';
+import { type ListingForm, setListingValue } from './listingForm';
 import { ParcelSizeField } from './ParcelSizeField';
 import { PhotosField } from './PhotosField';
+import { PriceField } from './PriceField';
 import type { PhotoUploads } from './usePhotoUploads';
 
 const SUGGESTION_CHIPS: PickerName[] = [
@@ -116,15 +116,7 @@ export function ListingFields({
           ))}
         </ChipRow>
       )}
-      <FormTextField
-        control={control}
-        name="priceText"
-        rules={{ validate: text => parsePrice(String(text), limits).error }}
-        label="Price"
-        placeholder="0.00"
-        inputMode="decimal"
-        leading={<Text weight="bold">£</Text>}
-      />
+      <PriceField form={form} limits={limits} />
       <ParcelSizeField form={form} parcelSizes={options.parcelSizes} />
       <Field error={category.fieldState.error?.message}>
         <ListGroup>
@@ -150,6 +142,14 @@ export function ListingFields({
           {OPTIONAL_PICKERS.map(renderPickerRow)}
         </ListGroup>
       </Field>
+      {values.category === 'clothing' && (
+        <ListGroup>
+          <MeasurementsField
+            value={values.measurements}
+            onChange={value => setListingValue(form, 'measurements', value)}
+          />
+        </ListGroup>
+      )}
       <AttributeSheet
         {...sheet}
         name={pickerName}

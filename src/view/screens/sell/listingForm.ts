@@ -59,6 +59,7 @@ export function toListingBody(
     category,
     parcelSize,
     priceMinor,
+    measurements: category === 'clothing' ? values.measurements : null,
     photoUrls,
   };
 }

@@ -20,7 +20,7 @@ import {
 import type { FacingMode } from '../../../../services/Broadcaster';
 import { useServices } from '../../../../services/ServicesContext';
 import type { LiveShow } from '../../../../shared/api/generatedApi';
-import { ShareSheet } from '../ShareSheet';
+import { ShowShareSheet } from '../ShowShareSheet';
 import { ChatComposer } from '../stage/ChatComposer';
 import { LiveBadge } from '../stage/LiveBadge';
 import { PinnedItems } from '../stage/PinnedItems';
@@ -180,7 +180,7 @@ export function HostStage({ show }: { show: LiveShow }): ReactElement {
         {renderFooter()}
       </Stage>
       <PinSheet {...pinSheet} show={show} />
-      <ShareSheet {...shareSheet} show={show} />
+      <ShowShareSheet {...shareSheet} show={show} />
       <EndShowSheet {...endSheet} show={show} onConfirm={broadcast.stop} />
     </>
   );

@@ -96,7 +96,7 @@ export function HostSummary({ show }: { show: LiveShow }): ReactElement {
           {hasSales && (
             <Button
               label="See orders to post"
-              onPress={() => navigation.navigate('Orders', { role: 'seller' })}
+              onPress={() => navigation.navigate('Orders', { tab: 'seller' })}
             />
           )}
           <Button

@@ -14,7 +14,7 @@ import { useIsOnline } from '../../../../hooks/useIsOnline';
 import type { Item, LiveShow } from '../../../../shared/api/generatedApi';
 import { CheckoutSheet } from '../../../elements/checkout/CheckoutSheet';
 import { useReportSheet } from '../../../elements/useReportSheet';
-import { ShareSheet } from '../ShareSheet';
+import { ShowShareSheet } from '../ShowShareSheet';
 import { ShowItemRow } from '../ShowItemRow';
 import { ShowOverview } from './ShowOverview';
 import { ViewerStage } from './ViewerStage';
@@ -103,7 +103,7 @@ export function ViewerShow({ show }: { show: LiveShow }): ReactElement {
         title={show.title}
         actions={isWatching ? [soundAction, reportAction] : [reportAction]}
       />
-      <ShareSheet {...shareSheet} show={show} />
+      <ShowShareSheet {...shareSheet} show={show} />
       <CheckoutSheet {...checkoutSheet} itemIds={checkoutItemIds} />
       {report.sheet}
     </>

@@ -2,23 +2,21 @@ import Link from 'lucide-react-native/icons/link';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
-import { MenuSheet, type SheetState, showToast } from '../../../design-system';
-import { useServices } from '../../../services/ServicesContext';
-import type { LiveShow } from '../../../shared/api/generatedApi';
+import { MenuSheet, type SheetState, showToast } from '../../design-system';
+import { useServices } from '../../services/ServicesContext';
+import type { SharedLink } from '../../services/Sharing';
 
 function showShareFailure(): void {
   showToast("That didn't open. You can copy the link instead.");
 }
 
-export function ShareSheet({
-  show,
-  ...sheet
-}: SheetState & { show: LiveShow }): ReactElement {
+interface ShareSheetProps extends SheetState {
+  title: string;
+  link: SharedLink;
+}
+
+export function ShareSheet({ link, ...sheet }: ShareSheetProps): ReactElement {
   const { sharing, clipboard } = useServices();
-  const link = {
-    message: `Watch "${show.title}" with ${show.host.username} on Rehang`,
-    url: show.shareUrl,
-  };
 
   function copyLink(): void {
     clipboard.copyText(link.url);
@@ -28,7 +26,6 @@ export function ShareSheet({
   return (
     <MenuSheet
       {...sheet}
-      title="Share this show"
       actions={[
         {
           title: 'Send in a message',

@@ -1,0 +1,103 @@
+import { expect, test } from '@jest/globals';
+import { screen } from '@testing-library/react-native';
+import { createItem, createPage } from '../../../support/fixtures';
+import {
+  getRequestBodies,
+  mockApi,
+  navigationRef,
+  pressButton,
+  renderScreen,
+  user,
+} from '../../../support/renderApp';
+
+const ITEMS = [
+  createItem({ sellerId: '1', favouriteCount: 8 }),
+  createItem({ id: '11', sellerId: '1', title: 'Wool coat' }),
+];
+
+function renderItems({ items = ITEMS, listingsPaused = false } = {}) {
+  mockApi.onGet('/users/1/items').reply(200, createPage(items));
+  mockApi.onGet('/me/inventory').reply(200, {
+    activeCount: items.length,
+    reservedCount: 0,
+    soldCount: 0,
+    listingsPaused,
+  });
+
+  return renderScreen('MyItems');
+}
+
+async function selectCoat() {
+  await pressButton('Select');
+  await user.press(screen.getByRole('checkbox', { name: /Wool coat/ }));
+}
+
+test('a row shows its favourite count', async () => {
+  await renderItems();
+
+  expect(screen.getByLabelText('8 favourites')).toBeOnTheScreen();
+});
+
+test('an empty list has nothing to select', async () => {
+  await renderItems({ items: [] });
+
+  expect(screen.getByText('Nothing on sale')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Select' })).toBeNull();
+});
+
+test('To send opens that tab of Orders', async () => {
+  await renderItems();
+
+  await pressButton('To send');
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'Orders',
+    params: { tab: 'to_send' },
+  });
+});
+
+test('a typed price is sent for the selected items', async () => {
+  await renderItems();
+  await selectCoat();
+
+  await pressButton('Change price');
+  await pressButton('Set a price');
+  await user.paste(screen.getByLabelText('New price'), '9.50');
+  await pressButton('Save price');
+
+  expect(getRequestBodies('post', '/me/inventory/price-changes')).toEqual([
+    { itemIds: ['11'], priceMinor: 950 },
+  ]);
+});
+
+test('a refused deletion shows the reason', async () => {
+  mockApi
+    .onPost('/me/inventory/removals')
+    .reply(409, { code: 'item_locked', message: 'Someone has bought this.' });
+  await renderItems();
+  await selectCoat();
+
+  await pressButton('Delete');
+  await pressButton('Delete 1 listing');
+
+  expect(screen.getByText('Someone has bought this.')).toBeOnTheScreen();
+});
+
+test("Duplicate opens Sell with the item's details", async () => {
+  await renderItems();
+
+  await pressButton('Options for Wool coat');
+  await pressButton(/Duplicate/);
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Wool coat');
+});
+
+test('paused listings can be resumed', async () => {
+  await renderItems({ listingsPaused: true });
+
+  await pressButton("I'm back");
+
+  expect(getRequestBodies('patch', '/me/inventory')).toEqual([
+    { listingsPaused: false },
+  ]);
+});

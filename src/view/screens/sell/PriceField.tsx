@@ -1,0 +1,63 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { Text } from '../../../design-system';
+import {
+  type ListingOptions,
+  useGetPriceGuidanceQuery,
+} from '../../../shared/api/generatedApi';
+import { formatShortPrice, parsePrice } from '../../../shared/utils/price';
+import { FormTextField } from '../../elements/form/FormTextField';
+import type { ListingForm } from './listingForm';
+
+function formatRange({
+  lowMinor,
+  highMinor,
+}: {
+  lowMinor: number;
+  highMinor: number;
+}): string {
+  return [...new Set([lowMinor, highMinor])].map(formatShortPrice).join('–');
+}
+
+interface PriceFieldProps {
+  form: ListingForm;
+  limits: ListingOptions['limits'];
+}
+
+export function PriceField({
+  form: { control },
+  limits,
+}: PriceFieldProps): ReactElement {
+  const [itemType, brand] = useWatch({ control, name: ['itemType', 'brand'] });
+  const range = useGetPriceGuidanceQuery(
+    itemType ? { itemType, brand: brand ?? undefined } : skipToken,
+  ).currentData?.range;
+
+  return (
+    <FormTextField
+      control={control}
+      name="priceText"
+      rules={{ validate: text => parsePrice(String(text), limits).error }}
+      label="Price"
+      placeholder="0.00"
+      inputMode="decimal"
+      leading={<Text weight="bold">£</Text>}
+      trailing={
+        range && (
+          <Text
+            variant="caption"
+            color="textSecondary"
+            align="right"
+            style={styles.guidance}
+          >
+            Similar items sold for {formatRange(range)}
+          </Text>
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ guidance: { maxWidth: '62%' } });
