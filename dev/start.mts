@@ -30,7 +30,7 @@ function assertPortIsFree(variableName: string, port: string): Promise<void> {
 }
 
 function stopChildren(): void {
-  children.forEach(child => child.kill());
+  children.splice(0).forEach(child => child.kill());
 }
 
 /** Resolves when the process prints a line that matches `readyPattern`. Its exit stops the others. */
@@ -41,10 +41,13 @@ function startProcess(
 ): Promise<void> {
   const child = spawn(process.execPath, args, {
     cwd,
+    // Outside the terminal's process group, so that Ctrl-C reaches it once, through stopChildren.
+    detached: true,
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
       EXPO_PUBLIC_API_URL: apiUrl,
       EXPO_NO_TELEMETRY: '1',
+      EXPO_NO_TYPESCRIPT_SETUP: '1',
       EXPO_OFFLINE: '1',
       ...process.env,
       ...ports,
@@ -109,5 +112,8 @@ for (const [variableName, port] of Object.entries(ports)) {
   await assertPortIsFree(variableName, port);
 }
 
-process.on('SIGINT', stopChildren).on('SIGTERM', stopChildren);
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+  process.on(signal, stopChildren);
+}
+
 void startServers();

@@ -32,7 +32,7 @@ export function buildSymmetricPath(rightHalf: string): string {
     .slice(1);
 
   const leftHalf = commands.map(command => {
-    const pointCount = command === 'C' ? 3 : command === 'Q' ? 2 : 1;
+    const pointCount = { C: 3, Q: 2 }[command] ?? 1;
     return command + points.splice(0, pointCount).join(' ');
   });
 
