@@ -30,6 +30,17 @@ export function toOrderRecord(
   };
 }
 
+/** Mark shipped cannot be undone, so a seller who taps it early must still reach the label. */
+function isAwaitingFirstScan({
+  status,
+  trackingEvents,
+}: OrderDetailRow): boolean {
+  return (
+    status === 'label_created' ||
+    (status === 'shipped' && trackingEvents.length === 0)
+  );
+}
+
 function getOrderActions(
   row: OrderDetailRow,
   role: OrderRole,
@@ -37,7 +48,7 @@ function getOrderActions(
 ): OrderAction[] {
   const actions = getTransitionActions(row, role);
 
-  if (role === 'seller' && row.status === 'label_created') {
+  if (role === 'seller' && isAwaitingFirstScan(row)) {
     actions.unshift('open_label');
   }
 

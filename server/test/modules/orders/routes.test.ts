@@ -29,6 +29,16 @@ describe('GET /orders/:id', () => {
     },
   );
 
+  test('the label can be opened after Mark shipped, before the first scan', async () => {
+    const { order, seller } = await createOrder(server, {
+      status: 'label_created',
+    });
+
+    const { body } = await seller.post(`/orders/${order.id}/ship`);
+
+    expect(body.availableActions).toEqual(['open_label']);
+  });
+
   test('the next step states its exact deadline', async () => {
     const { order, buyer } = await createOrder(server, { status: 'delivered' });
 
