@@ -10,6 +10,7 @@ import {
   type PageQuery,
 } from '../../http/pagination.ts';
 import { createNotification } from '../notifications/service.ts';
+import { getOrderContents } from '../orders/announcements.ts';
 import { publishOrderUpdated } from '../orders/events.ts';
 import { getOrderRole, getReviewDeadline } from '../orders/permissions.ts';
 import { lockOrder, type OrderRow } from '../orders/queries.ts';
@@ -62,12 +63,18 @@ export async function createReview(
     }
 
     await updateRating(transaction, review, 1);
+
+    const { firstLine, description } = await getOrderContents(
+      transaction,
+      orderId,
+    );
     await createNotification(context, transaction, {
       userId: subjectId,
       type: 'review_received',
       title: 'You have a new review',
-      body: `Your ${role} gave you ${stars} out of 5 stars.`,
+      body: `Your ${role} gave you ${stars} out of 5 stars for ${description}.`,
       path: `/orders/${orderId}`,
+      listingPhoto: firstLine.photos[0],
       shouldEmail: false,
     });
     publishOrderUpdated(context, transaction, order);

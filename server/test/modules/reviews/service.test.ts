@@ -35,6 +35,17 @@ test("each party's review appears on the other's profile", async () => {
   expect(await listReviews(buyer)).toMatchObject([{ authorRole: 'seller' }]);
 });
 
+test("a review's notification names the item", async () => {
+  const { order, buyer, seller, item } = await createCompletedOrder();
+
+  await postReview(buyer, order, 4);
+
+  const { body } = await seller.get('/notifications');
+  expect(body.items[0].body).toBe(
+    `Your buyer gave you 4 out of 5 stars for “${item.title}”.`,
+  );
+});
+
 test('the profile has the average and the count', async () => {
   const first = await createCompletedOrder();
   const second = await createCompletedOrder({ seller: first.seller });
