@@ -1,6 +1,8 @@
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import { createPage } from '../../../support/fixtures';
 import {
+  CARD,
   createCheckout,
   createLine,
   createQuote,
@@ -14,6 +16,7 @@ import {
   pressButton,
   renderScreen,
   setOnline,
+  user,
 } from '../../../support/renderApp';
 
 const PAY_LABEL = 'Pay £16.29';
@@ -91,6 +94,22 @@ test('a retry after a refusal uses a new idempotency key', async () => {
   await pressButton(PAY_LABEL);
 
   expect(new Set(getIdempotencyKeys()).size).toBe(2);
+});
+
+test('choosing another card clears the decline', async () => {
+  const message = 'Your card was declined.';
+  const otherCard = { ...CARD, id: '5', last4: '3220' };
+  mockApi.onPost('/checkouts').reply(402, { code: 'card_declined', message });
+  mockCheckoutData();
+  mockApi.onGet('/cards').reply(200, createPage([CARD, otherCard]));
+  await renderScreen('Checkout', { itemIds: ['10'] });
+  await pressButton(PAY_LABEL);
+  await screen.findByText(message);
+
+  await pressButton(/Pay with/);
+  await user.press(screen.getByRole('radio', { name: /3220/ }));
+
+  expect(screen.queryByText(message)).toBeNull();
 });
 
 test('the key of a checkout that ended after a lost response is not repeated', async () => {

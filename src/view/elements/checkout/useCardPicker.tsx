@@ -13,7 +13,8 @@ export interface CardPicker {
   sheet: ReactElement;
 }
 
-export function useCardPicker(): CardPicker {
+/** `onChange` is called when the user chooses a card other than the current one. */
+export function useCardPicker(onChange: () => void): CardPicker {
   const dispatch = useAppDispatch();
   const { data, isLoading } = useListCardsQuery();
   const sheetState = useSheet();
@@ -21,11 +22,19 @@ export function useCardPicker(): CardPicker {
   const card =
     data?.items.find(({ id }) => id === selectedId) ?? data?.items[0];
 
+  function selectCard({ id }: Card): void {
+    dispatch(cardSelected(id));
+
+    if (id !== card?.id) {
+      onChange();
+    }
+  }
+
   const sheet = (
     <CardPickerSheet
       {...sheetState}
       selectedCardId={card?.id}
-      onSelect={({ id }) => dispatch(cardSelected(id))}
+      onSelect={selectCard}
     />
   );
 

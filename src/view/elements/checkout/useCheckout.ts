@@ -40,8 +40,8 @@ export function useCheckout(
   const [itemIds, setItemIds] = useState(initialItemIds);
   const quoteQuery = useCheckoutQuoteQuery(itemIds);
   const addressPicker = useAddressPicker('delivery');
-  const cardPicker = useCardPicker();
   const payment = usePayment(quoteQuery.currentData?.openCheckout ?? undefined);
+  const cardPicker = useCardPicker(payment.clearFailure);
 
   const refusal = getPurchaseRefusal(
     quoteQuery.error && toApiError(quoteQuery.error),

@@ -40,6 +40,8 @@ export interface Payment {
   cancel(): void;
   /** Forgets the last attempt. */
   reset(): void;
+  /** Forgets the last attempt only if it is known to have charged nothing. */
+  clearFailure(): void;
 }
 
 function isOpen(checkout: Checkout | undefined): boolean {
@@ -124,13 +126,22 @@ export function usePayment(quotedCheckout: Checkout | undefined): Payment {
   }
 
   // A checkout that turned up after a failed request supersedes that failure.
-  const error = checkout ? cancelRequest.error : startRequest.error;
+  const requestError = checkout ? cancelRequest.error : startRequest.error;
+  const error = requestError && toApiError(requestError);
+  const failureMessage = checkout?.failureMessage ?? undefined;
+
+  function clearFailure(): void {
+    if (failureMessage || error?.code === 'card_declined') {
+      dispatch(paymentRequestSettled());
+      reset();
+    }
+  }
 
   return {
     openCheckout: isOpen(checkout) ? checkout : undefined,
     orderId: checkout?.orderId ?? undefined,
-    error: error && toApiError(error),
-    failureMessage: checkout?.failureMessage ?? undefined,
+    error,
+    failureMessage,
     isStarted: checkout !== undefined || !startRequest.isUninitialized,
     isBusy:
       startRequest.isLoading ||
@@ -142,5 +153,6 @@ export function usePayment(quotedCheckout: Checkout | undefined): Payment {
     resume: () => openChallenge(checkout?.actionUrl ?? null),
     cancel: () => checkout && void cancelCheckout({ id: checkout.id }),
     reset,
+    clearFailure,
   };
 }
