@@ -8,15 +8,22 @@ declare module '../shared/realtime/frames' {
   }
 }
 
-/** Reloads what an order's change affects: the order, its claim, the wallet and the items. */
+/** Keeps orders, claims, their items and the wallet current. */
 export function useOrderSync(): void {
   const dispatch = useAppDispatch();
 
   useFrame('ready', () =>
-    dispatch(api.util.invalidateTags(['Orders', 'Wallet'])),
+    dispatch(api.util.invalidateTags(['Orders', 'Wallet', 'PayoutAccount'])),
   );
 
   useFrame('order.updated', () =>
     dispatch(api.util.invalidateTags(['Orders', 'Wallet', 'Items'])),
   );
+
+  // A payout or a change of bank details belongs to no order, and has no frame of its own.
+  useFrame('notification.new', ({ path }) => {
+    if (path === '/wallet') {
+      dispatch(api.util.invalidateTags(['Wallet', 'PayoutAccount']));
+    }
+  });
 }

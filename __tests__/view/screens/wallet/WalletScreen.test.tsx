@@ -64,12 +64,15 @@ test('Retry loads the wallet after a failure', async () => {
   expect(screen.getByLabelText('£64.00 available')).toBeOnTheScreen();
 });
 
-test('a notification refreshes the balance', async () => {
+test.each([
+  ['notification.new', { path: '/wallet', isPushEnabled: false }],
+  ['order.updated', { orderId: '7' }],
+])('the frame %s refreshes the balance', async (type, data) => {
   mockWallet();
   const { emitFrame } = await renderScreen('Wallet');
   mockWallet({ availableMinor: 7600 });
 
-  await emitFrame('notification.new', { isPushEnabled: false });
+  await emitFrame(type, data);
   await advanceTime();
 
   expect(screen.getByLabelText('£76.00 available')).toBeOnTheScreen();

@@ -1,12 +1,9 @@
 import {
-  api,
   type PayoutAccount,
   useGetPayoutAccountQuery,
   useGetWalletQuery,
   type Wallet,
 } from '../../../shared/api/generatedApi';
-import { useFrame } from '../../../shared/realtime/RealtimeProvider';
-import { useAppDispatch } from '../../../shared/redux/hooks';
 
 export type WalletSummary = Wallet & PayoutAccount;
 
@@ -17,19 +14,10 @@ interface WalletSummaryQuery {
   refetch(): Promise<unknown>;
 }
 
-/** The balances and the bank account as one query, kept current while it is mounted. */
+/** The balances and the bank account as one query. */
 export function useWalletSummary(): WalletSummaryQuery {
-  const dispatch = useAppDispatch();
   const wallet = useGetWalletQuery();
   const account = useGetPayoutAccountQuery();
-
-  function invalidateWallet(): void {
-    dispatch(api.util.invalidateTags(['Wallet', 'PayoutAccount']));
-  }
-
-  // Each sale and payout notifies the user, and a reconnected socket may have missed some.
-  useFrame('notification.new', invalidateWallet);
-  useFrame('ready', invalidateWallet);
 
   return {
     currentData: wallet.currentData &&
