@@ -46,6 +46,17 @@ export function SignedInOverlay({
   );
   useEffect(() => push.onOpen(({ path }) => openPath(path)), [push, openPath]);
 
+  // A payment's notification arrives just before its order opens, and would cover the header.
+  useEffect(
+    () =>
+      navigation.addListener('state', () => {
+        if (message && isLinkShowing(navigation, message.path)) {
+          setMessage(undefined);
+        }
+      }),
+    [navigation, message],
+  );
+
   useEffect(() => {
     if (pendingLink.url) {
       openPath(pendingLink.url);
