@@ -134,6 +134,7 @@ test('a buyer who cancels is refunded the total', async ({
   await pressButton(page, 'Cancel and refund');
 
   await expect(getStatusCard(page)).toContainText("We've refunded £16.29");
+  await expect(getStatusCard(page)).toBeInViewport({ ratio: 1 });
 });
 
 test("the seller's response to a claim appears with its photo", async ({

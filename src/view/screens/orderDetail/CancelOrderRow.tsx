@@ -9,11 +9,16 @@ import { formatPrice } from '../../../shared/utils/price';
 import { ConfirmRequestSheet } from '../../elements/ConfirmRequestSheet';
 
 function describeCancellation(order: Order): string {
+  const relisting =
+    order.items.length === 1
+      ? 'the item goes back on sale'
+      : 'the items go back on sale';
+
   if (order.role === 'buyer') {
-    return `We'll refund the whole ${formatPrice(order.totalMinor)} to your card, and it goes back on sale.`;
+    return `We'll refund the whole ${formatPrice(order.totalMinor)} to your card, and ${relisting}.`;
   }
 
-  const consequence = `We'll refund ${order.otherParty.username} in full, and it goes back on sale.`;
+  const consequence = `We'll refund ${order.otherParty.username} in full, and ${relisting}.`;
 
   return order.trackingNo === null
     ? consequence

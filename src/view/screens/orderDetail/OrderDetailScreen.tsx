@@ -1,5 +1,6 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { IconButton, SkeletonCards } from '../../../design-system';
 import { useOpenChat } from '../../../hooks/useOpenChat';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -14,11 +15,18 @@ export function OrderDetailScreen({
 }: ScreenProps<'OrderDetail'>): ReactElement {
   const query = useGetOrderQuery({ id: route.params.orderId });
   const { openOrderChat, isOpening } = useOpenChat();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const order = query.currentData;
+
+  // Cancel order is the last row, and the card that states its outcome is the first.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0 });
+  }, [order?.status]);
 
   return (
     <ScrollScreen
       title="Order"
+      scrollRef={scrollRef}
       onRefresh={query.refetch}
       actions={
         order && (
