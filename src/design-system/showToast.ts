@@ -17,6 +17,9 @@ export function showToast(message: string): void {
     textStyle: TYPOGRAPHY.label,
     containerStyle: {
       borderRadius: RADIUS.control,
+      // The fill alone does not stand out from a card in the dark theme.
+      borderWidth: 1,
+      borderColor: DARK_COLORS.borderStrong,
       paddingHorizontal: SPACING.lg,
       paddingVertical: SPACING.md,
     },
