@@ -1,9 +1,13 @@
+import axios from 'axios';
+import { REQUEST_TIMEOUT_MS } from '../../config';
 import { deleteUserDrafts } from '../redux/draftsSlice';
 import { signedOut } from '../redux/sessionSlice';
 import type { AppThunk } from '../redux/store';
 import { runInOrder } from '../utils/runInOrder';
+import { toApiError } from './apiError';
 import {
   api,
+  type DeleteAccountApiArg,
   type NotificationPreferences,
   type NotificationTopic,
   type UpdateNotificationPreferenceApiArg,
@@ -67,27 +71,43 @@ export function setNotificationPreference(
   };
 }
 
-/** Deletes the account and this device's drafts, and signs out. */
+/**
+ * Deletes the account and this device's drafts, and signs out. Resolves with
+ * false when the session ended and the server did not confirm the deletion.
+ */
 export function deleteAccount(
   userId: string,
-  password: string,
-): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const request = api.endpoints.deleteAccount.initiate(
-      { body: { password } },
-      { track: false },
-    );
+  body: DeleteAccountApiArg['body'],
+): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { apiUrl }) => {
+    const { token } = getState().session;
+    const hasSession = (): boolean => getState().session.token === token;
+    let isDeleted = false;
 
+    // A deletion closes the socket, which can sign this device out before the
+    // response arrives. The generated endpoint would discard that response.
     try {
-      await dispatch(request).unwrap();
+      await axios.delete('/me', {
+        baseURL: apiUrl,
+        timeout: REQUEST_TIMEOUT_MS,
+        headers: { Authorization: `Bearer ${token}` },
+        data: body,
+      });
+      isDeleted = true;
     } catch (error) {
-      // A deletion closes the socket, which can sign this device out before the response arrives.
-      if (getState().session.token !== null) {
+      if (hasSession() && toApiError(error).code !== 'unauthenticated') {
         throw error;
       }
     }
 
-    dispatch(signedOut());
-    await dispatch(deleteUserDrafts(userId));
+    if (hasSession()) {
+      dispatch(signedOut());
+    }
+
+    if (isDeleted) {
+      await dispatch(deleteUserDrafts(userId));
+    }
+
+    return isDeleted;
   };
 }

@@ -72,3 +72,15 @@ test('an order that arrives while the screen is open is listed', async () => {
 
   expect(screen.getByText('Leaf print sundress')).toBeOnTheScreen();
 });
+
+test('a deletion that the server did not confirm is not announced', async () => {
+  mockPreview();
+  mockApi
+    .onDelete('/me')
+    .reply(401, { code: 'unauthenticated', message: 'Please sign in.' });
+  await renderScreen('DeleteAccount');
+
+  await confirmDeletion();
+
+  expect(screen.getByText(/^You were signed out before/)).toBeOnTheScreen();
+});

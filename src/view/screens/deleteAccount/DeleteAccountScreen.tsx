@@ -26,10 +26,14 @@ export function DeleteAccountScreen(): ReactElement {
   const sheet = useSheet();
   const form = useForm({ defaultValues: { password: '' } });
 
-  const submission = useSubmit(form, async ({ password }) => {
+  const submission = useSubmit(form, async body => {
     try {
-      await dispatch(deleteAccount(account.id, password));
-      showToast('Your account has been deleted');
+      const isDeleted = await dispatch(deleteAccount(account.id, body));
+      showToast(
+        isDeleted
+          ? 'Your account has been deleted'
+          : 'You were signed out before we could confirm the deletion. Sign in to check.',
+      );
     } catch (error) {
       if (toApiError(error).code !== 'deletion_blocked') {
         throw error;
