@@ -91,7 +91,8 @@ export async function signIn(
   }
 
   if (credentials.isSuspended) {
-    const message = "This account is suspended. We've emailed you the reason.";
+    const message =
+      "This account is suspended. We've emailed you the reason. Reply to that email to appeal, get your data or have your account deleted.";
     throw new ApiError(403, 'account_suspended', message);
   }
 

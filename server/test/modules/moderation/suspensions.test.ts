@@ -50,6 +50,20 @@ test('a suspended user is emailed the reason', async () => {
   );
 });
 
+test('a suspended user is told how to ask for their data or its deletion', async () => {
+  const user = await createUser(server);
+
+  await suspendUser(server, user);
+  await server.runJobs();
+
+  expect(server.context.mailer.outbox).toContainEqual(
+    expect.objectContaining({
+      to: user.email,
+      text: expect.stringMatching(/copy of your data.*deleted, reply/),
+    }),
+  );
+});
+
 test("a suspension takes the user's listings off sale", async () => {
   const seller = await createUser(server);
   await createItem(seller);

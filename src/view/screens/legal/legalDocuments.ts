@@ -50,7 +50,7 @@ const TERMS: LegalDocument = {
     {
       heading: 'If the rules are broken',
       paragraphs: [
-        'Anyone can report a listing, profile, review, message or show. Moderators can remove content or suspend an account, and will tell you why.',
+        'Anyone can report a listing, profile, review, message or show. Moderators can remove content or suspend an account, and will tell you why. If you disagree, reply to that email.',
       ],
     },
   ],
@@ -96,6 +96,7 @@ const PRIVACY: LegalDocument = {
       heading: 'Your rights',
       paragraphs: [
         'In Settings you can correct your details, export your data and delete your account. To object to a use of your data or ask anything else, reply to any email from Rehang.',
+        "If your account is suspended, you keep these rights. Reply to the email about your suspension to ask for a copy of your data or to have your account deleted. We'll answer within a month.",
         "You can also complain to the Information Commissioner's Office.",
       ],
     },
