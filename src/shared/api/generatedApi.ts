@@ -1456,6 +1456,17 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Moderation"],
       }),
+      endShowAsModerator: build.mutation<
+        EndShowAsModeratorApiResponse,
+        EndShowAsModeratorApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/moderation/shows/${encodeURIComponent(String(queryArg.id))}/end`,
+          method: "POST",
+          body: queryArg.reasonBody,
+        }),
+        invalidatesTags: ["Moderation", "Shows"],
+      }),
       listAuditEntries: build.query<
         ListAuditEntriesApiResponse,
         ListAuditEntriesApiArg
@@ -2383,6 +2394,11 @@ export type ListSuspensionsApiArg = {
 };
 export type LiftSuspensionApiResponse = unknown;
 export type LiftSuspensionApiArg = {
+  id: string;
+  reasonBody: ReasonBody;
+};
+export type EndShowAsModeratorApiResponse = unknown;
+export type EndShowAsModeratorApiArg = {
   id: string;
   reasonBody: ReasonBody;
 };
@@ -3485,6 +3501,7 @@ export const {
   useResolveFlagMutation,
   useListSuspensionsQuery,
   useLiftSuspensionMutation,
+  useEndShowAsModeratorMutation,
   useListAuditEntriesQuery,
   useGetDeletionPreviewQuery,
   useGetAccountDeletionPageQuery,

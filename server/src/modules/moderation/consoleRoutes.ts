@@ -11,6 +11,7 @@ import {
   QueueCountsSchema,
   SuspensionSchema,
 } from './consoleSchemas.ts';
+import { endShowAsModerator } from './decisions.ts';
 import { listOpenFlags, resolveFlag } from './flags.ts';
 import { selectQueueCounts } from './queueCounts.ts';
 import { liftSuspension, listSuspensions } from './suspensions.ts';
@@ -89,6 +90,25 @@ export function registerConsoleRoutes(app: App, context: Context): void {
     },
     async (request, reply) => {
       await liftSuspension(context, request.params.id, {
+        moderatorId: getUserId(request),
+        reason: request.body.reason,
+      });
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    '/moderation/shows/:id/end',
+    {
+      config,
+      schema: {
+        ...ACTION_ROUTE_SCHEMA,
+        tags: ['Moderation', 'Shows'],
+        operationId: 'endShowAsModerator',
+      },
+    },
+    async (request, reply) => {
+      await endShowAsModerator(context, request.params.id, {
         moderatorId: getUserId(request),
         reason: request.body.reason,
       });

@@ -6,6 +6,8 @@ import {
 import { ApiError } from '../../http/errors.ts';
 import { logModeratorAction } from '../audit/moderatorActions.ts';
 import { createNotification } from '../notifications/service.ts';
+import { assertNotEnded, requireShow } from '../shows/access.ts';
+import { lockShow, selectShow } from '../shows/queries.ts';
 import { lockUser } from '../users/queries.ts';
 import {
   type CaseRow,
@@ -13,7 +15,12 @@ import {
   selectReporterIds,
   updateCaseDecision,
 } from './caseQueries.ts';
-import { getCase, getCaseActions, getCaseRow } from './cases.ts';
+import {
+  createOwnCaseError,
+  getCase,
+  getCaseActions,
+  getCaseRow,
+} from './cases.ts';
 import type {
   CaseAction,
   CaseDecisionBody,
@@ -21,7 +28,7 @@ import type {
 } from './caseSchemas.ts';
 import { removeTarget } from './removals.ts';
 import { type Justification, suspendUser } from './suspensions.ts';
-import { TARGET_NOUNS } from './targets.ts';
+import { type Target, TARGET_NOUNS, type TargetSnapshot } from './targets.ts';
 
 function assertActionAvailable(row: CaseRow, action: CaseAction): void {
   if (row.decision) {
@@ -41,19 +48,19 @@ function assertActionAvailable(row: CaseRow, action: CaseAction): void {
   }
 }
 
-function getRemovalVerb(row: CaseRow): string {
-  return row.targetType === 'show' ? 'ended' : 'removed';
+function getRemovalVerb({ targetType }: Target): string {
+  return targetType === 'show' ? 'ended' : 'removed';
 }
 
-function logCaseAction(
+function logTargetAction(
   context: Context,
   transaction: Transaction,
-  row: CaseRow,
+  target: Target,
   entry: Justification & { action: string },
 ): Promise<void> {
   return logModeratorAction(
     transaction,
-    { ...entry, subjectType: row.targetType, subjectId: row.targetId },
+    { ...entry, subjectType: target.targetType, subjectId: target.targetId },
     context.clock.now(),
   );
 }
@@ -61,20 +68,20 @@ function logCaseAction(
 async function removeContent(
   context: Context,
   transaction: Transaction,
-  row: CaseRow,
+  content: Target & Pick<TargetSnapshot, 'authorId' | 'evidence'>,
   justification: Justification,
 ): Promise<void> {
-  const verb = getRemovalVerb(row);
-  const noun = TARGET_NOUNS[row.targetType];
-  const subject = row.evidence.title ? `“${row.evidence.title}”` : 'It';
+  const verb = getRemovalVerb(content);
+  const noun = TARGET_NOUNS[content.targetType];
+  const subject = content.evidence.title ? `“${content.evidence.title}”` : 'It';
 
-  await removeTarget(context, transaction, row);
-  await logCaseAction(context, transaction, row, {
+  await removeTarget(context, transaction, content);
+  await logTargetAction(context, transaction, content, {
     ...justification,
-    action: `${row.targetType}_${verb}`,
+    action: `${content.targetType}_${verb}`,
   });
   await createNotification(context, transaction, {
-    userId: row.authorId,
+    userId: content.authorId,
     type: 'content_removed',
     title: `We ${verb} your ${noun}`,
     body: `${subject} broke our rules. The moderator's reason: ${justification.reason}`,
@@ -136,7 +143,7 @@ export async function decideCase(
     );
 
     if (action === 'dismiss') {
-      await logCaseAction(context, transaction, row, {
+      await logTargetAction(context, transaction, row, {
         ...justification,
         action: 'report_dismissed',
       });
@@ -152,4 +159,36 @@ export async function decideCase(
   });
 
   return getCase(context, moderatorId, caseId);
+}
+
+/** Needs no report, since a moderator who reported the show could not decide its case. */
+export async function endShowAsModerator(
+  context: Context,
+  showId: string,
+  justification: Justification,
+): Promise<void> {
+  await withTransaction(context.pool, async transaction => {
+    const { hostId, title } = requireShow(
+      await selectShow(transaction, showId),
+    );
+
+    if (hostId === justification.moderatorId) {
+      throw createOwnCaseError();
+    }
+
+    // The user lock comes first, as in decideCase.
+    await lockUser(transaction, hostId);
+    assertNotEnded(requireShow(await lockShow(transaction, showId)));
+    await removeContent(
+      context,
+      transaction,
+      {
+        targetType: 'show',
+        targetId: showId,
+        authorId: hostId,
+        evidence: { title },
+      },
+      justification,
+    );
+  });
 }

@@ -174,6 +174,52 @@ test('removing a live show ends it for its viewers', async () => {
   });
 });
 
+function endShowAsModerator(moderator, show) {
+  return moderator.post(`/moderation/shows/${show.id}/end`, { reason: REASON });
+}
+
+test('a moderator ends a live show that nobody has reported', async () => {
+  const { show } = await createLiveShow(server);
+
+  await endShowAsModerator(await createModerator(server), show);
+
+  expect(await getShow(server, show.id)).toMatchObject({
+    status: 'ended',
+    endReason: 'moderator',
+  });
+});
+
+test('the host of a show that a moderator ended is told the reason', async () => {
+  const { host, show } = await createLiveShow(server);
+
+  await endShowAsModerator(await createModerator(server), show);
+
+  expect((await getLatestNotification(host)).body).toContain(REASON);
+});
+
+test('a show that two moderators end at once is logged once', async () => {
+  const { show } = await createLiveShow(server);
+  const moderators = [
+    await createModerator(server),
+    await createModerator(server),
+  ];
+
+  await Promise.all(
+    moderators.map(moderator => endShowAsModerator(moderator, show)),
+  );
+
+  expect(await listAuditEntries(moderators[0])).toMatchObject([
+    { action: 'show_ended', subjectId: show.id },
+  ]);
+});
+
+test('a moderator cannot moderate their own show', async () => {
+  const { host, show } = await createLiveShow(server);
+  await grantModeratorRole(server, host);
+
+  expect((await endShowAsModerator(host, show)).body.code).toBe('own_case');
+});
+
 test("a removed show message leaves the show's chat", async () => {
   const { host, show } = await createLiveShow(server);
   const path = `/shows/${show.id}/messages`;

@@ -78,7 +78,7 @@ function ReasonSheet({
               key={label}
               label={label}
               variant="tinted"
- icon={PenLine}
+              icon={PenLine}
               onPress={() =>
                 form.setValue('reason', reason, { shouldValidate: true })
               }

@@ -66,7 +66,14 @@ export function EvidenceView({
       {photos.length > 0 && <EvidencePhotos photos={photos} />}
       {title !== undefined && (
         <Row align="flex-start" justify="space-between" gap="md">
-          <Column isFlexible><Text weight="bold">{title}</Text>{brand !== undefined && <Text variant="detail" color="textSecondary">{brand}</Text>}</Column>
+          <Column isFlexible>
+            <Text weight="bold">{title}</Text>
+            {brand !== undefined && (
+              <Text variant="detail" color="textSecondary">
+                {brand}
+              </Text>
+            )}
+          </Column>
           {priceMinor !== undefined && (
             <Text weight="bold" style={styles.price}>
               {formatPrice(priceMinor)}
