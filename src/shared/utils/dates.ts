@@ -32,8 +32,3 @@ export function formatRecentTime(timestamp: string, now = new Date()): string {
     ? formatTime(timestamp)
     : formatDay(timestamp, now);
 }
-
-/** "Thursday 14 Jan at 14:20" */
-export function formatDeadline(timestamp: string): string {
-  return format(timestamp, "EEEE d MMM 'at' HH:mm");
-}
