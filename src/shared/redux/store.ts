@@ -15,6 +15,7 @@ import { checkoutSlice } from './checkoutSlice';
 import { draftsSlice } from './draftsSlice';
 import { feedCacheSlice } from './feedCacheSlice';
 import { listingOptionsSlice } from './listingOptionsSlice';
+import { createNotificationPromptMiddleware } from './notificationPrompt';
 import { outboxSlice } from './outboxSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { searchSlice } from './searchSlice';
@@ -63,6 +64,7 @@ export function createStore(
       }).concat(
         api.middleware,
         createSessionMiddleware(environment.services.tokenStorage),
+        createNotificationPromptMiddleware(environment.services.permissions),
       ),
     enhancers: getDefaultEnhancers =>
       // Outermost, so that the middleware sees its rehydration action.
