@@ -18,6 +18,8 @@ export interface BroadcasterProps {
   onConnectionChange(isConnected: boolean): void;
   /** The camera or microphone could not be used. */
   onCaptureError(): void;
+  /** The camera for `facingMode` could not be used. The previous one is still open. */
+  onFacingModeError(activeFacingMode: FacingMode): void;
   style?: StyleProp<ViewStyle>;
 }
 

@@ -19,6 +19,7 @@ const props = {
   target: undefined,
   onConnectionChange: jest.fn(),
   onCaptureError: jest.fn(),
+  onFacingModeError: jest.fn(),
 };
 
 function mockCapture() {
@@ -94,6 +95,21 @@ test('flipping switches the camera of the open track', async () => {
     expect.objectContaining({ facingMode: 'environment' }),
   );
   expect(mediaDevices.getUserMedia).toHaveBeenCalledTimes(1);
+});
+
+test('a failed flip reports the camera that is still open', async () => {
+  const { videoTrack } = mockCapture();
+  videoTrack.applyConstraints.mockRejectedValue(
+    new Error('OverconstrainedError'),
+  );
+  await renderBroadcaster();
+
+  await act(async () =>
+    screen.rerender(<Broadcaster {...props} facingMode="environment" />),
+  );
+
+  expect(props.onFacingModeError.mock.calls).toEqual([['user']]);
+  expect(props.onCaptureError).not.toHaveBeenCalled();
 });
 
 test('a camera that opens after unmounting is released', async () => {

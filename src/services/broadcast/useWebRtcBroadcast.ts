@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { BroadcasterProps, FacingMode } from '../Broadcaster';
 import { type PeerConnection, publishOverWhip } from './whipClient';
 
@@ -34,7 +34,9 @@ export function useWebRtcBroadcast<Stream extends CaptureStream>(
   const { url, streamKey } = target ?? {};
   const [stream, setStream] = useState<Stream>();
   const [initialFacingMode] = useState(facingMode);
+  const activeFacingModeRef = useRef(facingMode);
   const reportCaptureError = useEffectEvent(() => props.onCaptureError());
+  const reportFacingModeError = useEffectEvent(props.onFacingModeError);
   const reportConnection = useEffectEvent(props.onConnectionChange);
 
   useEffect(() => {
@@ -64,10 +66,16 @@ export function useWebRtcBroadcast<Stream extends CaptureStream>(
   }, [stream, isMuted]);
 
   useEffect(() => {
-    stream
-      ?.getVideoTracks()[0]
-      ?.applyConstraints({ ...VIDEO_FORMAT, facingMode })
-      .catch(() => reportCaptureError());
+    const track = stream?.getVideoTracks()[0];
+    const previousFacingMode = activeFacingModeRef.current;
+
+    if (track && facingMode !== previousFacingMode) {
+      activeFacingModeRef.current = facingMode;
+      track.applyConstraints({ ...VIDEO_FORMAT, facingMode }).catch(() => {
+        activeFacingModeRef.current = previousFacingMode;
+        reportFacingModeError(previousFacingMode);
+      });
+    }
   }, [stream, facingMode]);
 
   useEffect(() => {

@@ -84,6 +84,31 @@ test.each([
   expect(getLastProps(Broadcaster)).toMatchObject(expectedProps);
 });
 
+test('a failed flip returns to the open camera and keeps broadcasting', async () => {
+  const Broadcaster = await renderBroadcast();
+  await pressButton('Flip camera');
+
+  await fireProp(Broadcaster, 'onFacingModeError', 'user');
+
+  expect(getLastProps(Broadcaster)).toMatchObject({
+    facingMode: 'user',
+    target,
+  });
+});
+
+test('a scheduled show can be cancelled without the camera', async () => {
+  const { permissions } = createFakeServices('token');
+  permissions.requestPermission.mockResolvedValue('denied');
+  await renderOwnShow(
+    { status: 'scheduled', scheduledAt: '2027-01-11T19:00:00.000Z' },
+    { services: { permissions } },
+  );
+
+  await pressButton('Cancel this show');
+
+  expect(screen.getByText('Cancel this show?')).toBeTruthy();
+});
+
 test('a lost connection shows Reconnecting…', async () => {
   const Broadcaster = await renderBroadcast();
 

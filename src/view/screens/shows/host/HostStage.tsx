@@ -13,6 +13,7 @@ import {
   Column,
   IconButton,
   Row,
+  showToast,
   Tag,
   Text,
   useSheet,
@@ -27,6 +28,7 @@ import { PinnedItems } from '../stage/PinnedItems';
 import { Stage } from '../stage/Stage';
 import { StageNotice } from '../stage/StageNotice';
 import { CaptureFailureCard } from './CaptureFailureCard';
+import { EndShowButton } from './EndShowButton';
 import { EndShowSheet } from './EndShowSheet';
 import { ModeratedChat } from './ModeratedChat';
 import { PinSheet } from './PinSheet';
@@ -63,6 +65,11 @@ export function HostStage({ show }: { show: LiveShow }): ReactElement {
   // Deactivation fails when Android has already destroyed the activity.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   usePreventRemove(isBroadcasting, endSheet.open);
+
+  function revertFacingMode(activeFacingMode: FacingMode): void {
+    setFacingMode(activeFacingMode);
+    showToast("We couldn't switch cameras.");
+  }
 
   const header = (
     <Row gap="sm" justify="space-between">
@@ -128,10 +135,13 @@ export function HostStage({ show }: { show: LiveShow }): ReactElement {
   function renderFooter(): ReactElement {
     if (access.state !== 'granted' && access.state !== 'checking') {
       return (
-        <CaptureFailureCard
-          failure={access.state}
-          onRetry={access.requestAccess}
-        />
+        <>
+          <CaptureFailureCard
+            failure={access.state}
+            onRetry={access.requestAccess}
+          />
+          <EndShowButton show={show} onPress={endSheet.open} />
+        </>
       );
     }
 
@@ -150,11 +160,8 @@ export function HostStage({ show }: { show: LiveShow }): ReactElement {
           <ShowHeading show={show} />
           {controls}
         </Row>
-        <StartControls
-          show={show}
-          onStarted={broadcast.start}
-          onEnd={endSheet.open}
-        />
+        <StartControls show={show} onStarted={broadcast.start} />
+        <EndShowButton show={show} onPress={endSheet.open} />
       </>
     );
   }
@@ -172,6 +179,7 @@ export function HostStage({ show }: { show: LiveShow }): ReactElement {
               target={broadcast.target}
               onConnectionChange={broadcast.handleConnectionChange}
               onCaptureError={access.reportUnavailable}
+              onFacingModeError={revertFacingMode}
               style={StyleSheet.absoluteFill}
             />
           )

@@ -12,13 +12,11 @@ import {
 interface StartControlsProps {
   show: LiveShow;
   onStarted(): void;
-  onEnd(): void;
 }
 
 export function StartControls({
   show,
   onStarted,
-  onEnd,
 }: StartControlsProps): ReactElement {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
@@ -56,13 +54,6 @@ export function StartControls({
         isLoading={isLoading}
         onPress={isLive ? onStarted : startBroadcast}
       />
-      {(isLive || show.scheduledAt !== null) && (
-        <Button
-          label={isLive ? 'End this show' : 'Cancel this show'}
-          variant="hero"
-          onPress={onEnd}
-        />
-      )}
     </>
   );
 }
