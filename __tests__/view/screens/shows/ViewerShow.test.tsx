@@ -1,10 +1,12 @@
 import { expect, jest, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { useImperativeHandle } from 'react';
-import { createItem } from '../../../support/fixtures';
+import { createAccount, createItem } from '../../../support/fixtures';
 import {
   advanceTime,
+  getRequestBodies,
   mockApi,
+  navigationRef,
   pressButton,
   renderScreen,
   setOnline,
@@ -100,6 +102,16 @@ test('picture-in-picture hides the overlay', async () => {
   expect(screen.queryByRole('button', { name: 'Leave show' })).toBeNull();
 });
 
+test('a screen that opens during picture-in-picture leaves the player mounted', async () => {
+  const { VideoPlayer } = await renderPlayingShow();
+  await fireProp(VideoPlayer, 'onPictureInPictureChange', true);
+
+  await act(async () => navigationRef.navigate('Help'));
+  await advanceTime();
+
+  expect(getLastProps(VideoPlayer).ref.current).not.toBeNull();
+});
+
 test("Sold replaces a sold item's Buy button", async () => {
   const { emitFrame } = await renderPlayingShow();
 
@@ -144,6 +156,42 @@ test('a removed viewer is told so', async () => {
   await advanceTime();
 
   expect(screen.getByText("You can't join this show")).toBeTruthy();
+});
+
+function renderAsModerator(fields = {}) {
+  mockShow(fields);
+  return renderScreen(
+    'Show',
+    { showId: '7' },
+    { account: createAccount({ role: 'moderator' }) },
+  );
+}
+
+test('a moderator whom the host has blocked sees the video', async () => {
+  const { services } = await renderAsModerator({ isViewerExcluded: true });
+
+  expect(services.VideoPlayer).toHaveBeenCalled();
+});
+
+test('a moderator ends the show with a reason', async () => {
+  await renderAsModerator();
+
+  await pressButton('More');
+  await pressButton('End show');
+  await user.paste(screen.getByLabelText(/^Reason/), 'These are fakes.');
+  await pressButton('End show now');
+
+  expect(getRequestBodies('post', '/moderation/shows/7/end')).toEqual([
+    { reason: 'These are fakes.' },
+  ]);
+});
+
+test('a viewer is not offered End show', async () => {
+  await renderPlayingShow();
+
+  await pressButton('More');
+
+  expect(screen.queryByRole('button', { name: 'End show' })).toBeNull();
 });
 
 test('the end of the show replaces the video', async () => {

@@ -21,9 +21,11 @@ const RULES: Partial<Record<ReportReason, string>> = {
   underage: 'You must be 13 to use Rehang, and 18 to host a show.',
 };
 
-function getRuleTemplates({ reports }: ReportCase): Record<string, string> {
+export function getRuleTemplates(
+  reasons: ReportReason[],
+): Record<string, string> {
   return Object.fromEntries(
-    reports.flatMap(({ reason }) => {
+    reasons.flatMap(reason => {
       const rule = RULES[reason];
       return rule ? [[REPORT_REASON_LABELS[reason], rule]] : [];
     }),
@@ -41,7 +43,7 @@ export function getDecisionPrompts(
   const sanction = {
     isDestructive: true,
     isShownToMember: true,
-    templates: getRuleTemplates(reportCase),
+    templates: getRuleTemplates(reportCase.reports.map(({ reason }) => reason)),
   };
 
   return {

@@ -32,7 +32,7 @@ function MessageRow({
   const { username, avatarUrl } = message.sender;
 
   return (
-    <Row gap="sm" style={styles.row}>
+    <Row gap="sm" align="flex-start" style={styles.row}>
       <Avatar name={username} imageUrl={avatarUrl} size={28} />
       <Column isFlexible>
         <Text

@@ -10,10 +10,12 @@ import {
   Text,
   useSheet,
 } from '../../../../design-system';
+import { useAccount } from '../../../../hooks/useAccount';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
 import type { Item, LiveShow } from '../../../../shared/api/generatedApi';
 import { CheckoutSheet } from '../../../elements/checkout/CheckoutSheet';
 import { useReportSheet } from '../../../elements/useReportSheet';
+import { useEndShowAction } from '../../moderation/useEndShowAction';
 import { ShowShareSheet } from '../ShowShareSheet';
 import { ShowItemRow } from '../ShowItemRow';
 import { ShowOverview } from './ShowOverview';
@@ -27,10 +29,14 @@ export function ViewerShow({ show }: { show: LiveShow }): ReactElement {
   const menuSheet = useSheet();
   const checkoutSheet = useSheet();
   const report = useReportSheet();
+  const endShow = useEndShowAction(show);
+  const isModerator = useAccount().role === 'moderator';
   const [checkoutItemIds, setCheckoutItemIds] = useState<string[]>([]);
   const [isMuted, setIsMuted] = useState(false);
   const [isInPictureInPicture, setIsInPictureInPicture] = useState(false);
-  const isWatching = show.status === 'live' && !show.isViewerExcluded;
+  // A host cannot hide the video from a moderator by blocking them.
+  const isWatching =
+    show.status === 'live' && (isModerator || !show.isViewerExcluded);
 
   function openCheckout(item: Item): void {
     setCheckoutItemIds([item.id]);
@@ -101,11 +107,16 @@ export function ViewerShow({ show }: { show: LiveShow }): ReactElement {
       <MenuSheet
         {...menuSheet}
         title={show.title}
-        actions={isWatching ? [soundAction, reportAction] : [reportAction]}
+        actions={[
+          ...(isWatching ? [soundAction] : []),
+          reportAction,
+          ...(isModerator && show.status !== 'ended' ? [endShow.action] : []),
+        ]}
       />
       <ShowShareSheet {...shareSheet} show={show} />
       <CheckoutSheet {...checkoutSheet} itemIds={checkoutItemIds} />
       {report.sheet}
+      {endShow.sheet}
     </>
   );
 }

@@ -70,7 +70,7 @@ export function ViewerStage({
             size="card"
             style={styles.poster}
           />
-          {isFocused && (
+          {(isFocused || isInPictureInPicture) && (
             <VideoPlayer
               ref={playerRef}
               url={show.playbackUrl}
