@@ -7,7 +7,7 @@ const viteOptions = '--config dev/vite.config.mts --logLevel error';
 
 export default defineConfig({
   testDir: 'e2e',
-  testIgnore: '**/e2e/live/**',
+  testIgnore: ['**/e2e/live/**', '**/e2e/screenshots/**'],
   timeout: 90_000,
   expect: { timeout: 15_000 },
   workers: 2,
