@@ -137,8 +137,8 @@ async function evaluateMetric(metric: Metric, split: string): Promise<void> {
 await encoder.start();
 // --show-failures skips the held-out examples, so that nobody tunes on them.
 for (const split of options['show-failures']
-  ? ['tuning', 'independent']
-  : ['tuning', 'independent', 'held-out']) {
+  ? ['tuning']
+  : ['tuning', 'held-out/random', 'held-out/independent']) {
   for (const metric of METRICS.filter(({ fileName }) =>
     existsSync(getExamplesUrl(split, fileName)),
   )) {

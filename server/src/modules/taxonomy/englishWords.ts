@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import informalWords from './data/informalWords.json' with { type: 'json' };
 import properNouns from './data/properNouns.json' with { type: 'json' };
 import { removePluralEnding } from './tokens.ts';
 
@@ -20,6 +21,7 @@ function loadWords(levels: number[]): Set<string> {
 
 const COMMON_WORDS = loadWords([10, 20]);
 const UNCOMMON_WORDS = loadWords([35, 40, 50, 55, 60]);
+const INFORMAL_WORDS = new Set(informalWords);
 const PROPER_NOUNS = new Set(properNouns);
 
 /** True for about 12,000 frequent words, and for well-known dates and places. */
@@ -29,6 +31,11 @@ export function isCommonWord(word: string): boolean {
     PROPER_NOUNS.has(word) ||
     PROPER_NOUNS.has(removePluralEnding(word))
   );
+}
+
+/** True for slang, chat abbreviations and contractions without their apostrophe. */
+export function isInformalWord(word: string): boolean {
+  return INFORMAL_WORDS.has(word);
 }
 
 export function isEnglishWord(word: string): boolean {

@@ -1,8 +1,9 @@
+import { isCommonWord, isInformalWord } from './englishWords.ts';
 import { getSizeKey } from './keys.ts';
 import type { Mention } from './mentions.ts';
 import { isProduct } from './products.ts';
 import { MIN_EU_SHOE_SIZE } from './sizeExpressions.ts';
-import type { Token } from './tokens.ts';
+import { createWordSet, type Token } from './tokens.ts';
 import type { Category } from './vocabulary.ts';
 
 export interface ImplicitSize {
@@ -11,12 +12,18 @@ export interface ImplicitSize {
   index: number;
 }
 
-const LETTER_SIZE_PATTERN = /^(?:[2-6]xl?|x{0,4}[sl]|m|small|medium|large)$/;
+const LETTER_SIZE_PATTERN =
+  /^(?:[2-6]xl?|x{0,4}[sl]|m|small|med|medium|large)$/;
 const SIZE_PREFIXES = new Set(['a', 'an', 'in', 'or', 'to', 'im', 'am']);
-const SIZE_FOLLOWERS = new Set(
-  'or and to in for from with but not that please pls thanks only ideally nwt bnwt'.split(
-    ' ',
-  ),
+const SIZE_FOLLOWERS = createWordSet(
+  `or and to in for from with without but no not nothing that if as because i any anything
+   please pls thanks cheers only ideally preferably maybe cheap tall short regular nwt bnwt`,
+);
+// After these words a number is a date, a time, an age or a count.
+const NON_SIZE_PREFIXES = createWordSet(
+  `at on by of for the is its are about around than until till after before and with x
+   hes shes turning turned turns year number no week day all these those
+   january february march april may june july august september october november december`,
 );
 
 function isPlausibleNumber(
@@ -46,6 +53,7 @@ function endsExpression(
     nextToken === undefined ||
     nextToken.startsClause ||
     SIZE_FOLLOWERS.has(nextToken.word) ||
+    isInformalWord(nextToken.word) ||
     /^[\d_]+$/.test(nextToken.word) ||
     LETTER_SIZE_PATTERN.test(nextToken.word) ||
     mentions.some(
@@ -59,6 +67,7 @@ function followsLabel(
   mentions: Mention[],
   index: number,
   size: number,
+  category: Category | undefined,
 ): boolean {
   const previousMention = mentions.find(mention => mention.end === index);
   if (!previousMention) {
@@ -68,9 +77,31 @@ function followsLabel(
     return true;
   }
 
-  return previousMention.kind === 'brand'
-    ? mentions.some(mention => isProduct(mention) && mention.start < index)
-    : previousMention.relation !== 'hint';
+  if (previousMention.kind !== 'brand') {
+    return previousMention.relation !== 'hint';
+  }
+
+  // Of the shoe brands, only Jordan numbers its models as shoes are sized.
+  return (
+    (category === 'shoes' && previousMention.value !== 'jordan') ||
+    mentions.some(mention => isProduct(mention) && mention.start < index)
+  );
+}
+
+/** True for the number in "shirt for work 12", but not in "dress for June 12". */
+function followsDescription(
+  tokens: Token[],
+  mentions: Mention[],
+  index: number,
+): boolean {
+  const previousWord = tokens[index - 1]?.word ?? '';
+
+  return (
+    mentions.some(mention => isProduct(mention) && mention.end < index) &&
+    !mentions.some(mention => mention.end === index) &&
+    (isCommonWord(previousWord) || isInformalWord(previousWord)) &&
+    !NON_SIZE_PREFIXES.has(previousWord)
+  );
 }
 
 /** Finds sizes that only their position identifies: "trainers 5.5", "jumper, medium". */
@@ -97,7 +128,8 @@ export function findImplicitSizes(
       (startsClause ||
         SIZE_PREFIXES.has(previousWord) ||
         sizes.at(-1)?.index === index - 1 ||
-        followsLabel(mentions, index, Number(source)));
+        followsLabel(mentions, index, Number(source), category) ||
+        followsDescription(tokens, mentions, index));
 
     const isUnambiguous = isLetterSize && word.includes('x');
     if (

@@ -16,7 +16,7 @@ interface MatchContext {
   matches: PhraseMatch[];
 }
 
-const BRAND_PREFIXES = new Set(['from', 'by', 'brand']);
+export const BRAND_PREFIXES = new Set(['from', 'by', 'brand']);
 const COMMON_WORD_PREFIXES = new Set([
   'the',
   'my',

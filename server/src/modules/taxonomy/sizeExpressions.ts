@@ -9,11 +9,11 @@ export interface SizeExtraction {
 
 const NUMBER = String.raw`\d{1,2}(?:\.5|½| 1/2)?(?![\d%]|\.\d|\s*(?:quid|pounds?|gbp|£(?!\s*\d)))`;
 const LETTERS = String.raw`(?:[2-6]xl?|x{0,4}[sl]|m|(?:extra[ -]|x{1,2}[ -]?)?(?:small|large)|medium|med)(?![\w'’&])`;
-const VALUE = `(?:${LETTERS}|${NUMBER})`;
-const SEPARATOR = String.raw`(?:\s*(?:/|or(?: an?)?|to|and|,(?=\s*${VALUE}\s*(?:,|or\b)))\s*|[-–])`;
-const LIST = String.raw`${VALUE}(?:${SEPARATOR}(?:(?:size|uk) ?)?${VALUE})*`;
+export const SIZE_VALUE = `(?:${LETTERS}|${NUMBER})`;
+const SEPARATOR = String.raw`(?:\s*(?:/|or(?: an?)?|to|and|,(?=\s*${SIZE_VALUE}\s*(?:,|or\b)))\s*|[-–])`;
+const LIST = String.raw`${SIZE_VALUE}(?:${SEPARATOR}(?:(?:size|uk) ?)?${SIZE_VALUE})*`;
 const SIZE_WORD = String.raw`(?:sizes?|sized|sz)[\s:.]*(?:is |an? )?`;
-const LEG_LENGTH = String.raw`(?:[\s/,x]*(?:(?:l|leg) ?[23]\d|[23]\d ?(?:l|leg))\b)?`;
+const LEG_LENGTH = String.raw`(?:[\s/,x]*(?:(?:l|(?:inside )?leg) ?[23]\d|[23]\d"? ?(?:l|(?:inside )?leg))\b)?`;
 const AGE = String.raw`\d{1,2}(?: ?[-–/] ?\d{1,2})?`;
 
 function createPattern(source: string): RegExp {
@@ -22,7 +22,7 @@ function createPattern(source: string): RegExp {
 
 /** Expands "10-14" to 10, 12 and 14, and "5 to 6" to 5, 5.5 and 6. */
 function parseSizeList(list: string): string[] {
-  const keys = [...list.matchAll(createPattern(VALUE))].map(([value]) =>
+  const keys = [...list.matchAll(createPattern(SIZE_VALUE))].map(([value]) =>
     getSizeKey(value),
   );
   const [minimum = NaN, maximum = NaN] = keys.map(Number);
@@ -45,7 +45,7 @@ function parseSizeList(list: string): string[] {
 const SIZE_RULES: [RegExp, (value: string) => string[]][] = [
   [
     createPattern(
-      String.raw`(?:${SIZE_WORD})?(?:w|waist(?: size)?) ?([2-5]\d)(?!\d)"?${LEG_LENGTH}`,
+      String.raw`(?:${SIZE_WORD})?(?:w|waist(?: size)?) ?([2-5]\d)(?!\d|"? ?(?:inside )?leg\b(?! ?[23]\d))"?${LEG_LENGTH}`,
     ),
     waist => [`W${waist}`],
   ],
@@ -72,6 +72,11 @@ const SIZE_RULES: [RegExp, (value: string) => string[]][] = [
       String.raw`(?:${SIZE_WORD})?([2-4]\d(?:aa|dd|ff|gg|[a-h])|[2-5]t)\b`,
     ),
     braOrToddlerSize => [getSizeKey(braOrToddlerSize)],
+  ],
+  // The letter is the regular length: "14R", "32R".
+  [
+    createPattern(String.raw`(?:${SIZE_WORD})?(\d{1,2})(?:r| ?reg)\b`),
+    size => [size],
   ],
   [
     createPattern(String.raw`(one[ -]size)(?: fits \w+)?\b`),

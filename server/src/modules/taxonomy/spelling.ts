@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { isEnglishWord } from './englishWords.ts';
+import { isEnglishWord, isInformalWord } from './englishWords.ts';
 import { PHRASES } from './phrases.ts';
 import { getStem, getWords, tokenizeText } from './tokens.ts';
 
@@ -24,14 +24,6 @@ const VOCABULARY_WORDS = new Set([
   ],
 ]);
 const VOCABULARY_STEMS = new Set([...VOCABULARY_WORDS].map(getStem));
-
-// Contractions lose their apostrophe in a token, and the word list has no slang.
-const INFORMAL_WORDS = new Set(
-  `isnt arent dont doesnt didnt wont cant wasnt thats whats theres youre shes
-   bnwt bnwot bnib nwot vguc wanna gonna kinda sorta quid comfy merch`.split(
-    /\s+/,
-  ),
-);
 
 function isTransposition(word: string, candidate: string): boolean {
   const index = [...word].findIndex(
@@ -74,7 +66,7 @@ function findCorrection(word: string): string | undefined {
     word.length >= MIN_WORD_LENGTH &&
     /^[a-z]+$/.test(word) &&
     !VOCABULARY_STEMS.has(getStem(word)) &&
-    !INFORMAL_WORDS.has(word) &&
+    !isInformalWord(word) &&
     !isEnglishWord(word);
   if (!isCorrectable) {
     return undefined;

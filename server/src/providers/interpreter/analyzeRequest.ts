@@ -20,6 +20,8 @@ export interface RequestAnalysis {
 }
 
 const ALTERNATIVE_WORDS = new Set(['or', 'and', 'maybe', 'plus', 'also']);
+const REPLACEMENT_PATTERN =
+  /\b(?:need|want|after)\b.*\b(?:ones?|another|new pair|replacement)\b(?!.*\b(?:with|match)\b)|\breplace\b/;
 
 /** True for the second product of "a skirt or a dress" and "hats, gloves". */
 function isAlternative(
@@ -58,9 +60,16 @@ function selectProducts(
     );
 
   // "On the hunt today for a coat" names its product only after "for".
-  const itemHeads = findHeads('item');
+  // "My boots leak, need new ones" names it only as the item to replace.
+  const asksForReplacement = REPLACEMENT_PATTERN.test(
+    tokens.map(token => token.word).join(' '),
+  );
   const heads =
-    itemHeads.length > 0 ? itemHeads : findHeads('purpose').filter(isDefinite);
+    [
+      findHeads('item'),
+      findHeads('purpose').filter(isDefinite),
+      asksForReplacement ? findHeads('reference') : [],
+    ].find(roleHeads => roleHeads.length > 0) ?? [];
   const candidates = heads.some(isDefinite) ? heads.filter(isDefinite) : heads;
 
   const products = candidates.filter((head, index) => {

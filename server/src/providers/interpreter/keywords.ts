@@ -1,4 +1,7 @@
-import type { Mention } from '../../modules/taxonomy/mentions.ts';
+import {
+  BRAND_PREFIXES,
+  type Mention,
+} from '../../modules/taxonomy/mentions.ts';
 import { isSubtype } from '../../modules/taxonomy/products.ts';
 import {
   createWordSet,
@@ -9,6 +12,7 @@ import type { RequestAnalysis } from './analyzeRequest.ts';
 import { isContentWord, isSpecificNoun, isUnknownWord } from './wordClasses.ts';
 
 const FUNCTION_WORDS = createWordSet('a and of over the');
+const LOCATION_PREPOSITIONS = createWordSet('to in at');
 
 function findMentionAt(
   { mentions }: RequestAnalysis,
@@ -94,10 +98,27 @@ function getMentionKeywords(
     : [];
 }
 
-function findUnmatchedContent(analysis: RequestAnalysis): Token[] {
-  return analysis.tokens.filter(
-    (token, index) =>
-      isContentWord(token.word) && !findMentionAt(analysis, index),
+/** Slang and typos resemble unlisted names, so only its context marks an unknown word as one. */
+function isName(
+  analysis: RequestAnalysis,
+  token: Token,
+  index: number,
+): boolean {
+  const { tokens, mentions } = analysis;
+  const previousWord = tokens[index - 1]?.word ?? '';
+
+  const isWholeRequest =
+    mentions.length === 0 &&
+    tokens.every(other => !isContentWord(other.word) || isUnknownWord(other)) &&
+    !LOCATION_PREPOSITIONS.has(previousWord);
+  const isCapitalized =
+    index > 0 && !token.startsClause && /^\p{Lu}\p{Ll}/u.test(token.source);
+  const followsBrand = findMentionAt(analysis, index - 1)?.kind === 'brand';
+
+  return (
+    isWholeRequest ||
+    BRAND_PREFIXES.has(previousWord) ||
+    ((isCapitalized || followsBrand) && modifiesProduct(analysis, index))
   );
 }
 
@@ -107,9 +128,6 @@ export function getKeywords(
   sizeIndexes: number[],
 ): string[] {
   const { tokens, roles, products } = analysis;
-  // Among everyday words and with no product, an unknown word is likely a place or an event.
-  const acceptsUnknownWords =
-    products.length > 0 || findUnmatchedContent(analysis).every(isUnknownWord);
 
   const keywords = tokens.flatMap((token, index) => {
     const mention = findMentionAt(analysis, index);
@@ -122,12 +140,9 @@ export function getKeywords(
       return [];
     }
 
-    const previousWord = tokens[index - 1]?.word ?? '';
     const isKeyword =
       isModelNumber(analysis, token, index) ||
-      (acceptsUnknownWords &&
-        isUnknownWord(token) &&
-        !['to', 'in', 'at'].includes(previousWord)) ||
+      (isUnknownWord(token) && isName(analysis, token, index)) ||
       (isSpecificNoun(token) && modifiesProduct(analysis, index));
     return isKeyword ? [token.word] : [];
   });

@@ -39,6 +39,8 @@ export function replaceNumberWords(text: string): string {
   return text
     .replace(/\b(?:a )?fiver\b/gi, '£5')
     .replace(/\b(?:a )?tenner\b/gi, '£10')
+    .replace(/\ba ton\b(?! of)/gi, '£100')
+    .replace(/\ba score\b(?! of)/gi, '£20')
     .replace(/\ba grand\b(?! \w)/gi, '£1000')
     .replace(/\ba (?:pound|quid)\b/gi, '£1')
     .replace(/\ba couple (?:of )?hundred\b/gi, '200')

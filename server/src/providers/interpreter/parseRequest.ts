@@ -10,13 +10,17 @@ import {
   qualifySizeKey,
 } from '../../modules/taxonomy/sizeExpressions.ts';
 import { correctSpelling } from '../../modules/taxonomy/spelling.ts';
-import { getItemTypeLineage } from '../../modules/taxonomy/vocabulary.ts';
+import {
+  getItemTypeLineage,
+  type Category,
+} from '../../modules/taxonomy/vocabulary.ts';
 import { analyzeRequest, type RequestAnalysis } from './analyzeRequest.ts';
 import { extractConditions } from './conditions.ts';
-import { getDepartments } from './departments.ts';
+import { getChildSizeKeys, getDepartments } from './departments.ts';
 import { getKeywords, getVagueWords } from './keywords.ts';
 import { replaceNumberWords } from './numberWords.ts';
 import { extractPrices } from './prices.ts';
+import { extractSizeLimits } from './sizeLimits.ts';
 import type { TokenRole } from './TokenRole.ts';
 
 export interface ParsedRequest {
@@ -33,6 +37,9 @@ const OCCASION_STYLES = new Set([
   'sporty',
   'workwear',
 ]);
+
+// A closing "xx" is a sign-off, not part of a size.
+const SIGN_OFF_PATTERN = / x+ ?$/i;
 
 // Openings such as "what should I wear" resemble every use, so the encoder never sees them.
 const FRAMING_PATTERN =
@@ -100,6 +107,10 @@ function getExclusionFilters(analysis: RequestAnalysis): SearchFilters {
   };
 }
 
+function getSizeCategory(filters: SearchFilters): Category | undefined {
+  return filters.category?.[0] ?? classifyByBrand(filters.brand?.[0])?.category;
+}
+
 /** Drops empty filters and repeated values. */
 function compactFilters(filters: SearchFilters): SearchFilters {
   return Object.fromEntries(
@@ -130,21 +141,28 @@ function getVagueText({ tokens, roles, mentions }: RequestAnalysis): string {
 
 /** Applies the grammar and the vocabulary, the two layers that set hard filters. */
 export function parseRequest(text: string): ParsedRequest {
-  const plainText = text.replace(/[’‘]/g, "'").replace(/[^\S\n]+/g, ' ');
+  const plainText = text
+    .replace(/[’‘]/g, "'")
+    .replace(/[^\S\n]+/g, ' ')
+    .replace(SIGN_OFF_PATTERN, '');
   const normalizedText = replaceNumberWords(
     correctSpelling(plainText) ?? plainText,
   );
 
   // Sizes go first, so that "size 10 max £20" does not read "10 max" as a price.
-  const explicitSizes = extractExplicitSizes(normalizedText);
+  // Whether "10 or above" is a size depends on the product, which needs a first analysis.
+  const initialFilters = getAttributeFilters(analyzeRequest(normalizedText));
+  const sizeLimits = extractSizeLimits(normalizedText, {
+    category: getSizeCategory(initialFilters),
+    itemType: initialFilters.itemType?.[0],
+  });
+  const explicitSizes = extractExplicitSizes(sizeLimits.remainingText);
   const prices = extractPrices(explicitSizes.remainingText);
   const { conditions, remainingText } = extractConditions(prices.remainingText);
 
   const analysis = analyzeRequest(remainingText);
   const attributeFilters = getAttributeFilters(analysis);
-  const category =
-    attributeFilters.category?.[0] ??
-    classifyByBrand(attributeFilters.brand?.[0])?.category;
+  const category = getSizeCategory(attributeFilters);
 
   const implicitSizes = findImplicitSizes(
     analysis.tokens,
@@ -152,13 +170,18 @@ export function parseRequest(text: string): ParsedRequest {
     category,
   ).filter(
     ({ index }) =>
+      sizeLimits.sizeKeys.length === 0 &&
       explicitSizes.sizeKeys.length === 0 &&
       analysis.roles[index] !== 'negated',
   );
   const sizeKeys = [
     ...explicitSizes.sizeKeys,
     ...implicitSizes.map(size => size.sizeKey),
-  ];
+  ]
+    .map(sizeKey =>
+      qualifySizeKey(sizeKey, category, attributeFilters.itemType?.[0]),
+    )
+    .concat(sizeLimits.sizeKeys);
   const keywords = getKeywords(
     analysis,
     implicitSizes.map(size => size.index),
@@ -167,11 +190,10 @@ export function parseRequest(text: string): ParsedRequest {
   const filters = compactFilters({
     query: keywords.join(' '),
     ...attributeFilters,
-    size: sizeKeys.map(sizeKey =>
-      getSizeLabel(
-        qualifySizeKey(sizeKey, category, attributeFilters.itemType?.[0]),
-      ),
-    ),
+    size: (sizeKeys.length > 0
+      ? sizeKeys
+      : getChildSizeKeys(normalizedText, attributeFilters)
+    ).map(getSizeLabel),
     condition: conditions,
     ...getExclusionFilters(analysis),
     ...prices.priceRange,

@@ -25,11 +25,12 @@ const LIMIT_AMOUNT = `(?:${APPROXIMATE_AMOUNT}|${AMOUNT})`;
 
 const APPROXIMATELY = String.raw`(?:around(?: about)?(?: the)?|about|roughly|approx(?:imately|\.)?|circa|close to|near|in the region of|~)`;
 const MORE_THAN =
-  '(?:more than|over|above|higher than|dearer than|exceed(?:ing)?|beyond|past)';
-const LESS_THAN = '(?:less than|under|below|cheaper than|lower than)';
+  '(?:more th[ae]n|over|above|higher than|dearer than|exceed(?:ing)?|beyond|past)';
+const LESS_THAN =
+  '(?:less th[ae]n|under|below|cheaper th[ae]n|lower than|sub(?![ -]0)-?)';
 // "No more than" and "don't want to spend over" reverse the comparison.
-const NEGATION = String.raw`(?:no|not|nothing|never|without|(?:do|ca|wo|must|should|does|is)n'?t|cannot)(?: (?:really|want|wanna|to|be|spend|spending|pay|paying|go|going|cost|costing|afford|anything|any|much|it|looking|willing|a penny|priced))*`;
-const MAXIMUM = String.raw`(?:up ?to|at most|within|(?<!air )max(?:imum)?(?: price| budget| spend)?(?: of| is)?|budget(?:'?s| of| is)?|limit(?: of| is)?|cap(?:ped)? (?:at|of)|<=?|≤)`;
+const NEGATION = String.raw`(?:no|not|nothing|never|without|(?:do|ca|wo|must|should|does|is)n'?t|cannot)(?: (?:really|want|wanting|wanna|gonna|to|be|spend|spending|pay|paying|go|going|cost|costing|afford|anything|any|much|it|looking|willing|a penny|priced))*`;
+const MAXIMUM = String.raw`(?:up ?to|at most|within|(?<!air )max(?:imum)?(?: price| budget| spend)?(?: of| is)?|budget(?:'?s| of| is)?|limit(?: of| is)?|cap(?:ped)? (?:at|of)|(?:(?:happy|willing|prepared) to|can|could|will) (?:pay|spend|afford)|<=?|≤)`;
 const MINIMUM = String.raw`(?:at least|min(?:imum)?(?: price)?(?: of| is)?|starting (?:at|from)|upwards of|>=?|≥)`;
 const GAP = String.raw`[\s:]*(?:${APPROXIMATELY}\s?|only |just )?`;
 
@@ -99,7 +100,7 @@ const PRICE_RULES: [RegExp, (amounts: number[]) => PriceRange][] = [
   ],
   [
     createPattern(
-      String.raw`${LIMIT_AMOUNT} (?:(?:or|and|&) (?:less|under|below|cheaper)|max(?:imum)?(?! mara)|at (?:the )?most|budget)\b|(?<=\S\s+)(?:${APPROXIMATE_AMOUNT}|${MONEY}|${APPROXIMATELY} ${NUMBER}) tops\b`,
+      String.raw`${LIMIT_AMOUNT} (?:(?:or|and|&) (?:less|under|below|cheaper)|max(?:imum)?(?! mara)|at (?:the )?(?:very )?most|budget|limit|to spend)\b|(?<=\S\s+)(?:${APPROXIMATE_AMOUNT}|${MONEY}|${APPROXIMATELY} ${NUMBER}) tops\b`,
     ),
     createMaximum,
   ],

@@ -1,6 +1,7 @@
 import {
   isCommonWord,
   isEnglishWord,
+  isInformalWord,
 } from '../../modules/taxonomy/englishWords.ts';
 import { getTypoCost } from '../../modules/taxonomy/spelling.ts';
 import type { Token } from '../../modules/taxonomy/tokens.ts';
@@ -11,17 +12,18 @@ const FILLER_WORDS = new Set(fillerWords);
 const SUBJECTIVE_WORDS = new Set(subjectiveWords);
 const ADJECTIVE_PATTERN =
   /(?:y|ing|ed|ful|less|ish|ous|[ai]ble|ive|est|ier|ic|al|[ae]nt|proof|wear)$/;
-const SIZE_WORD_PATTERN = /^(?:\d?x*[sml]|small|medium|large|extra|uk)$/;
+const SIZE_WORD_PATTERN = /^(?:\d?x*[sml]|small|med|medium|large|extra|uk)$/;
 
 export function isContentWord(word: string): boolean {
   return (
     !FILLER_WORDS.has(word) &&
+    !isInformalWord(word) &&
     !SIZE_WORD_PATTERN.test(word) &&
     !/^[\d_]+$/.test(word)
   );
 }
 
-/** True for a word that is probably a name, such as an unlisted brand. */
+/** True for a word in no word list: an unlisted brand, slang or a typo. */
 export function isUnknownWord({ word, source }: Token): boolean {
   return (
     word.length > 2 &&

@@ -96,6 +96,11 @@ describe('prices', () => {
     ['boots £50ish max', undefined, 5000],
     ['coat max 50ish', undefined, 5000],
     ['jeans about 35 tops', undefined, 3500],
+    ['trainers under a ton', undefined, 10000],
+    ['shorts sub 10', undefined, 1000],
+    ['blazer, happy to pay 30', undefined, 3000],
+    ['got 30 to spend on boots', undefined, 3000],
+    ['sub zero coat', undefined, undefined],
     ['air max 90', undefined, undefined],
     ['heels under 3 inches', undefined, undefined],
   ])('%s ranges from %s to %s', (text, minimum, maximum) => {
@@ -112,9 +117,51 @@ describe('sizes', () => {
     ['size 10 max £20', ['10']],
     ['heels in a 4', ['4']],
     ['playsuit s/m', ['S', 'M']],
+    ['chinos 34 waist 32 leg', ['W34']],
+    ['trousers 32R', ['W32']],
+    ['shirt for the office 12', ['12']],
+    ['shoes 8 no heels', ['8']],
+    ['fleece mens med', ['M']],
+    ['hoodie medium xx', ['M']],
+    ['dms 5', ['5']],
+    ['coat for my 4 year old', ['4 years']],
+    ["pyjamas for my son, he's 7", ['7 years']],
+    ['trainers for my 6 year old', undefined],
+    ['dress for june 12', undefined],
+    ['jordan 5', undefined],
     ['a small bag', undefined],
   ])('%s asks for %j', (text, sizes) => {
     expect(getFilters(text).size).toEqual(sizes);
+  });
+});
+
+describe('size limits', () => {
+  test.each([
+    ['jeans 24 or above', ['24', '26', '28']],
+    ['tops size 26+', ['26', '28']],
+    ['shirt xxl and up', ['XXL', '3XL', '4XL']],
+    ['jeans w40 and up', ['W40', 'W42', 'W44']],
+    ['heels no bigger than a 3', ['2', '2.5', '3']],
+    ['dress size 6 or under', ['4', '6']],
+    ['boots 6ish', ['6']],
+    ['hoodie age 10+', ['10 years']],
+  ])('%s asks for %j', (text, sizes) => {
+    expect(getFilters(text).size).toEqual(sizes);
+  });
+
+  test('a size limit is not a price', () => {
+    expect(getFilters('jeans 10 or above').minPriceMinor).toBeUndefined();
+  });
+
+  test("a number outside the category's sizes is a price", () => {
+    expect(getFilters('bag 20 or above').minPriceMinor).toBe(2000);
+  });
+
+  test('a comparison before an amount belongs to the price', () => {
+    expect(getFilters('dress size 10 and under £20')).toMatchObject({
+      size: ['10'],
+      maxPriceMinor: 2000,
+    });
   });
 });
 
@@ -190,12 +237,31 @@ describe('context', () => {
     ]);
   });
 
+  test('"ones" asks for the item type that the buyer owns', () => {
+    expect(getFilters('I have black boots, want brown ones')).toEqual({
+      category: ['shoes'],
+      itemType: ['boots'],
+      colour: ['brown'],
+    });
+  });
+
+  test('"one" does not ask for the item that it must match', () => {
+    expect(getFilters('need one to go with my jeans')).toEqual({});
+  });
+
   test('an ordinary word after "from" is a brand', () => {
     expect(getFilters('boots from office').brand).toEqual(['Office']);
   });
 
   test('the wearer sets the department', () => {
     expect(getFilters('a belt for my husband').department).toEqual(['men']);
+  });
+
+  test.each([
+    ['a coat for my fella', 'men'],
+    ['a coat for the missus', 'women'],
+  ])('an informal wearer sets the department: %s', (text, department) => {
+    expect(getFilters(text).department).toEqual([department]);
   });
 
   test("a relative's event sets no department", () => {
@@ -220,8 +286,26 @@ describe('keywords', () => {
     expect(getFilters('lbd')).toEqual(getFilters('black dress'));
   });
 
-  test('an unlisted brand is a keyword', () => {
-    expect(getFilters('toteme coat').query).toBe('toteme');
+  test.each(['coat by rouje', 'black Rouje coat', 'rouje'])(
+    'an unknown word that its context marks as a name is a keyword: %s',
+    text => {
+      expect(getFilters(text).query).toBe('rouje');
+    },
+  );
+
+  test('an unknown word between a brand and its product is a keyword', () => {
+    expect(getFilters('nike zoomx trainers').query).toBe('zoomx');
+  });
+
+  test.each(['snazzeh blazer', 'blazer size 10 kthx', 'zara kthx'])(
+    'any other unknown word is not a keyword: %s',
+    text => {
+      expect(getFilters(text).query).toBeUndefined();
+    },
+  );
+
+  test('slang that is also an uncommon English word is not a keyword', () => {
+    expect(getFilters('bonkers shirt').query).toBeUndefined();
   });
 
   test('a misspelt brand is a brand', () => {
