@@ -73,7 +73,7 @@ test('a reduction in My items alerts the buyer who favourited the item', async (
   await pressButton(page, 'Select');
   await page.getByRole('checkbox', { name: /sundress/ }).click();
   await pressButton(page, 'Change price');
-  await pressButton(page, '50% off');
+  await page.getByRole('checkbox', { name: '50% off' }).click();
   await pressButton(page, 'Take 50% off');
 
   await expect(
@@ -110,12 +110,12 @@ test('a relisted sold item is active again', async ({
   await createOrder(seller, await createMember('jo_22'), 'completed');
   const page = await openApp(seller, '/my-items');
 
-  await pressButton(page, 'Sold 1');
+  await page.getByRole('checkbox', { name: 'Sold 1' }).click();
   await pressButton(page, /^Options for/);
   await pressButton(page, /^Relist/);
   await pressButton(page, 'Relist item');
 
-  await expect(page.getByRole('button', { name: 'Active 1' })).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: 'Active 1' })).toBeVisible();
 });
 
 test('holiday mode stops a purchase', async ({ createMember, openApp }) => {

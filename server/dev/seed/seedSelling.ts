@@ -1,6 +1,12 @@
 import type { Page } from '../../src/http/pagination.ts';
 import type { Item } from '../../src/modules/items/schemas.ts';
-import { type Member, unwrapResponse } from '../apiClient.ts';
+import {
+  type Member,
+  postPhoto,
+  signUpMember,
+  unwrapResponse,
+} from '../apiClient.ts';
+import { DEMO_PASSWORD } from './members.ts';
 import type { SeedContext } from './seedContext.ts';
 
 async function getOldestActiveItem(seller: Member): Promise<Item> {
@@ -16,31 +22,39 @@ async function getOldestActiveItem(seller: Member): Promise<Item> {
   return item;
 }
 
-/** Returns the seller's oldest item, which `buyer` has then favourited. */
-async function addFavourite(buyer: Member, seller: Member): Promise<Item> {
-  const item = await getOldestActiveItem(seller);
-  await unwrapResponse(buyer.put(`/items/${item.id}/favourite`));
+/** A member of its own, so that the other members' listings stay on sale. */
+async function seedPausedSeller(
+  { app, members }: SeedContext,
+  source: Item,
+): Promise<void> {
+  const seller = await signUpMember(app, 'isla_b', DEMO_PASSWORD);
+  const { pathname } = new URL(String(source.photoUrls[0]));
+  const photo = await unwrapResponse(seller.get<Buffer>(pathname));
+  const { url } = await unwrapResponse(postPhoto(seller, photo));
 
-  return item;
+  await unwrapResponse(seller.patch('/me/inventory', { listingsPaused: true }));
+
+  const item = await unwrapResponse(
+    seller.post<Item>('/items', { ...source, photoUrls: [url] }),
+  );
+  await unwrapResponse(members.jo_22.put(`/items/${item.id}/favourite`));
 }
 
 /** Leaves a reserved item, a price-drop alert and a favourite whose seller is away. */
-export async function seedSelling({ members }: SeedContext): Promise<void> {
-  const { maya_k: seller, jo_22: buyer, finlay: pausedSeller } = members;
+export async function seedSelling(seed: SeedContext): Promise<void> {
+  const { maya_k: seller, jo_22: buyer } = seed.members;
 
   const reservedItem = await getOldestActiveItem(seller);
   await unwrapResponse(seller.put(`/items/${reservedItem.id}/reservation`));
 
-  const reducedItem = await addFavourite(buyer, seller);
+  const { id } = await getOldestActiveItem(seller);
+  await unwrapResponse(buyer.put(`/items/${id}/favourite`));
   await unwrapResponse(
     seller.post('/me/inventory/price-changes', {
-      itemIds: [reducedItem.id],
+      itemIds: [id],
       discountPercent: 20,
     }),
   );
 
-  await addFavourite(buyer, pausedSeller);
-  await unwrapResponse(
-    pausedSeller.patch('/me/inventory', { listingsPaused: true }),
-  );
+  await seedPausedSeller(seed, reservedItem);
 }

@@ -61,7 +61,7 @@ test('a typed price is sent for the selected items', async () => {
   await selectCoat();
 
   await pressButton('Change price');
-  await pressButton('Set a price');
+  await user.press(screen.getByRole('checkbox', { name: 'Set a price' }));
   await user.paste(screen.getByLabelText('New price'), '9.50');
   await pressButton('Save price');
 

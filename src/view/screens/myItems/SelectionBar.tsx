@@ -54,7 +54,7 @@ export function SelectionBar({
           onPress={priceSheet.open}
         />
       </Row>
-      <Sheet {...priceSheet} title={`Change the price of ${listingCount}`}>
+      <Sheet {...priceSheet} title={`Reprice ${listingCount}`}>
         <PriceChangeForm itemIds={itemIds} onSuccess={onFinish} />
       </Sheet>
       <ConfirmRequestSheet

@@ -11,6 +11,9 @@ import { formatShortPrice, parsePrice } from '../../../shared/utils/price';
 import { FormTextField } from '../../elements/form/FormTextField';
 import type { ListingForm } from './listingForm';
 
+/** The word joiner stops a line from breaking inside the range. */
+const RANGE_DASH = '–\u2060';
+
 function formatRange({
   lowMinor,
   highMinor,
@@ -18,7 +21,9 @@ function formatRange({
   lowMinor: number;
   highMinor: number;
 }): string {
-  return [...new Set([lowMinor, highMinor])].map(formatShortPrice).join('–');
+  return [...new Set([lowMinor, highMinor])]
+    .map(formatShortPrice)
+    .join(RANGE_DASH);
 }
 
 interface PriceFieldProps {
