@@ -186,6 +186,7 @@ export const ROUTE_TABLE = [
   ['moderator', 'GET /moderation/cases?queue=listings'],
   ['moderator', 'GET /moderation/cases/{reportCase}'],
   ['moderator', 'POST /moderation/cases/{reportCase}/decision', { action: 'remove', reason: REASON }],
+  ['moderator', 'POST /moderation/shows/{show}/end', { reason: REASON }],
   ['moderator', 'GET /moderation/verifications'],
   ['moderator', 'POST /moderation/verifications/{verification}/decision', { outcome: 'approve', reason: REASON }],
   ['moderator', 'GET /moderation/flags'],
