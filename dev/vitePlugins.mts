@@ -11,11 +11,12 @@ export function transformWithBabel(): Plugin {
     name: 'rehang:babel',
     enforce: 'pre',
     transform: {
-      filter: { id: /\.tsx?$/ },
+      filter: { id: [/\.tsx?$/, /@gorhom\/bottom-sheet\/.*\.js$/] },
       async handler(code, filename) {
         const isExpoSource = filename.includes('/node_modules/expo');
         const hasWorklets =
-          !filename.includes('/node_modules/') &&
+          (!filename.includes('/node_modules/') ||
+            filename.includes('/@gorhom/bottom-sheet/')) &&
           /react-native-(reanimated|gesture-handler)/.test(code);
 
         if (!isExpoSource && !hasWorklets) {
