@@ -25,15 +25,18 @@ import { formatDayAndTime } from '../../../shared/utils/dates';
 import { PagedList } from '../../elements/PagedList';
 import { Thumbnail } from '../../elements/PhotoView';
 import { Screen } from '../../elements/Screen';
+import { useUnreadIds } from './useUnreadIds';
 
 function NotificationRow({
   notification,
+  isUnread,
 }: {
   notification: Notification;
+  isUnread: boolean;
 }): ReactElement {
   const styles = useStyles();
   const openPath = useContext(OpenPathContext);
-  const { photo, title, body, createdAt, isRead, path } = notification;
+  const { photo, title, body, createdAt, path } = notification;
 
   return (
     <Touchable role="link" onPress={() => openPath(path)} style={styles.row}>
@@ -43,7 +46,7 @@ function NotificationRow({
         <IconTile icon={path === '/wallet' ? Landmark : Bell} size={52} />
       )}
       <Column isFlexible style={styles.texts}>
-        <Text variant="label" weight={isRead ? 'semibold' : 'bold'}>
+        <Text variant="label" weight={isUnread ? 'bold' : 'semibold'}>
           {title}
         </Text>
         <Text variant="detail" color="textSecondary">
@@ -53,7 +56,7 @@ function NotificationRow({
           {formatDayAndTime(createdAt)}
         </Text>
       </Column>
-      {!isRead && (
+      {isUnread && (
         <View role="img" aria-label="Unread" style={styles.unreadDot} />
       )}
     </Touchable>
@@ -66,7 +69,10 @@ export function NotificationsScreen({
   const query = useNotificationsInfiniteQuery(undefined);
   const [markRead] = useMarkNotificationsReadMutation();
   const isFocused = useIsFocused();
-  const newest = query.currentData?.pages[0]?.items[0];
+  const notifications =
+    query.currentData?.pages.flatMap(page => page.items) ?? [];
+  const unreadIds = useUnreadIds(notifications);
+  const [newest] = notifications;
   const lastReadId =
     isFocused && newest && !newest.isRead ? newest.id : undefined;
 
@@ -80,7 +86,12 @@ export function NotificationsScreen({
     <Screen title="Notifications">
       <PagedList
         query={query}
-        renderItem={({ item }) => <NotificationRow notification={item} />}
+        renderItem={({ item }) => (
+          <NotificationRow
+            notification={item}
+            isUnread={unreadIds.includes(item.id)}
+          />
+        )}
         ItemSeparatorComponent={Divider}
         emptyState={
           <EmptyState
