@@ -9,9 +9,13 @@ import { type DemoData, loadDemoData } from './demoData';
 
 const IDLE_DURATION_MS = 250;
 
-/** Chromium logs each failed request, and the error and offline states fail them on purpose. */
-const NETWORK_MESSAGE_PATTERN =
-  /^(Failed to load resource|WebSocket connection to)/;
+const IGNORED_MESSAGE_PREFIXES = [
+  // Chromium logs each failed request, and the error and offline states fail them on purpose.
+  'Failed to load resource',
+  'WebSocket connection to',
+  // From the browser-only code of @gorhom/bottom-sheet.
+  'could not find scrollable ref',
+];
 
 function waitUntilDocumentIdle(page: Page) {
   return page.evaluate(
@@ -39,7 +43,9 @@ function createPhone(page: Page, demoData: DemoData) {
   page.on('console', message => {
     if (
       ['error', 'warning'].includes(message.type()) &&
-      !NETWORK_MESSAGE_PATTERN.test(message.text())
+      !IGNORED_MESSAGE_PREFIXES.some(prefix =>
+        message.text().startsWith(prefix),
+      )
     ) {
       consoleProblems.push(message.text());
     }

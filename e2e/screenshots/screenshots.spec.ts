@@ -13,6 +13,8 @@ const OUTPUT_DIRECTORY = join(__dirname, '../../screenshots');
 
 async function findSeriousViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
+    // A phone detaches the inactive tabs. The preview only hides them from screen readers.
+    .exclude('[aria-hidden="true"]')
     .options({ resultTypes: ['violations'] })
     .setLegacyMode()
     .analyze();

@@ -96,6 +96,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   regular: {
+    minWidth: 96,
     minHeight: 52,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.control,

@@ -99,6 +99,8 @@ export function Sheet({
     <BottomSheetModal
       ref={modalRef}
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       stackBehavior="push"
       keyboardBlurBehavior="restore"
       topInset={insets.top + SPACING.lg}

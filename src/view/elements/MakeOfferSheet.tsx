@@ -134,7 +134,7 @@ function OfferForm({
       />
       <SubmitButton label="Send offer" submission={submission} />
       <Text variant="caption" color="textTertiary" align="center">
-        An offer lasts 24 hours and doesn't reserve the item.
+        Offers last 24 hours and don't reserve items.
       </Text>
     </>
   );

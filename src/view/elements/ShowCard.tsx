@@ -14,6 +14,7 @@ import {
   Touchable,
 } from '../../design-system';
 import { useAccount } from '../../hooks/useAccount';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { ShowPreview } from '../../shared/api/generatedApi';
 import { formatShowTime } from '../../shared/utils/showLabels';
 import { Thumbnail } from './PhotoView';
@@ -32,6 +33,7 @@ export function ShowCard({
   const styles = useStyles();
   const navigation = useNavigation();
   const isHost = useAccount().id === show.hostId;
+  const isNarrowScreen = useIsNarrowScreen();
   const isLive = show.status === 'live';
   const Surface = isLive ? HeroCard : Card;
   const secondaryColor = isLive ? 'onHeroSecondary' : 'textSecondary';
@@ -67,7 +69,7 @@ export function ShowCard({
             {isHost ? 'Your show' : `with ${show.host.username}`}
           </Text>
         </Column>
-        {isLive && (
+        {isLive && !isNarrowScreen && (
           <View style={styles.action}>
             <Text variant="label" color="onAccent">
               {isHost ? 'Open' : 'Watch'}

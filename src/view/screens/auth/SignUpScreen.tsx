@@ -59,8 +59,8 @@ export function SignUpScreen({
         name="username"
         rules={{ required: 'Choose a username.' }}
         label="Username"
-        hint="3 to 20 letters, numbers or underscores. Everyone can see it."
-        autoComplete="username-new"
+        hint="Public. 3 to 20 letters, numbers or underscores."
+        autoComplete="username"
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="next"

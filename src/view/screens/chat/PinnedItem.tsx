@@ -99,12 +99,7 @@ export function PinnedItem({ thread }: { thread: ThreadDetail }): ReactElement {
               </Text>
             )}
           {statusLabel !== undefined && (
-            <Text
-              variant="caption"
-              weight="semibold"
-              color="link"
-              numberOfLines={1}
-            >
+            <Text variant="caption" weight="semibold" color="link">
               {statusLabel}
             </Text>
           )}
