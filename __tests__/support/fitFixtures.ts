@@ -6,11 +6,14 @@ export function mockFitProfile({
   top = null,
   trousers = null,
 } = {}) {
-  mockApi.onGet('/me/fit-profile').reply(200, {
+  let profile = {
     sizePreferences: { clothing, shoes },
     referenceMeasurements: { top, trousers },
+  };
+
+  mockApi.onGet('/me/fit-profile').reply(() => [200, profile]);
+  mockApi.onPut('/me/fit-profile').reply(request => {
+    profile = JSON.parse(request.data);
+    return [200, profile];
   });
-  mockApi
-    .onPut('/me/fit-profile')
-    .reply(request => [200, JSON.parse(request.data)]);
 }

@@ -11,8 +11,17 @@ const APPEARANCES = {
   referenceMeasurements: { label: 'Fits like mine', icon: Ruler },
 };
 
+interface FitFilterChipProps {
+  kind: FitFilterKind;
+  /** Lets a sheet close before another screen opens. */
+  onNavigate?(): void;
+}
+
 /** With nothing saved, it asks for the values, and the filter applies once they are saved. */
-export function FitFilterChip({ kind }: { kind: FitFilterKind }): ReactElement {
+export function FitFilterChip({
+  kind,
+  onNavigate,
+}: FitFilterChipProps): ReactElement {
   const navigation = useNavigation();
   const { isConfigured, isActive, setEnabled } = useFitFilter(kind);
 
@@ -20,6 +29,7 @@ export function FitFilterChip({ kind }: { kind: FitFilterKind }): ReactElement {
     setEnabled(!isActive);
 
     if (!isConfigured) {
+      onNavigate?.();
       navigation.navigate('SizePreferences', { section: kind });
     }
   }
