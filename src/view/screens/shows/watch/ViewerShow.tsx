@@ -7,7 +7,6 @@ import {
   type MenuAction,
   MenuSheet,
   Sheet,
-  Text,
   useSheet,
 } from '../../../../design-system';
 import { useAccount } from '../../../../hooks/useAccount';
@@ -17,7 +16,7 @@ import { CheckoutSheet } from '../../../elements/checkout/CheckoutSheet';
 import { useReportSheet } from '../../../elements/useReportSheet';
 import { useEndShowAction } from '../../moderation/useEndShowAction';
 import { ShowShareSheet } from '../ShowShareSheet';
-import { ShowItemRow } from '../ShowItemRow';
+import { ShowItemList } from './ShowItemList';
 import { ShowOverview } from './ShowOverview';
 import { ViewerStage } from './ViewerStage';
 
@@ -56,9 +55,9 @@ export function ViewerShow({ show }: { show: LiveShow }): ReactElement {
     );
   }
 
-  const itemRows = show.items.map(item => (
-    <ShowItemRow key={item.id} item={item} action={renderBuyButton(item)} />
-  ));
+  const itemRows = (
+    <ShowItemList items={show.items} renderAction={renderBuyButton} onLeave={itemsSheet.onClose} />
+  );
   const soundAction: MenuAction = {
     title: isMuted ? 'Turn sound on' : 'Mute',
     icon: isMuted ? Volume2 : VolumeX,
@@ -98,11 +97,7 @@ export function ViewerShow({ show }: { show: LiveShow }): ReactElement {
         />
       )}
       <Sheet {...itemsSheet} title="In this show">
-        {itemRows.length > 0 ? (
-          itemRows
-        ) : (
-          <Text color="textSecondary">Nothing is on sale right now.</Text>
-        )}
+        {itemRows}
       </Sheet>
       <MenuSheet
         {...menuSheet}
