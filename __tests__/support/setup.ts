@@ -33,3 +33,6 @@ jest.mock(
 );
 
 setUpTests();
+
+// React captures a stack for each element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
