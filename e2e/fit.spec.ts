@@ -40,7 +40,9 @@ test('three £5 tops are bought as one bundle for £20.44', async ({
   await pressButton(page, 'Buy 3 items');
   await pressButton(page, 'Pay £20.44');
 
-  await expect(page).toHaveURL(/\/orders\/\d+/);
+  await expect(
+    page.getByRole('heading', { name: "It's yours!" }),
+  ).toBeVisible();
 });
 
 test('saved sizes filter Home and Search', async ({
