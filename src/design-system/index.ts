@@ -34,3 +34,4 @@ export * from './components/useSheet';
 export * from './showToast';
 export * from './theme';
 export * from './tokens';
+export * from './useIsNarrowScreen';

@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { useColors } from '../theme';
 import { type ColorRole, MIN_TARGET_SIZE, RADIUS, SPACING } from '../tokens';
+import { useIsNarrowScreen } from '../useIsNarrowScreen';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -56,6 +57,8 @@ export function Button({
 }: ButtonProps): ReactElement {
   const colors = useColors();
   const { content, fill, border } = VARIANTS[variant];
+  // Two regular labels side by side would wrap.
+  const isCompact = useIsNarrowScreen() && isFlexible;
 
   return (
     <Touchable
@@ -70,13 +73,14 @@ export function Button({
         border && { borderWidth: 1, borderColor: colors[border] },
         isDisabled && styles.disabled,
         isFlexible && styles.flexible,
+        isCompact && styles.compact,
         style,
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[content]} />}
       {!isLoading && icon && <Icon icon={icon} size={18} color={content} />}
       <Text
-        variant={size === 'small' ? 'label' : 'body'}
+        variant={size === 'small' || isCompact ? 'label' : 'body'}
         weight="semibold"
         color={content}
         align="center"
@@ -96,7 +100,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   regular: {
-    minWidth: 96,
+    minWidth: 88,
     minHeight: 52,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.control,
@@ -108,4 +112,5 @@ const styles = StyleSheet.create({
   },
   disabled: { opacity: 0.45 },
   flexible: { flex: 1 },
+  compact: { paddingHorizontal: SPACING.xs },
 });

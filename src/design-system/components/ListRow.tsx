@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../tokens';
+import { useIsNarrowScreen } from '../useIsNarrowScreen';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Column } from './Stack';
@@ -32,6 +33,7 @@ export function ListRow({
   isDestructive,
   onPress,
 }: ListRowProps): ReactElement {
+  const isValueUnderTitle = useIsNarrowScreen() && icon !== undefined;
   const chevron = onPress && (
     <Icon icon={ChevronRight} size={18} color="textTertiary" />
   );
@@ -54,8 +56,13 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {value !== undefined && isValueUnderTitle && (
+          <Text variant="caption" color="textSecondary">
+            {value}
+          </Text>
+        )}
       </Column>
-      {value !== undefined && (
+      {value !== undefined && !isValueUnderTitle && (
         <Text color="textSecondary" numberOfLines={1} style={styles.value}>
           {value}
         </Text>

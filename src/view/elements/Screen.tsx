@@ -64,6 +64,7 @@ export function ScrollScreen({
     <Screen {...screenProps}>
       <KeyboardAwareScrollView
         ref={scrollRef}
+        tabIndex={0}
         bottomOffset={footerHeight + SPACING.xxl}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}

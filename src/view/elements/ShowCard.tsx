@@ -12,9 +12,9 @@ import {
   Tag,
   Text,
   Touchable,
+  useIsNarrowScreen,
 } from '../../design-system';
 import { useAccount } from '../../hooks/useAccount';
-import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { ShowPreview } from '../../shared/api/generatedApi';
 import { formatShowTime } from '../../shared/utils/showLabels';
 import { Thumbnail } from './PhotoView';

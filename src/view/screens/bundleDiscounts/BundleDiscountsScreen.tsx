@@ -91,8 +91,8 @@ function DiscountEditor({
         ))}
       </ListGroup>
       <Text variant="caption" color="textSecondary">
-        A bundle gets the best discount that it reaches, off your item prices.
-        It doesn't combine with an offer that you've accepted.
+        Buyers get the biggest discount they qualify for. It comes off your item
+        prices, and can't be combined with an accepted offer.
       </Text>
       {discardPrompt.sheet}
     </ScrollScreen>

@@ -44,6 +44,6 @@ export const QUEUES: Record<QueueName, Queue> = {
   flags: {
     title: 'Payment alerts',
     icon: Banknote,
-    emptyMessage: 'No refund, payout or parcel needs your help.',
+    emptyMessage: 'No refunds, payouts or parcels need your attention.',
   },
 };

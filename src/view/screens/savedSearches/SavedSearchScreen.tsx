@@ -24,6 +24,9 @@ export function SavedSearchScreen({
   const query = useSearchResultsInfiniteQuery(
     search ? { ...filters, sort: 'newest' } : skipToken,
   );
+  const filterLabels = listAppliedFilters(filters, options)
+    .map(({ label }) => label)
+    .filter(label => label !== search?.title);
 
   useEffect(() => {
     void markSeen({ id });
@@ -38,7 +41,7 @@ export function SavedSearchScreen({
           query={search ? query : { ...query, refetch: () => markSeen({ id }) }}
           ListHeaderComponent={
             <Row isWrapping gap="sm" style={styles.filters}>
-              {listAppliedFilters(filters, options).map(({ label }) => (
+              {filterLabels.map(label => (
                 <Tag key={label} label={label} />
               ))}
             </Row>

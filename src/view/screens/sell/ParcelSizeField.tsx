@@ -59,7 +59,11 @@ export function ParcelSizeField({
             <Text variant="footnote" color="textSecondary">
               {PARCEL_TEXTS[value].examples}
             </Text>
-            <Text variant="footnote" color="textSecondary">
+            <Text
+              variant="footnote"
+              color="textSecondary"
+              style={styles.postage}
+            >
               {formatPrice(shippingMinor)} postage
             </Text>
           </Touchable>
@@ -79,5 +83,6 @@ const useStyles = createStylesHook(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  postage: { marginTop: 'auto' },
   selected: { borderColor: colors.primary, backgroundColor: colors.tint },
 }));

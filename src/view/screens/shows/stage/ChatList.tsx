@@ -37,6 +37,7 @@ function MessageRow({
       <Column isFlexible>
         <Text
           variant="footnote"
+          weight="semibold"
           color={isFromHost ? 'accent' : 'onHeroSecondary'}
         >
           {isFromHost ? `${username} · host` : username}

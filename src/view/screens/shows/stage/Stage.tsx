@@ -62,7 +62,7 @@ export function Stage({
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <LinearGradient
             colors={[clear, faint, scrim, mediaCanvas]}
-            locations={[0, 0.08, 0.22, 0.9]}
+            locations={[0, 0.06, 0.18, 0.75]}
             style={[
               styles.footer,
               { paddingBottom: insets.bottom + SPACING.md },

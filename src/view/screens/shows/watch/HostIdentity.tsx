@@ -24,7 +24,11 @@ export function HostIdentity({
   const navigation = useNavigation();
 
   return (
-    <Row isFlexible gap="sm">
+    <Row
+      isFlexible
+      gap="sm"
+      justify={surface === 'canvas' ? 'space-between' : undefined}
+    >
       <Touchable
         onPress={() => navigation.navigate('Profile', { userId: host.id })}
         style={styles.profileLink}

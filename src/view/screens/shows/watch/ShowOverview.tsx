@@ -38,7 +38,7 @@ function describeStatus(show: LiveShow): {
     return {
       tag: formatShowTime(show),
       title: "This show hasn't started yet",
-      message: `We tell ${show.host.username}'s followers as soon as it does.`,
+      message: `Followers of ${show.host.username} get an alert when it does.`,
     };
   }
 
