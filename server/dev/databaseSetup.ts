@@ -8,7 +8,7 @@ const UNDEFINED_DATABASE = '3D000';
 // As psql does; pg reads $USER alone, which containers and CI often lack.
 defaults.user = userInfo().username;
 
-function replaceDatabaseName(
+export function replaceDatabaseName(
   databaseUrl: string,
   databaseName: string,
 ): string {
