@@ -48,6 +48,19 @@ export function createCriteria(filters: SearchFilters): SearchCriteria {
   };
 }
 
+/**
+ * For a query that also checks each row's category. Most items are clothing, so beside
+ * a keyword that term's posting list takes longer to read than the rows that it excludes.
+ */
+export function omitClothingGroup(criteria: SearchCriteria): SearchCriteria {
+  const clothingTerm = createFacetTerm('category', 'clothing');
+  const termGroups = criteria.termGroups.filter(
+    terms => terms.length > 1 || terms[0] !== clothingTerm,
+  );
+
+  return criteria.keywords.length > 0 ? { ...criteria, termGroups } : criteria;
+}
+
 /** Returns a tsquery that matches any of `terms`. */
 export function formatAnyTerm(terms: string[]): string {
   return `(${terms.map(quoteTerm).join(' | ')})`;
@@ -83,8 +96,17 @@ export function formatRelevanceTiers(
     return [termQuery];
   }
 
+  // A title term implies its keyword, whose long posting list the index need not read.
+  const impliedTerms = suggestedItemTypes.length > 0 ? [] : criteria.keywords;
+  const termGroups = criteria.termGroups.filter(
+    terms => !terms.some(term => impliedTerms.includes(term)),
+  );
+
   return [
-    formatAllClauses([termQuery, preference]),
+    formatAllClauses([
+      formatTermQuery({ ...criteria, termGroups }),
+      preference,
+    ]),
     formatAllClauses([termQuery, `!(${preference})`]),
   ];
 }

@@ -6,27 +6,31 @@ import {
   type Sql,
   sql,
 } from '../../database/query.ts';
-import { MAX_PRICE_MINOR, MIN_PRICE_MINOR } from '../items/pricing.ts';
 import { ITEM_COLUMNS, type ItemRow } from '../items/queries.ts';
-import {
-  createPriceBandTerm,
-  getPriceBand,
-  quoteTerm,
-} from '../items/searchTerms.ts';
+import type { Category } from '../taxonomy/vocabulary.ts';
 import {
   buildPriceCondition,
   buildTermCondition,
   IS_LISTED,
 } from './conditions.ts';
-import type { SearchSort } from './schemas.ts';
+import {
+  buildPriceBandScan,
+  buildTermIndexScan,
+  buildWindowScan,
+  type ItemOrder,
+  ORDERS,
+  type Scan,
+} from './scans.ts';
 
-/** How many rows a search reads in sort order before it uses the term index. */
-export const SCAN_WINDOW_SIZE = 4000;
-
-type ItemOrder = Exclude<SearchSort, 'relevance'>;
+/** How many rows tell a common search from a rare one. */
+const SAMPLE_SIZE = 600;
+/** The most rows that a common search reads for a page before it uses the term index. */
+export const SCAN_WINDOW_SIZE = 8000;
+const COUNT_WINDOW_SIZE = 16_000;
 
 interface ItemSelection {
   termQuery: string | null;
+  category?: Category[];
   minPriceMinor?: number;
   maxPriceMinor?: number;
   sellerId?: string;
@@ -44,12 +48,6 @@ interface ItemRange {
   rowLimit: number;
 }
 
-const ORDERS: Record<ItemOrder, Sql> = {
-  newest: sql`items.id DESC`,
-  price_asc: sql`items.price_minor, items.id`,
-  price_desc: sql`items.price_minor DESC, items.id DESC`,
-};
-
 function buildKeysetClause({ sort, after }: ItemRange): Sql {
   if (!after) {
     return empty;
@@ -65,7 +63,6 @@ function buildKeysetClause({ sort, after }: ItemRange): Sql {
   }
 }
 
-/** The conditions that B-tree indexes serve. */
 function buildColumnCondition(selection: ItemSelection): Sql {
   const { minPriceMinor, maxPriceMinor, sellerId } = selection;
 
@@ -75,132 +72,138 @@ function buildColumnCondition(selection: ItemSelection): Sql {
   `;
 }
 
-function selectItemsById(
+function selectScannedItems(
   database: Database,
-  idQuery: Sql,
-  sort: ItemOrder,
+  { sort, rowLimit }: Scan,
+  scanQuery: Sql,
 ): Promise<ItemRow[]> {
   return queryRows(
     database,
     sql`
       SELECT ${ITEM_COLUMNS}
       FROM items
-      WHERE id = ANY(ARRAY(${idQuery}))
+      WHERE id = ANY(ARRAY(
+        SELECT id FROM (${scanQuery}) AS items ORDER BY ${ORDERS[sort]} LIMIT ${rowLimit}
+      ))
       ORDER BY ${ORDERS[sort]}
     `,
   );
 }
 
-function buildWindowScan(
-  condition: Sql,
-  termQuery: string | null,
-  { sort, rowLimit }: ItemRange,
-): Sql {
-  return sql`
-    SELECT id
-    FROM (
-      SELECT id, price_minor, search_terms FROM items
-      WHERE ${condition}
-      ORDER BY ${ORDERS[sort]}
-      LIMIT ${SCAN_WINDOW_SIZE}
-    ) AS items
-    WHERE ${buildTermCondition(termQuery)}
-    ORDER BY ${ORDERS[sort]}
-    LIMIT ${rowLimit}
-  `;
-}
-
-/** Sorts the matches of each of `termQueries` in turn, until the page is full. */
-function buildTermIndexScan(
-  condition: Sql,
-  termQueries: string[],
-  { sort, rowLimit }: ItemRange,
-): Sql {
-  // OFFSET 0 hides the outer order and limit from the subquery's plan.
-  return sql`
-    SELECT items.id
-    FROM unnest(${termQueries}::tsquery[]) WITH ORDINALITY AS queries (term_query, ordinal),
-      LATERAL (
-        SELECT id, price_minor FROM items
-        WHERE ${condition} AND search_terms @@ term_query
-        OFFSET 0
-      ) AS items
-    ORDER BY ordinal, ${ORDERS[sort]}
-    LIMIT ${rowLimit}
-  `;
-}
-
-/**
- * A common term can be absent at one end of the price range, as coats are at £1.
- * Reading it band by band avoids sorting all of its matches.
- */
-function splitByPriceBand(
-  termQuery: string,
-  { minPriceMinor = 0, maxPriceMinor = Infinity }: ItemSelection,
-  sort: ItemOrder,
-): string[] {
-  const firstBand = getPriceBand(Math.max(minPriceMinor, MIN_PRICE_MINOR));
-  const lastBand = getPriceBand(Math.min(maxPriceMinor, MAX_PRICE_MINOR));
-  const termQueries = Array.from(
-    { length: lastBand - firstBand + 1 },
-    (_, index) =>
-      `${termQuery} & ${quoteTerm(createPriceBandTerm(firstBand + index))}`,
-  );
-
-  return sort === 'price_desc' ? termQueries.toReversed() : termQueries;
-}
-
-/**
- * The planner misjudges correlated terms, and may then walk a whole index in sort
- * order. So the plan is fixed: a bounded scan in sort order fills a page of common
- * terms, and the term index finds rare ones, whose matches are few enough to sort.
- */
-export async function selectMatchingItems(
+async function countScannedItems(
   database: Database,
-  selection: ItemSelection,
-  range: ItemRange,
-): Promise<ItemRow[]> {
-  const { termQuery } = selection;
-  const { sort, rowLimit } = range;
-  const condition = sql`${buildColumnCondition(selection)} ${buildKeysetClause(range)}`;
-  const windowScan = buildWindowScan(condition, termQuery, range);
-  const rows = await selectItemsById(database, windowScan, sort);
-
-  if (rows.length === rowLimit || termQuery === null) {
-    return rows;
-  }
-
-  const termQueries =
-    sort === 'newest'
-      ? [termQuery]
-      : splitByPriceBand(termQuery, selection, sort);
-
-  return selectItemsById(
-    database,
-    buildTermIndexScan(condition, termQueries, range),
-    sort,
-  );
-}
-
-/** Stops counting at `maxCount`. */
-export async function countMatchingItems(
-  database: Database,
-  selection: ItemSelection,
-  maxCount: number,
+  { rowLimit }: Scan,
+  scanQuery: Sql,
 ): Promise<number> {
   // MATERIALIZED hides the limit, for which the planner would scan the table.
   const { count } = await queryRow<{ count: number }>(
     database,
     sql`
-      WITH matches AS MATERIALIZED (
-        SELECT FROM items
-        WHERE ${buildColumnCondition(selection)} AND ${buildTermCondition(selection.termQuery)}
-      )
-      SELECT count(*)::integer FROM (SELECT FROM matches LIMIT ${maxCount}) AS capped
+      WITH matches AS MATERIALIZED (${scanQuery})
+      SELECT count(*)::integer FROM (SELECT FROM matches LIMIT ${rowLimit}) AS capped
     `,
   );
 
   return count;
+}
+
+/** Whether `windowSize` rows should hold a full page, at the sample's density of matches. */
+function isCommon(
+  scan: Scan,
+  sampleCount: number,
+  windowSize: number,
+): boolean {
+  return sampleCount / SAMPLE_SIZE >= scan.rowLimit / windowSize;
+}
+
+/** Samples the newest items, since a common term can be absent at one end of the price range. */
+async function hasManyMatches(
+  database: Database,
+  scan: Scan,
+): Promise<boolean> {
+  const sample = buildWindowScan({ ...scan, sort: 'newest' }, SAMPLE_SIZE);
+  const sampleCount = await countScannedItems(database, scan, sample);
+
+  return isCommon(scan, sampleCount, SCAN_WINDOW_SIZE);
+}
+
+/** A bounded scan in sort order fills a page of a common search, and the term index any other. */
+export async function selectMatchingItems(
+  database: Database,
+  selection: ItemSelection,
+  range: ItemRange,
+): Promise<ItemRow[]> {
+  const { termQuery, category } = selection;
+  const { sort, rowLimit } = range;
+  const condition = sql`${buildColumnCondition(selection)} ${buildKeysetClause(range)}`;
+  const scan = { condition, termQuery, category, sort, rowLimit };
+  let rows = await selectScannedItems(
+    database,
+    scan,
+    buildWindowScan(scan, SAMPLE_SIZE),
+  );
+
+  if (rows.length === rowLimit || termQuery === null) {
+    return rows;
+  }
+
+  if (isCommon(scan, rows.length, SCAN_WINDOW_SIZE)) {
+    rows = await selectScannedItems(
+      database,
+      scan,
+      buildWindowScan(scan, SCAN_WINDOW_SIZE),
+    );
+  }
+
+  if (rows.length === rowLimit) {
+    return rows;
+  }
+
+  const isReadByBand =
+    sort !== 'newest' && (await hasManyMatches(database, scan));
+  const indexScan = isReadByBand
+    ? buildPriceBandScan(scan, selection)
+    : buildTermIndexScan(scan);
+
+  return selectScannedItems(database, scan, indexScan);
+}
+
+/** Stops counting at `maxCount`, which is at most SAMPLE_SIZE. */
+export async function countMatchingItems(
+  database: Database,
+  selection: ItemSelection,
+  maxCount: number,
+): Promise<number> {
+  const { termQuery, category } = selection;
+  const condition = buildColumnCondition(selection);
+  const scan: Scan = {
+    condition,
+    termQuery,
+    category,
+    sort: 'newest',
+    rowLimit: maxCount,
+  };
+  let count = await countScannedItems(
+    database,
+    scan,
+    buildWindowScan(scan, SAMPLE_SIZE),
+  );
+
+  if (count === maxCount || termQuery === null) {
+    return count;
+  }
+
+  if (isCommon(scan, count, COUNT_WINDOW_SIZE)) {
+    count = await countScannedItems(
+      database,
+      scan,
+      buildWindowScan(scan, COUNT_WINDOW_SIZE),
+    );
+  }
+
+  return count === maxCount
+    ? count
+    : countScannedItems(database, scan, buildTermIndexScan(scan));
 }
 
 /** Includes reserved and sold items, which a show still lists. */

@@ -6,6 +6,7 @@ import {
   createCriteria,
   formatRelevanceTiers,
   formatTermQuery,
+  omitClothingGroup,
   type SearchCriteria,
 } from './criteria.ts';
 import {
@@ -24,7 +25,9 @@ import type {
 
 const MAX_RESULT_COUNT = 500;
 
-type ResultRow = ItemRow & Keyset;
+interface ResultRow extends Keyset {
+  item: ItemRow;
+}
 
 function parseCursor(cursor: string | undefined): Keyset | undefined {
   const [sortKey, id] = cursor?.split('_') ?? [];
@@ -50,7 +53,7 @@ async function findByTier(
         { ...query, termQuery },
         { sort: 'newest', after, rowLimit },
       );
-      results.push(...rows.map(row => ({ ...row, sortKey: tier })));
+      results.push(...rows.map(item => ({ id: item.id, sortKey: tier, item })));
     }
   }
 
@@ -69,7 +72,7 @@ async function findByPrice(
     { sort, after: parseCursor(query.cursor), rowLimit: getRowLimit(query) },
   );
 
-  return rows.map(row => ({ ...row, sortKey: row.priceMinor }));
+  return rows.map(item => ({ id: item.id, sortKey: item.priceMinor, item }));
 }
 
 function findResults(
@@ -96,11 +99,11 @@ export async function searchItems(
   context: Context,
   query: SearchQuery,
 ): Promise<SearchPage> {
-  const criteria = createCriteria(query);
+  const criteria = omitClothingGroup(createCriteria(query));
   const page = createPage(
     await findResults(context, query, criteria),
     query,
-    row => toItem(context, row),
+    row => toItem(context, row.item),
     row => `${row.sortKey}_${row.id}`,
   );
 
@@ -113,7 +116,10 @@ export async function countResults(
 ): Promise<ResultCount> {
   const count = await countMatchingItems(
     context.pool,
-    { ...query, termQuery: formatTermQuery(createCriteria(query)) },
+    {
+      ...query,
+      termQuery: formatTermQuery(omitClothingGroup(createCriteria(query))),
+    },
     MAX_RESULT_COUNT + 1,
   );
 

@@ -91,6 +91,45 @@ describe('pagination', () => {
   });
 
   test.each([
+    ['price_asc', ['Coat 10', 'Coat 11', 'Coat 30']],
+    ['price_desc', ['Coat 90', 'Coat 31', 'Coat 30']],
+  ])(
+    '%s orders a common term that is absent at both ends of the price range',
+    async (sort, expectedTitles) => {
+      const { items } = await createListings(server, [
+        { title: 'Cheap top', priceMinor: 500 },
+        { title: 'Dear top', priceMinor: 20_000 },
+        ...[31, 10, 90, 11, 30].map(pounds => ({
+          title: `Coat ${pounds}`,
+          priceMinor: pounds * 100,
+        })),
+      ]);
+      await copyItem(server, items[0], SCAN_WINDOW_SIZE);
+      await copyItem(server, items[1], SCAN_WINDOW_SIZE);
+      await copyItem(server, items[6], 30);
+
+      const page = await getPage(server.guest, '/items', {
+        query: 'coat',
+        sort,
+        limit: 3,
+      });
+
+      expect(page.items.map(item => item.title)).toEqual(expectedTitles);
+    },
+  );
+
+  test('a keyword search in clothing leaves out other categories', async () => {
+    await createListings(server, [
+      { title: 'Velvet jacket', category: 'clothing' },
+      { title: 'Velvet clutch', category: 'bags' },
+    ]);
+
+    expect(
+      await searchTitles({ query: 'velvet', category: 'clothing' }),
+    ).toEqual(['Velvet jacket']);
+  });
+
+  test.each([
     'cursor=abc',
     'cursor=99999999999_1&sort=price_asc',
     'sort=random',
