@@ -8,6 +8,7 @@ import { registerHealthRoutes } from './http/healthRoutes.ts';
 import { registerLifecycleHooks } from './http/lifecycleHooks.ts';
 import { OPENAPI_OPTIONS } from './http/openApiOptions.ts';
 import { registerRateLimit } from './http/rateLimit.ts';
+import { RequestLogController } from './http/requestLog.ts';
 import { MAX_BODY_BYTES, registerValidation } from './http/validation.ts';
 import type { App } from './module.ts';
 import { registerAuthentication } from './modules/auth/authentication.ts';
@@ -27,6 +28,7 @@ export async function buildApp(
   const loggerInstance: FastifyBaseLogger = context.logger;
   const app: App = Fastify({
     loggerInstance,
+    logController: new RequestLogController(),
     genReqId: () => randomUUID(),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,

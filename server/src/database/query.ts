@@ -17,10 +17,15 @@ export function prepareStatement(name: string, statement: Sql): Statement {
   return { name, text: statement.text, values: statement.values };
 }
 
+const keysByColumnName = new Map<string, string>();
+
 function toCamelCase(columnName: string): string {
-  return columnName.replace(/_(.)/g, (_, letter: string) =>
-    letter.toUpperCase(),
-  );
+  const key =
+    keysByColumnName.get(columnName) ??
+    columnName.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
+
+  keysByColumnName.set(columnName, key);
+  return key;
 }
 
 /** Returns the rows with their column names in camelCase. */
@@ -30,9 +35,11 @@ export async function queryRows<Row>(
 ): Promise<Row[]> {
   const result = await database.query({ name, text, values, rowMode: 'array' });
   const keys = result.fields.map(field => toCamelCase(field.name));
+  // V8 turns an object into a slow hash table when many keys are added one by one.
+  const emptyRow = Object.fromEntries(keys.map(key => [key, null]));
 
   return result.rows.map(columns => {
-    const row: Record<string, unknown> = {};
+    const row: Record<string, unknown> = { ...emptyRow };
     keys.forEach((key, index) => (row[key] = columns[index]));
     return row as Row;
   });

@@ -1,8 +1,8 @@
+import { createBatchedSelect } from '../../database/batching.ts';
 import {
   type Database,
   executeStatement,
   prepareStatement,
-  queryOptionalRow,
   queryRows,
   sql,
 } from '../../database/query.ts';
@@ -31,27 +31,33 @@ export async function insertSession(
   );
 }
 
-export function selectSession(
+function selectSessions(
   database: Database,
-  tokenHash: Buffer,
-  usedAfter: Date,
-): Promise<(Session & { lastUsedAt: Date }) | undefined> {
-  return queryOptionalRow(
+  hexTokenHashes: string[],
+): Promise<(Session & { hexTokenHash: string; lastUsedAt: Date })[]> {
+  const tokenHashes = hexTokenHashes.map(hex => Buffer.from(hex, 'hex'));
+
+  return queryRows(
     database,
     prepareStatement(
-      'select_session',
+      'select_sessions',
       sql`
-        SELECT sessions.id, sessions.user_id, sessions.last_used_at, users.role
+        SELECT sessions.id, sessions.user_id, sessions.last_used_at, users.role,
+          encode(sessions.token_hash, 'hex') AS hex_token_hash
         FROM sessions
         JOIN users ON users.id = sessions.user_id
-        WHERE sessions.token_hash = ${tokenHash}
-          AND sessions.last_used_at > ${usedAfter}
+        WHERE sessions.token_hash = ANY(${tokenHashes})
           AND users.deleted_at IS NULL
           AND users.suspended_at IS NULL
       `,
     ),
   );
 }
+
+export const selectSession = createBatchedSelect(
+  selectSessions,
+  session => session.hexTokenHash,
+);
 
 export async function updateSessionLastUsed(
   database: Database,

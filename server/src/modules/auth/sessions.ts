@@ -46,19 +46,21 @@ export async function findSession(
   token: string,
 ): Promise<Session | null> {
   const now = context.clock.now();
-  const usedAfter = subDays(now, SESSION_IDLE_DAYS);
   const session = await selectSession(
     context.pool,
-    hashToken(token),
-    usedAfter,
+    hashToken(token).toString('hex'),
   );
 
+  if (!session || session.lastUsedAt <= subDays(now, SESSION_IDLE_DAYS)) {
+    return null;
+  }
+
   // Hourly precision spares most requests a write.
-  if (session && differenceInHours(now, session.lastUsedAt) >= 1) {
+  if (differenceInHours(now, session.lastUsedAt) >= 1) {
     await updateSessionLastUsed(context.pool, session.id, now);
   }
 
-  return session ?? null;
+  return session;
 }
 
 /** Deletes the selected sessions, closes their sockets on every process and returns their count. */

@@ -17,12 +17,34 @@ function getDisplayStatus({
   return status === 'active' && isPaused ? 'paused' : status;
 }
 
+/** Names each field, since a page of spread rows takes ten times as long to build. */
 export function toItem(context: Context, row: ItemRow): Item {
   const photos = row.photos.map(photo => toPhoto(context, 'listing', photo));
+  const price = calculatePriceBreakdown(row.priceMinor, row.parcelSize);
 
   return {
-    ...row,
-    ...calculatePriceBreakdown(row.priceMinor, row.parcelSize),
+    id: row.id,
+    sellerId: row.sellerId,
+    title: row.title,
+    description: row.description,
+    category: row.category,
+    brand: row.brand,
+    size: row.size,
+    condition: row.condition,
+    department: row.department,
+    itemType: row.itemType,
+    colour: row.colour,
+    material: row.material,
+    styles: row.styles,
+    measurements: row.measurements,
+    priceMinor: row.priceMinor,
+    parcelSize: row.parcelSize,
+    favouriteCount: row.favouriteCount,
+    status: row.status,
+    createdAt: row.createdAt,
+    shippingMinor: price.shippingMinor,
+    protectionMinor: price.protectionMinor,
+    totalMinor: price.totalMinor,
     currency: 'GBP',
     photos,
     photoUrls: photos.map(photo => photo.detailUrl),

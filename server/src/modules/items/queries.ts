@@ -1,3 +1,4 @@
+import { createBatchedSelect } from '../../database/batching.ts';
 import {
   type Database,
   executeStatement,
@@ -93,28 +94,20 @@ export function selectItemIdByIdempotencyKey(
   );
 }
 
-export function selectItem(
-  database: Database,
-  itemId: string,
-): Promise<ItemRow | undefined> {
-  return queryOptionalRow(
-    database,
-    prepareStatement(
-      'select_item',
-      sql`SELECT ${ITEM_COLUMNS} FROM items WHERE id = ${itemId}`,
-    ),
-  );
-}
-
 export function selectItems(
   database: Database,
   itemIds: string[],
 ): Promise<ItemRow[]> {
   return queryRows(
     database,
-    sql`SELECT ${ITEM_COLUMNS} FROM items WHERE id = ANY(${itemIds}) ORDER BY id`,
+    prepareStatement(
+      'select_items',
+      sql`SELECT ${ITEM_COLUMNS} FROM items WHERE id = ANY(${itemIds}) ORDER BY id`,
+    ),
   );
 }
+
+export const selectItem = createBatchedSelect(selectItems, item => item.id);
 
 /** Locks in id order, so that transactions over overlapping items cannot deadlock. */
 export function lockItems(

@@ -1,3 +1,4 @@
+import { createBatchedSelect } from '../../database/batching.ts';
 import {
   type Database,
   executeStatement,
@@ -48,6 +49,8 @@ export function selectUsers(
     ),
   );
 }
+
+export const selectUser = createBatchedSelect(selectUsers, user => user.id);
 
 export function selectAccount(
   database: Database,

@@ -2,7 +2,12 @@ import type { Context } from '../../context.ts';
 import { createNotFoundError } from '../../http/errors.ts';
 import { createMediaUrl } from '../media/urls.ts';
 import { getBadges } from './badges.ts';
-import { selectAccount, selectUsers, type UserRow } from './queries.ts';
+import {
+  selectAccount,
+  selectUser,
+  selectUsers,
+  type UserRow,
+} from './queries.ts';
 import type { Account, User } from './schemas.ts';
 
 function toUser(context: Context, row: UserRow): User {
@@ -46,8 +51,13 @@ export async function loadUsers(
 }
 
 export async function getUser(context: Context, userId: string): Promise<User> {
-  const getLoadedUser = await loadUsers(context, [userId]);
-  return getLoadedUser(userId);
+  const row = await selectUser(context.pool, userId);
+
+  if (!row) {
+    throw createNotFoundError('member');
+  }
+
+  return toUser(context, row);
 }
 
 export async function getAccount(
