@@ -40,6 +40,9 @@ export function EmptyState({
 const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 358,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xxl,
   },

@@ -92,6 +92,7 @@ export function PagedList<Item extends { id: string }>({
     : 0;
   const refreshControl = useRefreshControl(query.refetch);
   const pages = query.currentData?.pages;
+  const isLoading = !pages && (query.isFetching || !query.error);
   const items = useMemo(
     () => pages?.flatMap(page => page.items) ?? [],
     [pages],
@@ -120,11 +121,11 @@ export function PagedList<Item extends { id: string }>({
       keyboardDismissMode="on-drag"
       ListHeaderComponent={ListHeaderComponent}
       ListEmptyComponent={
-        <QueryView query={query} skeleton={skeleton}>
-          {() => (
-            <View style={{ paddingTop: emptyStateOffset }}>{emptyState}</View>
-          )}
-        </QueryView>
+        <View style={{ paddingTop: isLoading ? 0 : emptyStateOffset }}>
+          <QueryView query={query} skeleton={skeleton}>
+            {() => emptyState}
+          </QueryView>
+        </View>
       }
       ListFooterComponent={items.length > 0 ? footer : null}
       contentContainerStyle={StyleSheet.flatten([

@@ -11,6 +11,7 @@ import {
   SPACING,
   Text,
   Touchable,
+  useIsNarrowScreen,
 } from '../../../design-system';
 import type { SearchMode } from '../../../shared/redux/searchSlice';
 
@@ -18,6 +19,7 @@ import type { SearchMode } from '../../../shared/redux/searchSlice';
 export function SearchShortcut(): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
+  const isNarrowScreen = useIsNarrowScreen();
 
   function openSearch(mode: SearchMode): void {
     navigation.navigate('Tabs', { screen: 'Search', params: { mode } });
@@ -28,7 +30,9 @@ export function SearchShortcut(): ReactElement {
       <Touchable onPress={() => openSearch('keywords')} style={styles.prompt}>
         <Icon icon={Search} color="textTertiary" />
         <Text color="textTertiary" numberOfLines={1} style={styles.text}>
-          Search, or describe what you want
+          {isNarrowScreen
+            ? 'Search, or describe it'
+            : 'Search, or describe what you want'}
         </Text>
       </Touchable>
       <Touchable

@@ -11,6 +11,7 @@ import {
   Row,
   SPACING,
   Text,
+  useIsNarrowScreen,
 } from '../../../design-system';
 import { useSearchResultsInfiniteQuery } from '../../../shared/api/discoveryApi';
 import {
@@ -48,6 +49,7 @@ export function SearchResults({
   const { currentData: resultCount } = useCountSearchResultsQuery(filters);
   const alertFilters = getAlertFilters({ ...state, filters });
   const { isSaved, button: saveButton } = useSaveSearch(alertFilters);
+  const isNarrowScreen = useIsNarrowScreen();
   const isSaveable = hasFilters(alertFilters);
   const firstPage = query.currentData?.pages[0];
 
@@ -80,7 +82,12 @@ export function SearchResults({
             <SortButton sort={sort} onChange={onSortChange} />
           </Row>
           {isSaveable && (
-            <Button {...saveButton} variant="secondary" size="small" />
+            <Button
+              {...saveButton}
+              icon={isNarrowScreen ? undefined : saveButton.icon}
+              variant="secondary"
+              size="small"
+            />
           )}
         </Row>
       )}

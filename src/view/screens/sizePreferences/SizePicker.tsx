@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Chip, ChipRow, SkeletonRows, Text } from '../../../design-system';
+import {
+  Chip,
+  ChipRow,
+  Column,
+  SkeletonRows,
+  Text,
+} from '../../../design-system';
 import { useListingOptions } from '../../../hooks/useListingOptions';
 import type { FitProfile } from '../../../shared/api/generatedApi';
 import { SIZE_GROUPS } from '../../../shared/utils/searchFilters';
@@ -30,14 +35,14 @@ export function SizePicker({ value, onChange }: SizePickerProps): ReactElement {
   return (
     <>
       <Text variant="detail" color="textSecondary">
-        Choose every size you wear. Then one tap on My sizes filters Home,
-        Search and live shows. Only you can see them.
+        Choose every size you wear, then tap My sizes to filter Home, Search and
+        live shows. Only you can see your sizes.
       </Text>
       <QueryView query={optionsQuery} skeleton={<SkeletonRows />}>
         {({ sizes }) =>
           SIZE_GROUPS.map(({ category, title }) => (
-            <View key={category}>
-              <Text role="heading" variant="label">
+            <Column key={category} gap="xs">
+              <Text role="heading" variant="label" color="textSecondary">
                 {title}
               </Text>
               <ChipRow isWrapping>
@@ -53,7 +58,7 @@ export function SizePicker({ value, onChange }: SizePickerProps): ReactElement {
                     />
                   ))}
               </ChipRow>
-            </View>
+            </Column>
           ))
         }
       </QueryView>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { SkeletonRows } from '../../../design-system';
+import { SkeletonCards } from '../../../design-system';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useGetFitProfileQuery } from '../../../shared/api/generatedApi';
 import { QueryView } from '../../elements/QueryView';
@@ -18,7 +18,10 @@ export function SizePreferencesScreen({
     />
   ) : (
     <ScrollScreen title="My sizes">
-      <QueryView query={query} skeleton={<SkeletonRows />}>
+      <QueryView
+        query={query}
+        skeleton={<SkeletonCards heights={[40, 56, 300, 160]} />}
+      >
         {() => null}
       </QueryView>
     </ScrollScreen>
