@@ -20,21 +20,11 @@ const StatusSchema = Type.Object({ status: Type.String() });
 export function registerHealthRoutes(app: App, context: Context): void {
   app.decorate('isDraining', false);
 
-  // Liveness ignores the database, because restarting this process cannot repair it.
   app.get(
     '/health',
     {
       ...PROBE_OPTIONS,
       schema: { operationId: 'getHealth', response: { 200: StatusSchema } },
-    },
-    async () => ({ status: 'ok' }),
-  );
-
-  app.get(
-    '/health/ready',
-    {
-      ...PROBE_OPTIONS,
-      schema: { hide: true, response: { 200: StatusSchema } },
     },
     async () => {
       if (app.isDraining) {
@@ -44,5 +34,15 @@ export function registerHealthRoutes(app: App, context: Context): void {
       await context.pool.query('SELECT 1');
       return { status: 'ok' };
     },
+  );
+
+  // Liveness ignores the database, because restarting this process cannot repair it.
+  app.get(
+    '/health/live',
+    {
+      ...PROBE_OPTIONS,
+      schema: { hide: true, response: { 200: StatusSchema } },
+    },
+    async () => ({ status: 'ok' }),
   );
 }

@@ -38,5 +38,5 @@ test('an overloaded server refuses a request before authenticating it', async ()
 test('an overloaded server answers probes', async () => {
   const { guest } = await startOverloadedApp();
 
-  expect((await guest.get('/health/ready')).status).toBe(200);
+  expect((await guest.get('/health')).status).toBe(200);
 });

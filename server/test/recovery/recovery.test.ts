@@ -74,9 +74,7 @@ function waitForOrders({ acknowledged: { orderIds } }) {
 
 function getReadinessStatuses(processes) {
   return Promise.all(
-    processes.map(
-      async ({ url }) => (await fetch(`${url}/health/ready`)).status,
-    ),
+    processes.map(async ({ url }) => (await fetch(`${url}/health`)).status),
   );
 }
 

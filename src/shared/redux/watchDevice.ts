@@ -10,7 +10,7 @@ export function watchDevice(dispatch: Dispatch, apiUrl: string): () => void {
 
   // By default, NetInfo polls a third party on iOS.
   NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/health`,
+    reachabilityUrl: `${apiUrl}/health/live`,
     reachabilityTest: async response => response.ok,
   });
 
