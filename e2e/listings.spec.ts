@@ -76,7 +76,7 @@ test('a reserved item offers to be unreserved', async ({
   const page = await openApp(seller, `/items/${(await createItem(seller)).id}`);
 
   await pressButton(page, 'Mark reserved');
-  await pressButton(page.getByRole('dialog'), 'Mark reserved');
+  await pressButton(page.getByRole('dialog'), 'Reserve item');
 
   await expect(page.getByRole('button', { name: 'Unreserve' })).toBeVisible();
 });
