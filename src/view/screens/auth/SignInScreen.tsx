@@ -6,8 +6,8 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { useSignInMutation } from '../../../shared/api/generatedApi';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { signedIn } from '../../../shared/redux/sessionSlice';
+import { FormEmailField } from '../../elements/form/FormEmailField';
 import { FormPasswordField } from '../../elements/form/FormPasswordField';
-import { FormTextField } from '../../elements/form/FormTextField';
 import { SubmitButton } from '../../elements/form/SubmitButton';
 import { ScrollScreen } from '../../elements/Screen';
 import { getDeviceName } from './getDeviceName';
@@ -32,15 +32,12 @@ export function SignInScreen({
         Welcome back
       </Text>
       <Text color="textSecondary">Sign in to pick up where you left off.</Text>
-      <FormTextField
+      <FormEmailField
         control={form.control}
         name="email"
         rules={{ required: 'Enter your email or username.' }}
         label="Email or username"
-        inputMode="email"
         autoComplete="username"
-        autoCapitalize="none"
-        autoCorrect={false}
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('password')}
       />

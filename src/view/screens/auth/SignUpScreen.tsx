@@ -8,6 +8,7 @@ import { useSignUpMutation } from '../../../shared/api/generatedApi';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { signedIn } from '../../../shared/redux/sessionSlice';
 import { FormCheckbox } from '../../elements/form/FormCheckbox';
+import { FormEmailField } from '../../elements/form/FormEmailField';
 import { FormPasswordField } from '../../elements/form/FormPasswordField';
 import { FormTextField } from '../../elements/form/FormTextField';
 import { SubmitButton } from '../../elements/form/SubmitButton';
@@ -42,15 +43,9 @@ export function SignUpScreen({
         Join Rehang
       </Text>
       <Text color="textSecondary">It's free, and so is selling.</Text>
-      <FormTextField
+      <FormEmailField
         control={form.control}
         name="email"
-        rules={{ required: 'Enter your email address.' }}
-        label="Email"
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('username')}
       />

@@ -6,10 +6,10 @@ import { useAccount } from '../../../hooks/useAccount';
 import { useSubmit } from '../../../hooks/useSubmit';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useChangeEmailMutation } from '../../../shared/api/generatedApi';
+import { FormEmailField } from '../../elements/form/FormEmailField';
 import { FormPasswordField } from '../../elements/form/FormPasswordField';
 import { SubmitButton } from '../../elements/form/SubmitButton';
 import { ScrollScreen } from '../../elements/Screen';
-import { EmailField } from './fields';
 import { FormIntro } from './FormIntro';
 
 export function ChangeEmailScreen({
@@ -32,7 +32,7 @@ export function ChangeEmailScreen({
         We'll send a code to the new address, and tell{' '}
         <Text weight="semibold">{email}</Text> about the change.
       </FormIntro>
-      <EmailField
+      <FormEmailField
         control={form.control}
         name="email"
         label="New email"

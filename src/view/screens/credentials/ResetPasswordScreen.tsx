@@ -4,9 +4,9 @@ import { useForm } from 'react-hook-form';
 import { useSubmit } from '../../../hooks/useSubmit';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useRequestPasswordResetMutation } from '../../../shared/api/generatedApi';
+import { FormEmailField } from '../../elements/form/FormEmailField';
 import { SubmitButton } from '../../elements/form/SubmitButton';
 import { ScrollScreen } from '../../elements/Screen';
-import { EmailField } from './fields';
 import { FormIntro } from './FormIntro';
 
 export function ResetPasswordScreen({
@@ -27,7 +27,7 @@ export function ResetPasswordScreen({
       <FormIntro icon={KeyRound} title="Reset your password">
         Enter your account's email and we'll send you a code.
       </FormIntro>
-      <EmailField
+      <FormEmailField
         control={form.control}
         name="email"
         returnKeyType="send"

@@ -8,22 +8,6 @@ import {
   type FormTextFieldProps,
 } from '../../elements/form/FormTextField';
 
-export function EmailField<Values extends FieldValues>(
-  props: FormTextFieldProps<Values>,
-): ReactElement {
-  return (
-    <FormTextField
-      label="Email"
-      rules={{ required: 'Enter your email address.' }}
-      inputMode="email"
-      autoComplete="email"
-      autoCapitalize="none"
-      autoCorrect={false}
-      {...props}
-    />
-  );
-}
-
 /** One field instead of six boxes, so that pasting, autofill and screen readers all work. */
 export function CodeField<Values extends FieldValues>(
   props: FormTextFieldProps<Values>,
