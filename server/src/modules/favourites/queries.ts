@@ -10,6 +10,7 @@ import {
   buildNewestFirstClause,
   type PageQuery,
 } from '../../http/pagination.ts';
+import { buildBlockCondition } from '../blocks/conditions.ts';
 import { ITEM_COLUMNS, type ItemRow } from '../items/queries.ts';
 
 /** Returns the number of inserted rows: 0 when the favourite exists. */
@@ -94,10 +95,8 @@ export function selectAlertRecipients(
     sql`
       SELECT user_id
       FROM favourites
-      WHERE item_id = ${id} AND user_id <> ${sellerId} AND NOT EXISTS (
-        SELECT FROM blocks
-        WHERE (blocker_id, blocked_id) IN ((user_id, ${sellerId}), (${sellerId}, user_id))
-      )
+      WHERE item_id = ${id} AND user_id <> ${sellerId}
+        AND NOT ${buildBlockCondition(sql`user_id`, sellerId)}
     `,
   );
 }

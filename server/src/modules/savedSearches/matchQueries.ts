@@ -1,5 +1,6 @@
 import { executeStatement, queryRows, sql } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
+import { buildBlockCondition } from '../blocks/conditions.ts';
 import {
   buildPriceCondition,
   buildTermCondition,
@@ -30,11 +31,7 @@ export async function lockMatchingSearches(
         AND searches.created_at <= items.created_at
         AND searches.user_id <> items.seller_id
         AND items.id <> ALL(searches.new_item_ids)
-        AND NOT EXISTS (
-          SELECT FROM blocks
-          WHERE (blocker_id, blocked_id)
-            IN ((searches.user_id, items.seller_id), (items.seller_id, searches.user_id))
-        )
+        AND NOT ${buildBlockCondition(sql`searches.user_id`, sql`items.seller_id`)}
       ORDER BY searches.id
       FOR NO KEY UPDATE OF searches
     `,

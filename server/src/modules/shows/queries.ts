@@ -4,11 +4,11 @@ import {
   queryOptionalRow,
   queryRow,
   queryRows,
-  type Sql,
   sql,
 } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { getRowLimit } from '../../http/pagination.ts';
+import { buildBlockCondition } from '../blocks/conditions.ts';
 import type { StoredPhoto } from '../media/schemas.ts';
 import type {
   EndReason,
@@ -43,19 +43,6 @@ const LIST_SORT_KEY = sql`
 `;
 
 /** A condition that holds when either of two users has blocked the other. */
-export function buildBlockCondition(
-  userColumn: Sql,
-  otherUserId: string | undefined,
-): Sql {
-  return sql`
-    EXISTS (
-      SELECT FROM blocks
-      WHERE (blocker_id = ${userColumn} AND blocked_id = ${otherUserId})
-        OR (blocker_id = ${otherUserId} AND blocked_id = ${userColumn})
-    )
-  `;
-}
-
 export function selectShow(
   database: Database,
   showId: string,

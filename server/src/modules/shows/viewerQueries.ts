@@ -4,7 +4,8 @@ import {
   queryRow,
   sql,
 } from '../../database/query.ts';
-import { buildBlockCondition, type ShowRow } from './queries.ts';
+import { buildBlockCondition } from '../blocks/conditions.ts';
+import type { ShowRow } from './queries.ts';
 
 /** Whether the host removed `userId`, or either has blocked the other. */
 export async function isViewerExcluded(
@@ -15,7 +16,7 @@ export async function isViewerExcluded(
   const { isExcluded } = await queryRow<{ isExcluded: boolean }>(
     database,
     sql`
-      SELECT ${buildBlockCondition(sql`${show.hostId}`, userId)} OR EXISTS (
+      SELECT ${buildBlockCondition(show.hostId, userId)} OR EXISTS (
         SELECT FROM show_viewers WHERE show_id = ${show.id} AND user_id = ${userId} AND is_removed
       ) AS is_excluded
     `,

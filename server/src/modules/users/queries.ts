@@ -9,6 +9,7 @@ import {
   sql,
 } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
+import { buildBlockCondition } from '../blocks/conditions.ts';
 
 export interface UserRow {
   id: string;
@@ -85,12 +86,7 @@ export async function isEitherBlocked(
 ): Promise<boolean> {
   const { isBlocked } = await queryRow<{ isBlocked: boolean }>(
     database,
-    sql`
-      SELECT EXISTS (
-        SELECT FROM blocks
-        WHERE (blocker_id, blocked_id) IN ((${userId}, ${otherUserId}), (${otherUserId}, ${userId}))
-      ) AS is_blocked
-    `,
+    sql`SELECT ${buildBlockCondition(userId, otherUserId)} AS is_blocked`,
   );
 
   return isBlocked;
