@@ -11,11 +11,28 @@ const MAX_BUFFERED_MEGAPIXELS = 25;
 /** The first bytes of a JPEG, PNG or WebP. */
 const ACCEPTED_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
 
-const VARIANTS = [
-  { fileName: 'card.webp', width: 400, height: 540, quality: 62 },
+interface Variant {
+  fileName: string;
+  width: number;
+  height: number;
+  quality: number;
+  maxBytes?: number;
+}
+
+const VARIANTS: Variant[] = [
+  {
+    fileName: 'card.webp',
+    width: 400,
+    height: 540,
+    quality: 62,
+    maxBytes: 30_000,
+  },
   { fileName: 'detail.webp', width: 1000, height: 1350, quality: 76 },
   { fileName: 'zoom.webp', width: 2000, height: 2000, quality: 78 },
-] as const;
+];
+
+const QUALITY_STEP = 12;
+const MIN_QUALITY = 14;
 
 /** Leaves half of libuv's four threads to file reads, DNS and password hashing. */
 const limitProcessing = pLimit(2);
@@ -87,18 +104,27 @@ async function createBlurhash(image: Sharp): Promise<string> {
   return encode(new Uint8ClampedArray(pixels), width, height, 3, 4);
 }
 
+/** A busy pattern that exceeds `maxBytes` is encoded again at a lower quality. */
+async function encodeVariant(image: Sharp, variant: Variant): Promise<Buffer> {
+  const { width, height, quality, maxBytes = Infinity } = variant;
+  const content = await image
+    .clone()
+    .resize(width, height, { fit: 'inside', withoutEnlargement: true })
+    .webp({ quality, effort: 2 })
+    .toBuffer();
+
+  return content.length < maxBytes || quality <= MIN_QUALITY
+    ? content
+    : encodeVariant(image, { ...variant, quality: quality - QUALITY_STEP });
+}
+
 async function createVariants(path: string): Promise<ProcessedPhoto> {
   const image = await decodePhoto(path);
   const files: ProcessedPhoto['files'] = [];
 
-  for (const { fileName, width, height, quality } of VARIANTS) {
-    const variant = await image
-      .clone()
-      .resize(width, height, { fit: 'inside', withoutEnlargement: true })
-      .webp({ quality, effort: 2 })
-      .toBuffer();
-
-    files.push({ fileName, content: variant });
+  for (const variant of VARIANTS) {
+    const content = await encodeVariant(image, variant);
+    files.push({ fileName: variant.fileName, content });
   }
 
   return { blurhash: await createBlurhash(image), files };

@@ -38,6 +38,23 @@ async function readFirstPixel(image) {
 }
 
 describe('processing', () => {
+  test('the card of a busy pattern is under 30 KB', async () => {
+    const noise = { type: 'gaussian', mean: 128, sigma: 20 };
+    const image = sharp({
+      create: {
+        width: 400,
+        height: 540,
+        channels: 3,
+        background: 'grey',
+        noise,
+      },
+    });
+
+    const [card] = await uploadAndReadVariants(image.jpeg({ quality: 95 }));
+
+    expect((await card.metadata()).size).toBeLessThan(30_000);
+  });
+
   test('EXIF orientation 6 is applied to every size', async () => {
     const image = createImage({ width: 40, height: 30 })
       .jpeg()
