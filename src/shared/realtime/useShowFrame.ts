@@ -11,7 +11,9 @@ declare module './frames' {
     'show.started': ShowFrame;
     'show.ended': ShowFrame;
     'show.joined': ShowFrame;
-    'show.pinned': ShowFrame & Pick<LiveShow, 'items' | 'pinnedItemIds'>;
+    'show.pinned': ShowFrame &
+      Pick<LiveShow, 'pinnedItemIds'> &
+      Partial<Pick<LiveShow, 'items'>>;
     'show.viewers': ShowFrame & Pick<LiveShow, 'viewerCount'>;
     'show.message': ShowMessage;
     'show.message_deleted': ShowFrame & { messageId: string };

@@ -112,6 +112,15 @@ test('a screen that opens during picture-in-picture leaves the player mounted', 
   expect(getLastProps(VideoPlayer).ref.current).not.toBeNull();
 });
 
+test('a frame without items keeps the items on show', async () => {
+  const { emitFrame } = await renderPlayingShow();
+
+  await emitFrame('show.pinned', { showId: '7', pinnedItemIds: ['10'] });
+  await advanceTime();
+
+  expect(screen.getByRole('button', { name: /^Buy/ })).toBeTruthy();
+});
+
 test("Sold replaces a sold item's Buy button", async () => {
   const { emitFrame } = await renderPlayingShow();
 

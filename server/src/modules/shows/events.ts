@@ -20,18 +20,22 @@ function hasLocalViewers(context: Context, showId: string): boolean {
   return context.sockets.getConnections(`show:${showId}`).length > 0;
 }
 
-async function pushPinnedItems(
+/** A pin changes no item, and a frame without them is small enough to send to thousands at once. */
+async function pushPins(
   context: Context,
-  { showId }: EventPayloads['show_pins_changed'],
+  showId: string,
+  { hasChangedItems }: { hasChangedItems: boolean },
 ): Promise<void> {
   const show =
     hasLocalViewers(context, showId) &&
     (await selectShow(context.pool, showId));
 
   if (show) {
+    const { items, pinnedItemIds } = await loadShowItems(context, show);
+
     context.sockets.broadcast(`show:${showId}`, {
       type: 'show.pinned',
-      data: { showId, ...(await loadShowItems(context, show)) },
+      data: { showId, pinnedItemIds, ...(hasChangedItems && { items }) },
     });
   }
 }
@@ -41,7 +45,7 @@ async function pushChangedItems(
   { itemIds }: EventPayloads['items_changed'],
 ): Promise<void> {
   for (const show of await selectOpenShowsWithItems(context.pool, itemIds)) {
-    await pushPinnedItems(context, { showId: show.id });
+    await pushPins(context, show.id, { hasChangedItems: true });
   }
 }
 
@@ -85,7 +89,8 @@ export const showEventHandlers: EventHandlers = {
     sockets.broadcast('show:all', { type: 'show.started', data }),
   show_ended: ({ sockets }, data) =>
     sockets.broadcast('show:all', { type: 'show.ended', data }),
-  show_pins_changed: pushPinnedItems,
+  show_pins_changed: (context, { showId }) =>
+    pushPins(context, showId, { hasChangedItems: false }),
   items_changed: pushChangedItems,
   show_message_sent: pushMessage,
   show_message_deleted: ({ sockets }, data) =>

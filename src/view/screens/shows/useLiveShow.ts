@@ -71,7 +71,7 @@ export function useLiveShow(showId: string): LiveShowQuery {
   );
 
   useShowFrame(showId, 'show.pinned', ({ items, pinnedItemIds }) => {
-    updateShow({ items, pinnedItemIds });
+    updateShow({ pinnedItemIds, ...(items && { items }) });
 
     if (query.isFetching) {
       invalidateShow();
