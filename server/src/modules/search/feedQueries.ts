@@ -21,6 +21,9 @@ const PREFERENCE_FAVOURITE_COUNT = 30;
 const RANK_BOOST = 20;
 const MAX_RANK_BOOST = 2 * RANK_BOOST;
 
+/** The ranges of recent ids that the Following feed tries in turn when it filters by size. */
+const FOLLOWING_WINDOW_SIZES = [20_000, 100_000];
+
 export interface RankKeyset {
   rank: string;
   id: string;
@@ -101,16 +104,17 @@ export function selectPersonalizedPage(
  * A page comes from the sellers with the newest items, at most one seller per row.
  * Finding those first reads one index entry for each of the other followed sellers.
  */
-export function selectFollowingPage(
+function selectFollowedItems(
   database: Database,
   followerId: string,
   query: FeedSelection,
+  windowClause: Sql,
 ): Promise<ItemRow[]> {
   const rowLimit = getRowLimit(query);
   const sellerItemIds = sql`
     SELECT items.id FROM items
     WHERE items.seller_id = sellers.seller_id AND ${buildFeedCondition(query)}
-      ${query.cursor ? sql`AND items.id < ${query.cursor}` : empty}
+      ${query.cursor ? sql`AND items.id < ${query.cursor}` : empty} ${windowClause}
     ORDER BY items.id DESC
   `;
 
@@ -140,4 +144,30 @@ export function selectFollowingPage(
       ORDER BY id DESC
     `,
   );
+}
+
+/** A size filter reads each seller's items until one fits, so the recent items are tried first. */
+export async function selectFollowingPage(
+  database: Database,
+  followerId: string,
+  query: FeedSelection,
+): Promise<ItemRow[]> {
+  const windowSizes = query.termQuery === null ? [] : FOLLOWING_WINDOW_SIZES;
+  const endId = sql`coalesce(${query.cursor}::bigint, (SELECT max(id) FROM items))`;
+
+  for (const windowSize of windowSizes) {
+    const windowClause = sql`AND items.id > ${endId} - ${windowSize}`;
+    const rows = await selectFollowedItems(
+      database,
+      followerId,
+      query,
+      windowClause,
+    );
+
+    if (rows.length === getRowLimit(query)) {
+      return rows;
+    }
+  }
+
+  return selectFollowedItems(database, followerId, query, empty);
 }
