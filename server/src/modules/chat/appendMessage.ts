@@ -1,6 +1,11 @@
 import { addMinutes } from 'date-fns';
 import type { Context } from '../../context.ts';
-import { executeStatement, queryRow, sql } from '../../database/query.ts';
+import {
+  executeStatement,
+  prepareStatement,
+  queryRow,
+  sql,
+} from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { publishAfterCommit } from '../../realtime/events.ts';
 import type { StoredPhoto } from '../media/schemas.ts';
@@ -32,24 +37,27 @@ function insertMessage(
 ): Promise<{ id: string }> {
   return queryRow(
     transaction,
-    sql`
-      WITH message AS (
-        INSERT INTO messages (
-          thread_id, previous_id, kind, sender_id, client_message_id,
-          text, photo, offer_id, order_id, created_at
+    prepareStatement(
+      'insert_message',
+      sql`
+        WITH message AS (
+          INSERT INTO messages (
+            thread_id, previous_id, kind, sender_id, client_message_id,
+            text, photo, offer_id, order_id, created_at
+          )
+          SELECT id, last_message_id, ${message.kind}, ${message.senderId}, ${message.clientMessageId},
+            ${message.text}, ${message.photo}, ${message.offerId}, ${message.orderId}, ${now}
+          FROM threads
+          WHERE id = ${threadId}
+          RETURNING id
         )
-        SELECT id, last_message_id, ${message.kind}, ${message.senderId}, ${message.clientMessageId},
-          ${message.text}, ${message.photo}, ${message.offerId}, ${message.orderId}, ${now}
-        FROM threads
-        WHERE id = ${threadId}
-        RETURNING id
-      )
-      UPDATE threads
-      SET last_message_id = message.id
-      FROM message
-      WHERE threads.id = ${threadId}
-      RETURNING message.id
-    `,
+        UPDATE threads
+        SET last_message_id = message.id
+        FROM message
+        WHERE threads.id = ${threadId}
+        RETURNING message.id
+      `,
+    ),
   );
 }
 

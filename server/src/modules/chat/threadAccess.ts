@@ -1,4 +1,9 @@
-import { type Database, queryRow, sql } from '../../database/query.ts';
+import {
+  type Database,
+  prepareStatement,
+  queryRow,
+  sql,
+} from '../../database/query.ts';
 import { ApiError } from '../../http/errors.ts';
 import { isAvailableTo } from '../items/availability.ts';
 import type { ItemRow } from '../items/queries.ts';
@@ -23,25 +28,28 @@ export async function selectThreadAccess(
 ): Promise<ThreadAccess> {
   const access = await queryRow<Omit<ThreadAccess, 'isBlocked'>>(
     database,
-    sql`
-      SELECT items.status = 'removed' AS is_item_removed,
-        EXISTS (
-          SELECT FROM users WHERE id IN (${buyerId}, ${sellerId}) AND deleted_at IS NOT NULL
-        ) AS is_either_deleted,
-        coalesce(latest_order.status NOT IN ('completed', 'refunded'), false) AS has_open_order,
-        latest_order.id AS order_id
-      FROM items
-      LEFT JOIN LATERAL (
-        SELECT orders.id, orders.status
-        FROM order_items
-        JOIN orders ON orders.id = order_items.order_id
-        WHERE order_items.item_id = items.id AND orders.buyer_id = ${buyerId}
-          AND orders.status <> 'cancelled'
-        ORDER BY orders.id DESC
-        LIMIT 1
-      ) AS latest_order ON true
-      WHERE items.id = ${itemId}
-    `,
+    prepareStatement(
+      'select_thread_access',
+      sql`
+        SELECT items.status = 'removed' AS is_item_removed,
+          EXISTS (
+            SELECT FROM users WHERE id IN (${buyerId}, ${sellerId}) AND deleted_at IS NOT NULL
+          ) AS is_either_deleted,
+          coalesce(latest_order.status NOT IN ('completed', 'refunded'), false) AS has_open_order,
+          latest_order.id AS order_id
+        FROM items
+        LEFT JOIN LATERAL (
+          SELECT orders.id, orders.status
+          FROM order_items
+          JOIN orders ON orders.id = order_items.order_id
+          WHERE order_items.item_id = items.id AND orders.buyer_id = ${buyerId}
+            AND orders.status <> 'cancelled'
+          ORDER BY orders.id DESC
+          LIMIT 1
+        ) AS latest_order ON true
+        WHERE items.id = ${itemId}
+      `,
+    ),
   );
 
   return {

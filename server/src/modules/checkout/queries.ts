@@ -1,6 +1,7 @@
 import {
   type Database,
   executeStatement,
+  prepareStatement,
   queryOptionalRow,
   queryRow,
   queryRows,
@@ -64,7 +65,10 @@ export function selectCheckout(
 ): Promise<CheckoutRow | undefined> {
   return queryOptionalRow(
     database,
-    sql`${SELECT_CHECKOUTS} WHERE id = ${checkoutId}`,
+    prepareStatement(
+      'select_checkout',
+      sql`${SELECT_CHECKOUTS} WHERE id = ${checkoutId}`,
+    ),
   );
 }
 
@@ -75,7 +79,10 @@ export function selectCheckoutByIdempotencyKey(
 ): Promise<CheckoutRow | undefined> {
   return queryOptionalRow(
     database,
-    sql`${SELECT_CHECKOUTS} WHERE buyer_id = ${buyerId} AND idempotency_key = ${idempotencyKey}`,
+    prepareStatement(
+      'select_checkout_by_idempotency_key',
+      sql`${SELECT_CHECKOUTS} WHERE buyer_id = ${buyerId} AND idempotency_key = ${idempotencyKey}`,
+    ),
   );
 }
 
@@ -102,11 +109,14 @@ export function countOpenCheckouts(
 ): Promise<{ openCount: number }> {
   return queryRow(
     database,
-    sql`
-      SELECT count(*)::integer AS open_count
-      FROM checkouts
-      WHERE buyer_id = ${buyerId} AND status IN ('authorizing', 'capturing')
-    `,
+    prepareStatement(
+      'count_open_checkouts',
+      sql`
+        SELECT count(*)::integer AS open_count
+        FROM checkouts
+        WHERE buyer_id = ${buyerId} AND status IN ('authorizing', 'capturing')
+      `,
+    ),
   );
 }
 
@@ -120,11 +130,14 @@ export async function lockTradingUser(
 ): Promise<boolean> {
   const rowCount = await executeStatement(
     transaction,
-    sql`
-      SELECT FROM users
-      WHERE id = ${userId} AND deleted_at IS NULL AND suspended_at IS NULL
-      FOR KEY SHARE
-    `,
+    prepareStatement(
+      'lock_trading_user',
+      sql`
+        SELECT FROM users
+        WHERE id = ${userId} AND deleted_at IS NULL AND suspended_at IS NULL
+        FOR KEY SHARE
+      `,
+    ),
   );
 
   return rowCount === 1;
@@ -167,14 +180,17 @@ export async function updateCheckoutStatus(
   const isEnded = ENDED_STATUSES.includes(change.to);
   const rowCount = await executeStatement(
     database,
-    sql`
-      UPDATE checkouts
-      SET status = ${change.to},
-        cancellation_reason = coalesce(${change.reason}, cancellation_reason),
-        action_url = NULL,
-        next_attempt_at = CASE WHEN ${!isEnded} THEN next_attempt_at END
-      WHERE id = ${checkoutId} AND status = ${change.from}
-    `,
+    prepareStatement(
+      'update_checkout_status',
+      sql`
+        UPDATE checkouts
+        SET status = ${change.to},
+          cancellation_reason = coalesce(${change.reason}, cancellation_reason),
+          action_url = NULL,
+          next_attempt_at = CASE WHEN ${!isEnded} THEN next_attempt_at END
+        WHERE id = ${checkoutId} AND status = ${change.from}
+      `,
+    ),
   );
 
   return rowCount === 1;

@@ -1,6 +1,7 @@
 import {
   type Database,
   executeStatement,
+  prepareStatement,
   queryOptionalRow,
   queryRow,
   queryRows,
@@ -39,17 +40,20 @@ export function insertNotification(
 
   return queryOptionalRow(
     database,
-    sql`
-      INSERT INTO notifications
-        (user_id, type, title, body, path, listing_photo, is_push_enabled, created_at)
-      SELECT id, ${type}, ${title}, ${body}, ${path}, ${listingPhoto},
-        ${topic} <> ALL(muted_push_topics), ${now}
-      FROM users
-      WHERE id = ${userId} AND deleted_at IS NULL
-      RETURNING id, (
-        SELECT ${topic} <> ALL(muted_email_topics) FROM users WHERE id = ${userId}
-      ) AS is_email_enabled
-    `,
+    prepareStatement(
+      'insert_notification',
+      sql`
+        INSERT INTO notifications
+          (user_id, type, title, body, path, listing_photo, is_push_enabled, created_at)
+        SELECT id, ${type}, ${title}, ${body}, ${path}, ${listingPhoto},
+          ${topic} <> ALL(muted_push_topics), ${now}
+        FROM users
+        WHERE id = ${userId} AND deleted_at IS NULL
+        RETURNING id, (
+          SELECT ${topic} <> ALL(muted_email_topics) FROM users WHERE id = ${userId}
+        ) AS is_email_enabled
+      `,
+    ),
   );
 }
 

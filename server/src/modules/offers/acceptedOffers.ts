@@ -1,6 +1,7 @@
 import {
   type Database,
   executeStatement,
+  prepareStatement,
   queryRows,
   sql,
 } from '../../database/query.ts';
@@ -14,15 +15,18 @@ export async function selectAcceptedOfferPrices(
 ): Promise<Map<string, number>> {
   const rows = await queryRows<{ itemId: string; amountMinor: number }>(
     database,
-    sql`
-      SELECT threads.item_id, offers.amount_minor
-      FROM threads
-      JOIN offers ON offers.thread_id = threads.id
-      JOIN items ON items.id = threads.item_id
-      WHERE threads.buyer_id = ${buyerId} AND threads.item_id = ANY(${itemIds})
-        AND offers.status = 'accepted' AND offers.expires_at > ${now}
-        AND offers.amount_minor < items.price_minor
-    `,
+    prepareStatement(
+      'select_accepted_offer_prices',
+      sql`
+        SELECT threads.item_id, offers.amount_minor
+        FROM threads
+        JOIN offers ON offers.thread_id = threads.id
+        JOIN items ON items.id = threads.item_id
+        WHERE threads.buyer_id = ${buyerId} AND threads.item_id = ANY(${itemIds})
+          AND offers.status = 'accepted' AND offers.expires_at > ${now}
+          AND offers.amount_minor < items.price_minor
+      `,
+    ),
   );
 
   return new Map(rows.map(row => [row.itemId, row.amountMinor]));

@@ -74,7 +74,10 @@ export async function lockUser(
 ): Promise<void> {
   await executeStatement(
     transaction,
-    sql`SELECT FROM users WHERE id = ${userId} FOR NO KEY UPDATE`,
+    prepareStatement(
+      'lock_user',
+      sql`SELECT FROM users WHERE id = ${userId} FOR NO KEY UPDATE`,
+    ),
   );
 }
 
@@ -86,7 +89,10 @@ export async function isEitherBlocked(
 ): Promise<boolean> {
   const { isBlocked } = await queryRow<{ isBlocked: boolean }>(
     database,
-    sql`SELECT ${buildBlockCondition(userId, otherUserId)} AS is_blocked`,
+    prepareStatement(
+      'is_either_blocked',
+      sql`SELECT ${buildBlockCondition(userId, otherUserId)} AS is_blocked`,
+    ),
   );
 
   return isBlocked;
