@@ -5,6 +5,7 @@ import {
   FACETS,
   quoteTerm,
 } from '../items/searchTerms.ts';
+import { expandAgeSize } from '../taxonomy/keys.ts';
 import type { SearchFilters } from '../taxonomy/searchFilters.ts';
 import { correctSpelling } from '../taxonomy/spelling.ts';
 import { getQueryTerms } from '../taxonomy/terms.ts';
@@ -27,8 +28,12 @@ export function createCriteria(filters: SearchFilters): SearchCriteria {
   const { query = '' } = filters;
   const correctedQuery = correctSpelling(query) ?? null;
   const keywords = getQueryTerms(correctedQuery ?? query);
+  const facetValues = {
+    ...filters,
+    size: filters.size?.flatMap(expandAgeSize),
+  };
   const facetGroups = FACETS.map(facet =>
-    createFacetTerms(facet, filters[facet]),
+    createFacetTerms(facet, facetValues[facet]),
   ).filter(terms => terms.length > 0);
 
   return {

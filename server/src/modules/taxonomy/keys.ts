@@ -88,6 +88,31 @@ export function getSizeKey(text: string): string {
   return key.toUpperCase().replaceAll(' ', '_');
 }
 
+/** The offsets from an age to the bounds of each range of one or two years that includes it. */
+const AGE_RANGE_OFFSETS = [
+  [-2, 0],
+  [-1, 0],
+  [-1, 1],
+  [0, 1],
+  [0, 2],
+] as const;
+
+/** Returns `size` and, for a single age such as "4Y", the ranges that include it, such as "3-4Y". */
+export function expandAgeSize(size: string): string[] {
+  const ageText = /^(\d+)Y$/.exec(getSizeKey(size))?.[1];
+
+  if (ageText === undefined) {
+    return [size];
+  }
+
+  const age = Number(ageText);
+  const ranges = AGE_RANGE_OFFSETS.filter(([lower]) => age + lower >= 0).map(
+    ([lower, upper]) => `${age + lower}-${age + upper}Y`,
+  );
+
+  return [size, ...ranges];
+}
+
 /** Returns the display label of a key from `getSizeKey`. */
 export function getSizeLabel(key: string): string {
   if (key === 'ONE_SIZE') {

@@ -90,6 +90,20 @@ describe('filters', () => {
     expect(await searchTitles(filters)).toEqual(['Match']);
   });
 
+  test('an age matches the age ranges that include it', async () => {
+    const sizes = ['2-3 years', '3-4 years', 'Age 4', '4-6 yrs', '5-6Y', '4'];
+    await createListings(
+      server,
+      sizes.map(size => ({ title: `Coat ${size}`, size })),
+    );
+
+    expect(await searchTitles({ size: '4Y' })).toEqual([
+      'Coat 4-6 yrs',
+      'Coat Age 4',
+      'Coat 3-4 years',
+    ]);
+  });
+
   test('an item matches any value of a filter', async () => {
     await createListings(server, ['Red top', 'Blue top', 'Green top']);
 
