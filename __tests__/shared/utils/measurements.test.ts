@@ -10,6 +10,8 @@ test.each([
   ['19”', 483],
   ['19.5 in', 495],
   ['19 inches', 483],
+  ['19 1/2"', 495],
+  ['19¾ in', 502],
 ])('parseLength reads %s as %i mm', (text, valueMm) => {
   expect(parseLength(text, 'cm')).toEqual({ valueMm });
 });
@@ -25,6 +27,7 @@ test('parseLength accepts a blank text', () => {
 test.each([
   ['wide', 'Enter one number'],
   ['48-50', 'Enter one number'],
+  ['48/50', 'Enter one number'],
   ['-48', 'Enter one number'],
   ['2 ft', "We don't know “ft”"],
   ['4', 'The least is 5 cm'],

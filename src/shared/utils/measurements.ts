@@ -22,8 +22,16 @@ export const MEASUREMENT_NAMES = Object.values(GARMENT_MEASUREMENTS).flat();
 const UNIT_MM: Record<LengthUnit, number> = { cm: 10, in: 25.4 };
 const MIN_LENGTH_MM = 50;
 const MAX_LENGTH_MM = 2500;
+const NO_BREAK_SPACE = '\u00a0';
 
 const LENGTH_PATTERN = /^(\d+(?:[.,]\d+)?)\s*(\D*)$/;
+/** A tape measure in inches is marked in fractions: "19 1/2". */
+const FRACTION_PATTERN = /^(\d+) +([1-7])\/([248])(?!\d)/;
+const FRACTION_CHARACTERS: Record<string, string> = {
+  '¼': ' 1/4',
+  '½': ' 1/2',
+  '¾': ' 3/4',
+};
 const UNIT_PATTERNS: [LengthUnit, RegExp][] = [
   ['cm', /^(cms?|centimet(re|er)s?)\.?$/i],
   ['in', /^(ins?\.?|inch(es)?|["”“″]|['’]{2})$/i],
@@ -44,6 +52,14 @@ export function formatLength(valueMm: number, unit: LengthUnit): string {
   return `${formatLengthValue(valueMm, unit)} ${unit}`;
 }
 
+function convertFractionToDecimal(text: string): string {
+  return text
+    .replace(/[¼½¾]/, character => FRACTION_CHARACTERS[character] ?? character)
+    .replace(FRACTION_PATTERN, (_, integer, numerator, denominator) =>
+      String(Number(integer) + Number(numerator) / Number(denominator)),
+    );
+}
+
 /** A unit in `text` takes precedence over `defaultUnit`. */
 export function parseLength(
   text: string,
@@ -53,7 +69,8 @@ export function parseLength(
     return {};
   }
 
-  const [, digits, unitText] = LENGTH_PATTERN.exec(text.trim()) ?? [];
+  const [, digits, unitText] =
+    LENGTH_PATTERN.exec(convertFractionToDecimal(text.trim())) ?? [];
 
   if (!digits) {
     return { error: 'Enter one number, like 48 or 19.5.' };
@@ -84,7 +101,7 @@ export function parseLength(
   return { valueMm };
 }
 
-/** "Pit to pit 48 cm · Length 62 cm". */
+/** "Pit to pit 48 cm · Length 62 cm", which wraps only between measurements. */
 export function formatMeasurements(
   measurements: Measurements | null,
   unit: LengthUnit,
@@ -95,7 +112,10 @@ export function formatMeasurements(
 
       return (
         valueMm !== undefined &&
-        `${MEASUREMENT_LABELS[name]} ${formatLength(valueMm, unit)}`
+        `${MEASUREMENT_LABELS[name]} ${formatLength(valueMm, unit)}`.replace(
+          / /g,
+          NO_BREAK_SPACE,
+        )
       );
     }),
   );

@@ -37,6 +37,16 @@ test('an unknown unit is named under its field', async () => {
   expect(screen.getByText(/We don't know “ft”/)).toBeOnTheScreen();
 });
 
+test('closing the sheet with one invalid field keeps the valid one', async () => {
+  await openTopSheet();
+
+  await user.paste(screen.getByLabelText('Pit to pit'), '48');
+  await user.paste(screen.getByLabelText('Length'), '2 ft');
+  await pressButton('Close');
+
+  expect(screen.getByText('Pit to pit 48 cm')).toBeOnTheScreen();
+});
+
 test('choosing inches converts the saved measurements', async () => {
   await openTopSheet({ pitToPitMm: 508 });
 
@@ -57,4 +67,19 @@ test('a failed save keeps the chosen sizes', async () => {
   expect(
     screen.getByRole('checkbox', { name: 'UK 12, clothing' }),
   ).toBeChecked();
+});
+
+test('a validation error of the sizes is shown', async () => {
+  const message = 'Choose up to 20 sizes.';
+  mockFitProfile();
+  mockApi.onPut('/me/fit-profile').reply(400, {
+    code: 'invalid_request',
+    message,
+    fieldErrors: { sizePreferences: message },
+  });
+  await renderScreen('SizePreferences');
+
+  await pressButton('Save');
+
+  expect(screen.getByText(message)).toBeOnTheScreen();
 });

@@ -34,7 +34,7 @@ export function GarmentFields({
       <Column isFlexible gap="sm">
         {GARMENT_MEASUREMENTS[garment].map(name => {
           const text = form.getText(name);
-          const hasTypedUnit = /[^\d\s.,]/.test(text);
+          const hasTypedUnit = /[^\d\s.,/¼½¾]/.test(text);
 
           return (
             <TextField

@@ -13,7 +13,7 @@ export interface MeasurementsForm {
   getText(name: MeasurementName): string;
   getError(name: MeasurementName): string | undefined;
   setText(name: MeasurementName, text: string): void;
-  /** Calls `onChange` and returns true, or else shows the errors. */
+  /** Passes the valid fields to `onChange`. Returns false, and shows the errors, if any is invalid. */
   submit(): boolean;
 }
 
@@ -41,21 +41,24 @@ export function useMeasurementsForm(
   }
 
   function submit(): boolean {
-    const hasErrors = MEASUREMENT_NAMES.some(name => parseField(name).error);
-    setAreErrorsShown(hasErrors);
-
-    if (hasErrors) {
-      return false;
-    }
-
+    const invalidNames = MEASUREMENT_NAMES.filter(
+      name => parseField(name).error,
+    );
     const entries = MEASUREMENT_NAMES.map(
-      name => [name, parseField(name).valueMm] as const,
+      name =>
+        [
+          name,
+          invalidNames.includes(name)
+            ? value?.[name]
+            : parseField(name).valueMm,
+        ] as const,
     ).filter(([, valueMm]) => valueMm !== undefined);
 
     onChange(entries.length > 0 ? Object.fromEntries(entries) : null);
-    setTexts({});
+    setTexts(Object.fromEntries(invalidNames.map(name => [name, texts[name]])));
+    setAreErrorsShown(invalidNames.length > 0);
 
-    return true;
+    return invalidNames.length === 0;
   }
 
   return {

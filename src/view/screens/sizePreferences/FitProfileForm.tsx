@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { showToast, TabSwitcher } from '../../../design-system';
+import { Notice, showToast, TabSwitcher } from '../../../design-system';
 import { useSubmit } from '../../../hooks/useSubmit';
 import {
   type FitProfile,
@@ -43,10 +43,17 @@ export function FitProfileForm({
     discardPrompt.leaveScreen();
   });
 
+  const sizesError = form.formState.errors.sizePreferences?.message;
+
   return (
     <ScrollScreen
       title="My sizes"
-      footer={<SubmitButton label="Save" submission={submission} />}
+      footer={
+        <>
+          {sizesError && <Notice tone="danger" message={sizesError} />}
+          <SubmitButton label="Save" submission={submission} />
+        </>
+      }
     >
       <TabSwitcher<FitFilterKind>
         tabs={TABS}
