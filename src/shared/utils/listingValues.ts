@@ -82,6 +82,7 @@ export function pickAttributes(source: ListingAttributes): ListingAttributes {
 
 export function toListingValues(item: Item): ListingValues {
   const attributes = pickAttributes(item);
+  const attributeNames = Object.keys(attributes) as AttributeName[];
 
   return {
     ...attributes,
@@ -90,7 +91,7 @@ export function toListingValues(item: Item): ListingValues {
     priceText: formatPriceInput(item.priceMinor),
     description: item.description,
     measurements: item.measurements,
-    chosenAttributes: Object.keys(attributes) as AttributeName[],
+    chosenAttributes: attributeNames.filter(name => attributes[name] !== null),
     wasSent: false,
   };
 }

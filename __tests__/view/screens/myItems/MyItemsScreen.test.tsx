@@ -1,7 +1,9 @@
 import { expect, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { getLastParameters } from '../../../support/discoveryFixtures';
 import { createItem, createPage } from '../../../support/fixtures';
 import {
+  advanceTime,
   getRequestBodies,
   mockApi,
   navigationRef,
@@ -70,6 +72,15 @@ test('a typed price is sent for the selected items', async () => {
   ]);
 });
 
+test('going back ends selection mode and stays on the screen', async () => {
+  await renderItems();
+  await selectCoat();
+
+  await act(async () => navigationRef.goBack());
+
+  expect(screen.getByRole('button', { name: 'Select' })).toBeOnTheScreen();
+});
+
 test('a refused deletion shows the reason', async () => {
   mockApi
     .onPost('/me/inventory/removals')
@@ -90,6 +101,24 @@ test("Duplicate opens Sell with the item's details", async () => {
   await pressButton(/Duplicate/);
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Wool coat');
+});
+
+test('a duplicate takes suggestions only for its empty attributes', async () => {
+  mockApi.onPost('/listing-suggestions').reply(200, {
+    category: 'clothing',
+    itemType: 'dress',
+    brand: 'Zara',
+  });
+  await renderItems();
+
+  await pressButton('Options for Leaf print sundress');
+  await pressButton(/Duplicate/);
+  await advanceTime();
+
+  expect(getLastParameters('/price-guidance')).toEqual({
+    itemType: 'dress',
+    brand: 'Monsoon',
+  });
 });
 
 test('paused listings can be resumed', async () => {

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -40,6 +41,9 @@ export function MyItemsScreen(): ReactElement {
   };
   const isSelectable =
     (tab === 'active' || tab === 'reserved') && Boolean(counts[tab]);
+
+  // Back leaves selection mode before it leaves the screen.
+  usePreventRemove(selectedIds !== null, () => setSelectedIds(null));
 
   function openTab(value: InventoryTab): void {
     setTab(value);

@@ -11,6 +11,7 @@ import {
   MenuSheet,
   Row,
   Text,
+  useIsNarrowScreen,
   useSheet,
 } from '../../../design-system';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -33,6 +34,7 @@ export function SellScreen({
   );
   const [publishItem] = usePublishItemMutation();
   const [editItem] = useEditItemMutation();
+  const isNarrowScreen = useIsNarrowScreen();
   const menu = useSheet();
   const discardSheet = useSheet();
 
@@ -73,7 +75,7 @@ export function SellScreen({
       <Row gap="xs">
         <Icon icon={Check} size={16} color="textSecondary" />
         <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1}>
-          Draft saved
+          {isNarrowScreen ? 'Saved' : 'Draft saved'}
         </Text>
       </Row>
       <IconButton
