@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals';
-import { act } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import {
   getLastParameters,
   pressControl,
@@ -39,7 +39,9 @@ test('the first tap asks for sizes, and saving them applies the filter', async (
   await pressControl('checkbox', 'UK 6, shoes');
   await pressButton('Save');
 
-  expect(getLastParameters(FEED_URL)).toMatchObject({ shoeSize: ['UK 6'] });
+  await waitFor(() =>
+    expect(getLastParameters(FEED_URL)).toMatchObject({ shoeSize: ['UK 6'] }),
+  );
 });
 
 test('"Fits like mine" searches by the saved measurements', async () => {
