@@ -21,10 +21,12 @@ function buildSimilarityQueries(terms: string[]): string[] {
     terms.filter(term => term.startsWith(`${facet}:`)).map(quoteTerm);
   const typeTerms = getTerms('itemType');
   const kindTerms = typeTerms.length > 0 ? typeTerms : getTerms('category');
+  const departmentTerms = [...kindTerms, ...getTerms('department')];
 
   return [
     ...new Set([
-      [...kindTerms, ...getTerms('size')].join(' & '),
+      [...departmentTerms, ...getTerms('size')].join(' & '),
+      departmentTerms.join(' & '),
       kindTerms.join(' & '),
       kindTerms.join(' | '),
     ]),

@@ -36,3 +36,19 @@ test('similar items have the same type, the same size first', async () => {
     'Blue dress',
   ]);
 });
+
+test('similar items of the same department come first', async () => {
+  const item = await createItem(await createUser(server), {
+    title: "Men's wool coat",
+  });
+  const otherSeller = await createUser(server);
+  await createItem(otherSeller, { title: "Men's rain coat" });
+  await createItem(otherSeller, { title: "Women's rain coat" });
+
+  const { similarItems } = await getRelatedItems(item);
+
+  expect(similarItems.map(({ title }) => title)).toEqual([
+    "Men's rain coat",
+    "Women's rain coat",
+  ]);
+});
