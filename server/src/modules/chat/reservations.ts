@@ -41,7 +41,7 @@ export async function reserveForBuyer(
         userId: buyerId,
         type: 'item_reserved',
         title: 'Reserved for you',
-        body: `The seller is holding "${item.title}" for you.`,
+        body: `The seller is holding “${item.title}” for you.`,
         path: `/threads/${threadId}`,
         listingPhoto: item.photos[0],
         topic: 'messages',

@@ -75,7 +75,7 @@ function createEmail({ email, itemTitle, unreadCount }: UnreadThread): Email {
   return {
     to: email,
     subject: `You have ${summary}`,
-    text: `You have ${summary} about "${itemTitle}".\n\nOpen the Rehang app to reply. You can switch these emails off in Settings.`,
+    text: `You have ${summary} about “${itemTitle}”.\n\nOpen the Rehang app to reply. You can switch these emails off in Settings.`,
   };
 }
 
