@@ -65,7 +65,7 @@ test('a sold item can be removed from the selection', async () => {
     itemIds: ['11'],
   });
 
-  await pressButton('Remove sold items');
+  await pressButton('Remove unavailable items');
 
   expect(screen.getByRole('button', { name: 'Buy 1 item' })).toBeEnabled();
 });

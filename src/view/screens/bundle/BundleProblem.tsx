@@ -15,7 +15,7 @@ export function BundleProblem({
   error,
   bundle,
 }: BundleProblemProps): ReactElement {
-  const { code, message, itemIds: soldItemIds } = error;
+  const { code, message, itemIds: unavailableItemIds } = error;
 
   if (code === 'bundle_too_large') {
     return (
@@ -30,14 +30,17 @@ export function BundleProblem({
     );
   }
 
-  if (soldItemIds) {
+  if (unavailableItemIds) {
     return (
       <>
-        <Notice tone="warning" message="Something you picked has just sold." />
+        <Notice
+          tone="warning"
+          message="Something you picked is no longer for sale."
+        />
         <Button
-          label="Remove sold items"
+          label="Remove unavailable items"
           variant="secondary"
-          onPress={() => bundle.removeItems(soldItemIds)}
+          onPress={() => bundle.removeItems(unavailableItemIds)}
         />
       </>
     );
