@@ -173,3 +173,31 @@ test('an offline cold start shows the cached feed, which then recovers', async (
 
   await expect(getCards(page)).toHaveCount(2);
 });
+
+test('scrolling through 2,000 items keeps the mounted cards bounded', async ({
+  apiUrl,
+  createMember,
+  openApp,
+}) => {
+  const item = await createItem(await createMember('maya_k'));
+  const items = Array.from({ length: 2000 }, (_, index) => ({
+    ...item,
+    id: String(index + 1),
+    title: `Dress ${index + 1}`,
+  }));
+  const page = await openApp(await createMember('jo_22'));
+  await page.route(`${apiUrl}/feeds/personalized*`, route =>
+    route.fulfill({ json: { items, nextCursor: null } }),
+  );
+  await page.reload();
+  await page.getByRole('link', { name: /Dress 1\b/ }).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 50_000);
+    await expect(getVisibleText(page, 'Dress 2000')).toBeVisible({
+      timeout: 500,
+    });
+  }).toPass({ intervals: [0] });
+
+  await expect.poll(() => getCards(page).count()).toBeLessThan(60);
+});

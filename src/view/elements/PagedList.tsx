@@ -49,6 +49,9 @@ export interface PagedListProps<Item> extends Omit<
 // FlashList cannot centre its empty state, so this share of the window stands above it.
 const EMPTY_STATE_OFFSET_RATIO = 0.08;
 
+// By default FlashList keeps every cell that it has ever mounted.
+const MAX_RECYCLED_CELL_COUNT = 24;
+
 // New rows at the top should come into view, not push the list's offset down.
 const SCROLL_ANCHORING = { disabled: true };
 
@@ -113,6 +116,7 @@ export function PagedList<Item extends { id: string }>({
     <FlashList
       data={items}
       keyExtractor={item => item.id}
+      maxItemsInRecyclePool={MAX_RECYCLED_CELL_COUNT}
       onEndReached={handleEndReached}
       onEndReachedThreshold={1.5}
       refreshControl={refreshControl}
