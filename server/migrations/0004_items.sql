@@ -18,8 +18,9 @@ CREATE TABLE items (
   parcel_size text NOT NULL CHECK (parcel_size IN ('small', 'medium', 'large')),
   -- [{ id, blurhash }], cover first.
   photos jsonb NOT NULL,
-  -- Normalised words and `facet:value` terms.
-  search_terms text[] NOT NULL,
+  -- Normalised words and `facet:value` terms. A tsvector, so that any combination of filters
+  -- is one tsquery that a saved search can store.
+  search_terms tsvector NOT NULL,
   favourite_count integer NOT NULL DEFAULT 0 CHECK (favourite_count >= 0),
   status text NOT NULL DEFAULT 'active' CHECK (status IN ('active', 'reserved', 'sold', 'removed')),
   -- The seller's reservation, which may name the one buyer who can still pay.

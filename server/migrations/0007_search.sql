@@ -1,6 +1,3 @@
--- A tsvector, so that any combination of filters is one tsquery that a saved search can store.
-ALTER TABLE items ALTER search_terms TYPE tsvector USING array_to_tsvector(search_terms);
-
 -- Every search would scan the pending list that fastupdate keeps.
 CREATE INDEX items_active_terms ON items USING gin (search_terms) WITH (fastupdate = off)
   WHERE status = 'active' AND NOT is_paused;
