@@ -13,7 +13,10 @@ jest.useFakeTimers();
 beforeEach(() => mockApi.reset());
 
 async function createSignedInStore() {
-  const store = createStore({ services: createFakeServices(null), apiUrl: 'https://api.test' });
+  const store = createStore({
+    services: createFakeServices(null),
+    apiUrl: 'https://api.test',
+  });
   await jest.advanceTimersByTimeAsync(200);
   store.dispatch(signedIn({ token: 'first-token', user: createAccount() }));
 
@@ -28,7 +31,9 @@ test("a late response for one user does not replace the next user's account", as
   const store = await createSignedInStore();
   mockApi.onGet('/me').reply(() => {
     store.dispatch(signedOut());
-    store.dispatch(signedIn({ token: 'second-token', user: createAccount({ id: '7' }) }));
+    store.dispatch(
+      signedIn({ token: 'second-token', user: createAccount({ id: '7' }) }),
+    );
     return [200, createAccount()];
   });
 
@@ -39,7 +44,9 @@ test("a late response for one user does not replace the next user's account", as
 
 test('a revoked token signs the user out', async () => {
   const store = await createSignedInStore();
-  mockApi.onGet('/me').reply(401, { code: 'unauthenticated', message: 'Please sign in.' });
+  mockApi
+    .onGet('/me')
+    .reply(401, { code: 'unauthenticated', message: 'Please sign in.' });
 
   await requestAccount(store);
 

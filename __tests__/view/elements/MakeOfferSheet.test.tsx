@@ -47,13 +47,11 @@ test('the typed amount is sent in pence', async () => {
 
 test("the server's refusal appears under the field", async () => {
   const message = 'The lowest offer for this item is £7.20.';
-  mockApi
-    .onPost('/offers')
-    .reply(400, {
-      code: 'invalid_request',
-      message,
-      fieldErrors: { amountMinor: message },
-    });
+  mockApi.onPost('/offers').reply(400, {
+    code: 'invalid_request',
+    message,
+    fieldErrors: { amountMinor: message },
+  });
   await enterOffer('2');
 
   await pressButton('Send offer');

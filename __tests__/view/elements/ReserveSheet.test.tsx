@@ -10,16 +10,14 @@ import {
 } from '../../support/renderApp';
 
 async function openReserveSheet() {
-  mockApi
-    .onGet('/items/10')
-    .reply(
-      200,
-      createItem({
-        sellerId: '1',
-        seller: createAccount(),
-        availableActions: ['edit', 'reserve', 'delete'],
-      }),
-    );
+  mockApi.onGet('/items/10').reply(
+    200,
+    createItem({
+      sellerId: '1',
+      seller: createAccount(),
+      availableActions: ['edit', 'reserve', 'delete'],
+    }),
+  );
   mockApi.onGet('/threads').reply(200, createPage([createThread()]));
   await renderScreen('ItemDetail', { itemId: '10' });
   await pressButton('Mark reserved');

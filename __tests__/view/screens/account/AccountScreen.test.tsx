@@ -1,7 +1,12 @@
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { createAccount } from '../../../support/fixtures';
-import { advanceTime, mockApi, renderApp, user } from '../../../support/renderApp';
+import {
+  advanceTime,
+  mockApi,
+  renderApp,
+  user,
+} from '../../../support/renderApp';
 
 async function openProfileTab(account = createAccount()) {
   await renderApp({ account });
@@ -10,7 +15,9 @@ async function openProfileTab(account = createAccount()) {
 }
 
 test('the wallet card shows the available balance', async () => {
-  mockApi.onGet('/wallet').reply(200, { availableMinor: 6400, pendingMinor: 0 });
+  mockApi
+    .onGet('/wallet')
+    .reply(200, { availableMinor: 6400, pendingMinor: 0 });
 
   await openProfileTab();
 
@@ -23,5 +30,7 @@ test.each([
 ])('a %s sees %i links to the Moderator console', async (role, expected) => {
   await openProfileTab(createAccount({ role }));
 
-  expect(screen.queryAllByRole('button', { name: 'Moderator console' })).toHaveLength(expected);
+  expect(
+    screen.queryAllByRole('button', { name: 'Moderator console' }),
+  ).toHaveLength(expected);
 });

@@ -1,6 +1,11 @@
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
-import { mockApi, pressButton, renderApp, user } from '../../../support/renderApp';
+import {
+  mockApi,
+  pressButton,
+  renderApp,
+  user,
+} from '../../../support/renderApp';
 
 async function submitSignInForm() {
   await renderApp({ account: null });
@@ -11,7 +16,9 @@ async function submitSignInForm() {
 }
 
 test("a refusal shows the server's message", async () => {
-  mockApi.onPost('/auth/login').reply(401, { code: 'invalid_credentials', message: 'No match.' });
+  mockApi
+    .onPost('/auth/login')
+    .reply(401, { code: 'invalid_credentials', message: 'No match.' });
 
   await submitSignInForm();
 

@@ -46,13 +46,11 @@ test('the age confirmation is required', async () => {
 
 test("the server's refusal appears under its field", async () => {
   const message = 'That username is taken.';
-  mockApi
-    .onPost('/auth/signup')
-    .reply(409, {
-      code: 'username_taken',
-      message,
-      fieldErrors: { username: message },
-    });
+  mockApi.onPost('/auth/signup').reply(409, {
+    code: 'username_taken',
+    message,
+    fieldErrors: { username: message },
+  });
   await fillSignUpForm();
 
   await pressButton('Create account');

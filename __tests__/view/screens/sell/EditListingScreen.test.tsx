@@ -1,7 +1,13 @@
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { createItemDetail } from '../../../support/fixtures';
-import { getRequestBodies, mockApi, pressButton, renderScreen, user } from '../../../support/renderApp';
+import {
+  getRequestBodies,
+  mockApi,
+  pressButton,
+  renderScreen,
+  user,
+} from '../../../support/renderApp';
 
 const item = createItemDetail({ sellerId: '1' });
 

@@ -11,11 +11,18 @@ import {
   user,
 } from '../../../support/renderApp';
 
-const SUGGESTION = { category: 'clothing', itemType: 'dress', brand: 'Monsoon', parcelSize: 'small' };
+const SUGGESTION = {
+  category: 'clothing',
+  itemType: 'dress',
+  brand: 'Monsoon',
+  parcelSize: 'small',
+};
 
 function acceptUploads() {
   let uploadCount = 0;
-  mockApi.onPost('/media').reply(() => [201, { url: `upload-${++uploadCount}` }]);
+  mockApi
+    .onPost('/media')
+    .reply(() => [201, { url: `upload-${++uploadCount}` }]);
 }
 
 async function addPhoto() {
@@ -47,7 +54,12 @@ describe('publishing', () => {
     await pressButton('Publish');
 
     expect(getRequestBodies('post', '/items')).toMatchObject([
-      { ...SUGGESTION, title: 'Monsoon sundress', priceMinor: 1200, photoUrls: ['upload-1'] },
+      {
+        ...SUGGESTION,
+        title: 'Monsoon sundress',
+        priceMinor: 1200,
+        photoUrls: ['upload-1'],
+      },
     ]);
   });
 
@@ -66,29 +78,41 @@ describe('publishing', () => {
     await pressButton('Publish');
     await pressButton('Publish');
 
-    const [first, second] = mockApi.history.post.filter(request => request.url === '/items');
-    expect(second.headers['idempotency-key']).toBe(first.headers['idempotency-key']);
+    const [first, second] = mockApi.history.post.filter(
+      request => request.url === '/items',
+    );
+    expect(second.headers['idempotency-key']).toBe(
+      first.headers['idempotency-key'],
+    );
   });
 
   test('a price changed after a lost response reaches the published item', async () => {
     mockApi.onPost('/items').timeoutOnce();
-    mockApi.onPost('/items').reply(201, createItemDetail({ availableActions: ['edit'] }));
+    mockApi
+      .onPost('/items')
+      .reply(201, createItemDetail({ availableActions: ['edit'] }));
     await fillListing();
     await pressButton('Publish');
 
     await user.paste(screen.getByLabelText('Price'), '15');
     await pressButton('Publish');
 
-    expect(getRequestBodies('patch', '/items/10')).toMatchObject([{ priceMinor: 1500 }]);
+    expect(getRequestBodies('patch', '/items/10')).toMatchObject([
+      { priceMinor: 1500 },
+    ]);
   });
 
   test('an expired upload is sent again', async () => {
-    mockApi.onPost('/items').replyOnce(400, { code: 'photo_not_found', message: 'Expired.' });
+    mockApi
+      .onPost('/items')
+      .replyOnce(400, { code: 'photo_not_found', message: 'Expired.' });
     await fillListing();
 
     await pressButton('Publish');
 
-    expect(getRequestBodies('post', '/items').at(-1).photoUrls).toEqual(['upload-2']);
+    expect(getRequestBodies('post', '/items').at(-1).photoUrls).toEqual([
+      'upload-2',
+    ]);
   });
 
   test("the draft's photos are deleted once it is published", async () => {
@@ -97,7 +121,9 @@ describe('publishing', () => {
 
     await pressButton('Publish');
 
-    expect(services.photoStorage.deletePhoto).toHaveBeenCalledWith('photo-1.jpg');
+    expect(services.photoStorage.deletePhoto).toHaveBeenCalledWith(
+      'photo-1.jpg',
+    );
   });
 
   test('is disabled offline', async () => {
@@ -117,7 +143,9 @@ describe('photos', () => {
     await pressButton('Add photos');
     await pressButton('Take a photo');
 
-    expect(screen.getByText(/Choose from your gallery instead/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/Choose from your gallery instead/),
+    ).toBeOnTheScreen();
   });
 
   test('a later photo can become the cover', async () => {
@@ -128,7 +156,10 @@ describe('photos', () => {
     await pressButton('Make it the cover');
     await pressButton('Publish');
 
-    expect(getRequestBodies('post', '/items')[0].photoUrls).toEqual(['upload-2', 'upload-1']);
+    expect(getRequestBodies('post', '/items')[0].photoUrls).toEqual([
+      'upload-2',
+      'upload-1',
+    ]);
   });
 
   test('a network failure is retried', async () => {
@@ -143,13 +174,17 @@ describe('photos', () => {
   });
 
   test('a refused photo is not retried', async () => {
-    mockApi.onPost('/media').reply(415, { code: 'unsupported_photo', message: 'Unreadable.' });
+    mockApi
+      .onPost('/media')
+      .reply(415, { code: 'unsupported_photo', message: 'Unreadable.' });
     await renderScreen('Sell');
 
     await addPhoto();
     await advanceTime(10_000);
 
-    expect(mockApi.history.post.filter(request => request.url === '/media')).toHaveLength(1);
+    expect(
+      mockApi.history.post.filter(request => request.url === '/media'),
+    ).toHaveLength(1);
   });
 });
 

@@ -56,7 +56,11 @@ export function ViewerShow({ show }: { show: LiveShow }): ReactElement {
   }
 
   const itemRows = (
-    <ShowItemList items={show.items} renderAction={renderBuyButton} onLeave={itemsSheet.onClose} />
+    <ShowItemList
+      items={show.items}
+      renderAction={renderBuyButton}
+      onLeave={itemsSheet.onClose}
+    />
   );
   const soundAction: MenuAction = {
     title: isMuted ? 'Turn sound on' : 'Mute',
