@@ -63,7 +63,7 @@ function ItemActions({ item }: { item: ItemDetail }): ReactElement {
 
 export function ItemDetailScreen({
   route,
-}: ScreenProps<'ItemDetail' | 'SharedItem'>): ReactElement {
+}: Pick<ScreenProps<'ItemDetail' | 'SharedItem'>, 'route'>): ReactElement {
   const styles = useStyles();
   const { itemId, preview, isJustPublished } = route.params;
   const {
