@@ -4,7 +4,10 @@ import { buildApp } from './app.ts';
 import { loadConfig } from './config.ts';
 import { createPool } from './database/pool.ts';
 import { isUnavailabilityError } from './database/unavailability.ts';
-import { registerLoadShedding } from './http/loadShedding.ts';
+import {
+  registerLoadShedding,
+  waitUntilNotOverloaded,
+} from './http/loadShedding.ts';
 import { startJobRunner } from './jobs/jobRunner.ts';
 import { createLogger } from './logger.ts';
 import { registerMetrics, startMetricsServer } from './metrics.ts';
@@ -71,4 +74,7 @@ closeWithGrace(
   },
 );
 
+// Compiling the route schemas blocks the event loop, which would shed the first requests.
+await app.ready();
+await waitUntilNotOverloaded(app);
 await app.listen({ host: config.HOST, port: config.PORT });

@@ -1,5 +1,8 @@
 import { expect, test, vi } from 'vitest';
-import { registerLoadShedding } from '../../src/http/loadShedding.ts';
+import {
+  registerLoadShedding,
+  waitUntilNotOverloaded,
+} from '../../src/http/loadShedding.ts';
 import { startApp } from '../support/apps.ts';
 import { useTestServer } from '../support/testServer.ts';
 
@@ -39,4 +42,12 @@ test('an overloaded server answers probes', async () => {
   const { guest } = await startOverloadedApp();
 
   expect((await guest.get('/health')).status).toBe(200);
+});
+
+test('a request is served after waitUntilNotOverloaded', async () => {
+  const { app, guest } = await startOverloadedApp();
+
+  await waitUntilNotOverloaded(app);
+
+  expect((await guest.get('/listing-options')).status).toBe(200);
 });
