@@ -10,7 +10,7 @@ import {
   buildNewestFirstClause,
   type PageQuery,
 } from '../../http/pagination.ts';
-import { buildBlockCondition } from '../blocks/conditions.ts';
+import { buildBlockCondition } from '../users/blockCondition.ts';
 import { ITEM_COLUMNS, type ItemRow } from '../items/queries.ts';
 
 /** Returns the number of inserted rows: 0 when the favourite exists. */

@@ -1,6 +1,6 @@
 import { executeStatement, queryRows, sql } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
-import { buildBlockCondition } from '../blocks/conditions.ts';
+import { buildBlockCondition } from '../users/blockCondition.ts';
 import {
   buildPriceCondition,
   buildTermCondition,

@@ -10,7 +10,7 @@ import {
   buildNewestFirstClause,
   type PageQuery,
 } from '../../http/pagination.ts';
-import { buildBlockCondition } from '../blocks/conditions.ts';
+import { buildBlockCondition } from '../users/blockCondition.ts';
 import type { ShowMessage } from './schemas.ts';
 
 export interface ShowMessageRow extends Omit<ShowMessage, 'sender'> {

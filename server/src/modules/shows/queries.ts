@@ -8,7 +8,7 @@ import {
 } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { getRowLimit } from '../../http/pagination.ts';
-import { buildBlockCondition } from '../blocks/conditions.ts';
+import { buildBlockCondition } from '../users/blockCondition.ts';
 import type { StoredPhoto } from '../media/schemas.ts';
 import type {
   EndReason,

@@ -4,7 +4,7 @@ import {
   queryRow,
   sql,
 } from '../../database/query.ts';
-import { buildBlockCondition } from '../blocks/conditions.ts';
+import { buildBlockCondition } from '../users/blockCondition.ts';
 import type { ShowRow } from './queries.ts';
 
 /** Whether the host removed `userId`, or either has blocked the other. */

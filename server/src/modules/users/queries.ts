@@ -9,7 +9,7 @@ import {
   sql,
 } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
-import { buildBlockCondition } from '../blocks/conditions.ts';
+import { buildBlockCondition } from './blockCondition.ts';
 
 export interface UserRow {
   id: string;
