@@ -64,12 +64,14 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
+  // The library never completes a dismissal that precedes its opening animation.
+  const hasOpenedRef = useRef(false);
 
   useEffect(() => {
     if (isOpen) {
       Keyboard.dismiss();
       modalRef.current?.present();
-    } else if (isPresentedRef.current) {
+    } else if (isPresentedRef.current && hasOpenedRef.current) {
       modalRef.current?.dismiss();
     }
 
@@ -87,7 +89,17 @@ export function Sheet({
     }).remove;
   }, [isOpen]);
 
+  function handleChange(index: number): void {
+    hasOpenedRef.current = index >= 0;
+
+    if (hasOpenedRef.current && !isPresentedRef.current) {
+      modalRef.current?.dismiss();
+    }
+  }
+
   function handleDismiss(): void {
+    hasOpenedRef.current = false;
+
     // The owner already knows of a dismissal that it asked for through `isOpen`.
     if (isPresentedRef.current) {
       isPresentedRef.current = false;
@@ -110,6 +122,7 @@ export function Sheet({
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
+      onChange={handleChange}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
