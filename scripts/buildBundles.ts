@@ -5,6 +5,7 @@ import path from 'node:path';
 import { runNodeScript } from './runNodeScript';
 
 const DEVELOPMENT_SOURCE_PATTERN = /^(dev|__tests__|e2e|server)\//;
+const MAX_BYTECODE_BYTES = 7_000_000;
 
 function getHermesCompilerPath(): string {
   const directory = 'node_modules/hermes-compiler/hermesc';
@@ -75,6 +76,10 @@ function buildBundle(platform: 'android' | 'ios'): void {
   console.log(
     `${platform}: ${formatFileSize(bundlePath)} of JavaScript, ${formatFileSize(bytecodePath)} of bytecode`,
   );
+
+  if (statSync(bytecodePath).size > MAX_BYTECODE_BYTES) {
+    throw new Error(`${bytecodePath} exceeds ${MAX_BYTECODE_BYTES} bytes`);
+  }
 }
 
 buildBundle('android');
