@@ -38,6 +38,7 @@ export const loadChallengeForm: FormLoader = async (
           payment.reference,
           outcome === 'approved',
         );
+        return undefined;
       },
     }
   );

@@ -19,7 +19,7 @@ export type FormValues = Record<string, string | undefined>;
 export interface HostedForm {
   content: PageContent;
   /** Resolves with the field errors when `values` are invalid. */
-  submitValues(values: FormValues): Promise<FormValues | void>;
+  submitValues(values: FormValues): Promise<FormValues | undefined>;
 }
 
 /** Resolves with undefined when the page is unknown or already finished. */

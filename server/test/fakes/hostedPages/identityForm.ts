@@ -41,6 +41,7 @@ export const loadIdentityForm: FormLoader = async (
           VERIFICATION_OUTCOMES.find(outcome => outcome === values.outcome) ??
             'failed',
         );
+        return undefined;
       },
     }
   );
