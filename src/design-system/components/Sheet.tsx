@@ -8,6 +8,7 @@ import {
 import X from 'lucide-react-native/icons/x';
 import {
   createContext,
+  memo,
   type ReactElement,
   type ReactNode,
   useEffect,
@@ -51,8 +52,7 @@ function renderBackdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
-/** Its children are mounted only while it is on screen. */
-export function Sheet({
+function SheetModal({
   isOpen,
   onClose,
   title,
@@ -159,6 +159,15 @@ export function Sheet({
     </BottomSheetModal>
   );
 }
+
+// An update that coincides with the end of a dismissal adds the library's portal back,
+// and nothing removes it. So a closing or closed sheet does not re-render.
+function areBothClosed(previous: SheetProps, next: SheetProps): boolean {
+  return !previous.isOpen && !next.isOpen;
+}
+
+/** Its children are mounted only while it is on screen. */
+export const Sheet = memo(SheetModal, areBothClosed);
 
 // The library's own background and handle announce themselves as sliders.
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
