@@ -20,6 +20,7 @@ import {
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import type { Page } from '../../shared/api/pagedQuery';
+import { ListCell } from './ListCell';
 import { QueryView } from './QueryView';
 
 /** The result of an infinite query hook. */
@@ -116,6 +117,7 @@ export function PagedList<Item extends { id: string }>({
     <FlashList
       data={items}
       keyExtractor={item => item.id}
+      CellRendererComponent={ListCell}
       maxItemsInRecyclePool={MAX_RECYCLED_CELL_COUNT}
       onEndReached={handleEndReached}
       onEndReachedThreshold={1.5}
