@@ -25,6 +25,7 @@ import type {
   ThreadDetail,
 } from '../../../shared/api/generatedApi';
 import { useAppSelector } from '../../../shared/redux/hooks';
+import { ListCell } from '../../elements/ListCell';
 import { type ChatRow, createChatRows } from './chatRows';
 import { type MessageHandlers, StoredMessage } from './StoredMessage';
 import { UnsentMessage } from './UnsentMessage';
@@ -142,6 +143,7 @@ export function MessageList({
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       ref={listRef}
       role="log"
       aria-label="Messages"
