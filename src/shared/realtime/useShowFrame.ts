@@ -1,4 +1,4 @@
-import type { LiveShow, ShowMessage } from '../api/generatedApi';
+import type { Item, LiveShow, ShowMessage } from '../api/generatedApi';
 import type { FrameType, ServerFrames } from './frames';
 import { useFrame } from './RealtimeProvider';
 
@@ -11,9 +11,11 @@ declare module './frames' {
     'show.started': ShowFrame;
     'show.ended': ShowFrame;
     'show.joined': ShowFrame;
-    'show.pinned': ShowFrame &
-      Pick<LiveShow, 'pinnedItemIds'> &
-      Partial<Pick<LiveShow, 'items'>>;
+    'show.pinned': ShowFrame & {
+      pinnedItemIds: string[];
+      itemIds: string[];
+      changedItems: Item[];
+    };
     'show.viewers': ShowFrame & Pick<LiveShow, 'viewerCount'>;
     'show.message': ShowMessage;
     'show.message_deleted': ShowFrame & { messageId: string };

@@ -115,7 +115,12 @@ test('a screen that opens during picture-in-picture leaves the player mounted', 
 test('a frame without items keeps the items on show', async () => {
   const { emitFrame } = await renderPlayingShow();
 
-  await emitFrame('show.pinned', { showId: '7', pinnedItemIds: ['10'] });
+  await emitFrame('show.pinned', {
+    showId: '7',
+    pinnedItemIds: ['10'],
+    itemIds: ['10'],
+    changedItems: [],
+  });
   await advanceTime();
 
   expect(screen.getByRole('button', { name: /^Buy/ })).toBeTruthy();
@@ -126,7 +131,8 @@ test("Sold replaces a sold item's Buy button", async () => {
 
   await emitFrame('show.pinned', {
     showId: '7',
-    items: [createItem({ displayStatus: 'sold' })],
+    itemIds: ['10'],
+    changedItems: [createItem({ displayStatus: 'sold' })],
     pinnedItemIds: ['10'],
   });
   await advanceTime();

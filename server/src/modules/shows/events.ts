@@ -20,11 +20,11 @@ function hasLocalViewers(context: Context, showId: string): boolean {
   return context.sockets.getConnections(`show:${showId}`).length > 0;
 }
 
-/** A pin changes no item, and a frame without them is small enough to send to thousands at once. */
+/** Sends the changed items alone, which keeps the frame small enough for thousands of viewers. */
 async function pushPins(
   context: Context,
   showId: string,
-  { hasChangedItems }: { hasChangedItems: boolean },
+  changedItemIds: string[] = [],
 ): Promise<void> {
   const show =
     hasLocalViewers(context, showId) &&
@@ -35,7 +35,12 @@ async function pushPins(
 
     context.sockets.broadcast(`show:${showId}`, {
       type: 'show.pinned',
-      data: { showId, pinnedItemIds, ...(hasChangedItems && { items }) },
+      data: {
+        showId,
+        pinnedItemIds,
+        itemIds: items.map(item => item.id),
+        changedItems: items.filter(item => changedItemIds.includes(item.id)),
+      },
     });
   }
 }
@@ -45,7 +50,7 @@ async function pushChangedItems(
   { itemIds }: EventPayloads['items_changed'],
 ): Promise<void> {
   for (const show of await selectOpenShowsWithItems(context.pool, itemIds)) {
-    await pushPins(context, show.id, { hasChangedItems: true });
+    await pushPins(context, show.id, itemIds);
   }
 }
 
@@ -89,8 +94,7 @@ export const showEventHandlers: EventHandlers = {
     sockets.broadcast('show:all', { type: 'show.started', data }),
   show_ended: ({ sockets }, data) =>
     sockets.broadcast('show:all', { type: 'show.ended', data }),
-  show_pins_changed: (context, { showId }) =>
-    pushPins(context, showId, { hasChangedItems: false }),
+  show_pins_changed: (context, { showId }) => pushPins(context, showId),
   items_changed: pushChangedItems,
   show_message_sent: pushMessage,
   show_message_deleted: ({ sockets }, data) =>

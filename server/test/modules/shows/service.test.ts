@@ -120,10 +120,21 @@ test('a bought item turns sold for other viewers', async () => {
   await createOrder(server, { seller: host, item: items[0] });
 
   const frame = await socket.waitForFrame('show.pinned');
-  expect(frame.items.map(item => item.displayStatus)).toEqual([
-    'sold',
-    'active',
+  expect(frame.changedItems).toMatchObject([
+    { id: items[0].id, displayStatus: 'sold' },
   ]);
+});
+
+test("a deleted listing leaves the viewers' list of items", async () => {
+  const { host, itemIds, show } = await createTwoItemShow();
+  const socket = await joinShow(server, await createUser(server), show.id);
+
+  await host.delete(`/items/${itemIds[0]}`);
+
+  expect(await socket.waitForFrame('show.pinned')).toMatchObject({
+    itemIds: [itemIds[1]],
+    changedItems: [],
+  });
 });
 
 test('the summary counts only the sales made during the show', async () => {

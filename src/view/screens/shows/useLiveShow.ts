@@ -52,12 +52,11 @@ export function useLiveShow(showId: string): LiveShowQuery {
     dispatch(api.util.invalidateTags(['Shows']));
   }
 
-  function updateShow(changes: Partial<LiveShow>): void {
+  function updateShow(getChanges: (show: LiveShow) => Partial<LiveShow>): void {
     dispatch(
-      api.util.updateQueryData('getShow', { id: showId }, show => ({
-        ...show,
-        ...changes,
-      })),
+      api.util.updateQueryData('getShow', { id: showId }, show => {
+        Object.assign(show, getChanges(show));
+      }),
     );
   }
 
@@ -67,20 +66,31 @@ export function useLiveShow(showId: string): LiveShowQuery {
   useShowFrame(showId, 'show.started', invalidateShow);
   useShowFrame(showId, 'show.ended', invalidateShow);
   useShowFrame(showId, 'show.viewers', ({ viewerCount }) =>
-    updateShow({ viewerCount }),
+    updateShow(() => ({ viewerCount })),
   );
 
-  useShowFrame(showId, 'show.pinned', ({ items, pinnedItemIds }) => {
-    updateShow({ pinnedItemIds, ...(items && { items }) });
+  useShowFrame(
+    showId,
+    'show.pinned',
+    ({ pinnedItemIds, itemIds, changedItems }) => {
+      updateShow(show => {
+        const knownItems = [...changedItems, ...show.items];
+        const items = itemIds.flatMap(
+          itemId => knownItems.find(item => item.id === itemId) ?? [],
+        );
 
-    if (query.isFetching) {
-      invalidateShow();
-    }
-  });
+        return { pinnedItemIds, items };
+      });
+
+      if (query.isFetching) {
+        invalidateShow();
+      }
+    },
+  );
 
   useShowFrame(showId, 'show.viewer_removed', ({ userId }) => {
     if (userId === account.id) {
-      updateShow({ isViewerExcluded: true });
+      updateShow(() => ({ isViewerExcluded: true }));
     }
   });
 
