@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { TextInput } from 'react-native';
+import { Appearance, TextInput } from 'react-native';
 import { App } from '../src/App';
 import { API_URL } from './apiUrl';
 import { createPreviewServices } from './services/createPreviewServices';
@@ -16,6 +16,9 @@ export async function renderApp(): Promise<ReactElement> {
   Object.assign(TextInput.State, {
     currentlyFocusedInput: TextInput.State.currentlyFocusedField,
   });
+
+  // react-native-web lacks this too. The preview has no system UI to restyle.
+  Object.assign(Appearance, { setColorScheme() {} });
 
   window.fakePushService = fakePushService;
 
