@@ -22,9 +22,24 @@ const SIZES_BY_CATEGORY = {
   accessories: [],
 };
 
+/** The attributes that the Sell screen fills in from the title. */
+function getSuggestedAttributes({
+  title,
+  category,
+}: Pick<ListingBody, 'title' | 'category'>): Partial<ListingBody> {
+  const derived = deriveAttributes(title);
+
+  return {
+    itemType: derived.category === category ? derived.itemType : undefined,
+    colour: derived.colour,
+    material: derived.material,
+    department: derived.department,
+  };
+}
+
 export function getIllustratedSources(): ListingSource[] {
   return DEMO_LISTINGS.map(({ illustration, ...listing }) => ({
-    listing,
+    listing: { ...getSuggestedAttributes(listing), ...listing },
     loadPhotos: () =>
       Promise.all([
         renderIllustration(illustration, 'front'),
@@ -42,6 +57,7 @@ export async function readPhotoSources(
 
   return entries.map(({ file, title, category }, index) => ({
     listing: {
+      ...getSuggestedAttributes({ title, category }),
       title,
       category,
       description: 'Worn a handful of times and well looked after.',

@@ -1,6 +1,5 @@
 import type { FitProfile } from '../../src/modules/fit/schemas.ts';
 import type { Item, Measurements } from '../../src/modules/items/schemas.ts';
-import { deriveAttributes } from '../../src/modules/taxonomy/attributes.ts';
 import { getItemTypeLineage } from '../../src/modules/taxonomy/vocabulary.ts';
 import { unwrapResponse } from '../apiClient.ts';
 import type { SeedContext } from './seedContext.ts';
@@ -17,8 +16,7 @@ const BUYER_PROFILE: FitProfile = {
 const DIFFERENCES_MM = [20, -10, 50, 0, -35, 15, 70];
 
 function createMeasurements(item: Item, differenceMm: number): Measurements {
-  const itemType = item.itemType ?? deriveAttributes(item.title).itemType ?? '';
-  const lineage = getItemTypeLineage(itemType);
+  const lineage = getItemTypeLineage(item.itemType ?? '');
   const waistMm = 380 + differenceMm;
   const pitToPitMm = 480 + differenceMm;
 
