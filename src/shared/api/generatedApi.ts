@@ -1487,6 +1487,17 @@ const injectedRtkApi = api
         query: () => ({ url: `/me/deletion` }),
         providesTags: ["Account", "Orders", "Wallet"],
       }),
+      deleteSuspendedAccount: build.mutation<
+        DeleteSuspendedAccountApiResponse,
+        DeleteSuspendedAccountApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/suspended-account/deletion`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: [],
+      }),
       getAccountDeletionPage: build.query<
         GetAccountDeletionPageApiResponse,
         GetAccountDeletionPageApiArg
@@ -1499,6 +1510,17 @@ const injectedRtkApi = api
         CreateDataExportApiArg
       >({
         query: () => ({ url: `/me/exports`, method: "POST" }),
+        invalidatesTags: [],
+      }),
+      exportSuspendedAccount: build.mutation<
+        ExportSuspendedAccountApiResponse,
+        ExportSuspendedAccountApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/suspended-account/exports`,
+          method: "POST",
+          body: queryArg.body,
+        }),
         invalidatesTags: [],
       }),
       downloadDataExport: build.query<
@@ -2413,6 +2435,14 @@ export type ListAuditEntriesApiArg = {
 export type GetDeletionPreviewApiResponse =
   /** status 200 Default Response */ DeletionPreview;
 export type GetDeletionPreviewApiArg = void;
+export type DeleteSuspendedAccountApiResponse = unknown;
+export type DeleteSuspendedAccountApiArg = {
+  body: {
+    email?: string;
+    username?: string;
+    password: string;
+  };
+};
 export type GetAccountDeletionPageApiResponse = unknown;
 export type GetAccountDeletionPageApiArg = void;
 export type CreateDataExportApiResponse = /** status 201 Default Response */ {
@@ -2420,6 +2450,18 @@ export type CreateDataExportApiResponse = /** status 201 Default Response */ {
   fileName: string;
 };
 export type CreateDataExportApiArg = void;
+export type ExportSuspendedAccountApiResponse =
+  /** status 201 Default Response */ {
+    url: string;
+    fileName: string;
+  };
+export type ExportSuspendedAccountApiArg = {
+  body: {
+    email?: string;
+    username?: string;
+    password: string;
+  };
+};
 export type DownloadDataExportApiResponse = unknown;
 export type DownloadDataExportApiArg = {
   expires?: number;
@@ -3504,7 +3546,9 @@ export const {
   useEndShowAsModeratorMutation,
   useListAuditEntriesQuery,
   useGetDeletionPreviewQuery,
+  useDeleteSuspendedAccountMutation,
   useGetAccountDeletionPageQuery,
   useCreateDataExportMutation,
+  useExportSuspendedAccountMutation,
   useDownloadDataExportQuery,
 } = injectedRtkApi;

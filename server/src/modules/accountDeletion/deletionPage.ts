@@ -9,6 +9,7 @@ export const DELETION_PAGE: Omit<HtmlPage, 'url'> = {
       heading: 'How to do it',
       paragraphs: [
         'In the Rehang app, open Profile, then Settings, then Delete account, and confirm with your password. Open orders have to finish first, and the app lists them.',
+        'If your account is suspended, sign in as usual, and the app offers to export your data or delete the account.',
         "If you've forgotten your password, reset it from the sign-in screen. If you can't use the app or can't sign in, reply to any email from Rehang and ask us to delete your account.",
       ],
     },
@@ -24,6 +25,7 @@ export const DELETION_PAGE: Omit<HtmlPage, 'url'> = {
       paragraphs: [
         'We keep the financial records of orders, refunds and withdrawals, without your name, email or address.',
         'Money in your wallet is never lost. We pay it to your bank account if you have added one, and otherwise record it as owed to you.',
+        "If your account is suspended, your wallet is recorded as owed to you, and we keep a one-way hash of your email address so that it can't open a new account.",
       ],
     },
   ],

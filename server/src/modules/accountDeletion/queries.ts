@@ -12,19 +12,21 @@ import type { DeletionBlocker } from './schemas.ts';
 const MAX_LISTED_BLOCKERS = 60;
 
 /**
- * Returns false when the account is already deleted. Unlike `lockUser`, this
+ * Returns undefined when the account is already deleted. Unlike `lockUser`, this
  * lock conflicts with the FOR KEY SHARE that a starting checkout takes on its parties.
  */
-export async function lockUserForDeletion(
+export function lockUserForDeletion(
   transaction: Transaction,
   userId: string,
-): Promise<boolean> {
-  const row = await queryOptionalRow(
+): Promise<{ email: string; isSuspended: boolean } | undefined> {
+  return queryOptionalRow(
     transaction,
-    sql`SELECT id FROM users WHERE id = ${userId} AND deleted_at IS NULL FOR UPDATE`,
+    sql`
+      SELECT email, suspended_at IS NOT NULL AS is_suspended
+      FROM users WHERE id = ${userId} AND deleted_at IS NULL
+      FOR UPDATE
+    `,
   );
-
-  return row !== undefined;
 }
 
 /** One statement, so that a checkout that is becoming an order is seen as one or the other. */

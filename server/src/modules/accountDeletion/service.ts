@@ -4,17 +4,14 @@ import {
   type Transaction,
   withTransaction,
 } from '../../database/transaction.ts';
-import { formatPrice } from '../../formatting.ts';
 import { ApiError, createNotFoundError } from '../../http/errors.ts';
-import { flagForModerators } from '../audit/moderatorFlags.ts';
 import { enqueueFormerAddressEmail } from '../auth/formerAddressEmails.ts';
-import { assertCurrentPassword } from '../auth/passwords.ts';
 import { revokeSessions } from '../auth/sessions.ts';
+import { insertSuspendedEmail } from '../auth/suspendedEmails.ts';
 import { publishItemsChanged } from '../items/events.ts';
 import { terminateHostShows } from '../shows/lifecycle.ts';
 import { getAccount } from '../users/service.ts';
 import { selectBalances } from '../wallet/queries.ts';
-import { withdrawRemainingBalance } from '../withdrawals/service.ts';
 import {
   anonymizeUser,
   insertErasure,
@@ -23,6 +20,7 @@ import {
   selectBlockers,
 } from './queries.ts';
 import type { DeletionPreview } from './schemas.ts';
+import { settleBalance } from './settleBalance.ts';
 
 /** Lets requests in flight finish, so that erasure also covers what they write. */
 const ERASURE_DELAY_MINUTES = 10;
@@ -54,7 +52,7 @@ async function assertNoBlockers(
   }
 }
 
-async function withdrawListings(
+async function unlistSellerItems(
   context: Context,
   transaction: Transaction,
   sellerId: string,
@@ -67,59 +65,33 @@ async function withdrawListings(
   }
 }
 
-/** Pays out the balance or flags it as owed. Returns the paragraphs that tell the user which. */
-async function settleBalance(
-  context: Context,
-  transaction: Transaction,
-  userId: string,
-): Promise<string[]> {
-  const { availableMinor } = await selectBalances(transaction, userId);
-  const owedMinor = await withdrawRemainingBalance(
-    context,
-    transaction,
-    userId,
-  );
-
-  if (owedMinor === 0) {
-    return availableMinor > 0
-      ? [`${formatPrice(availableMinor)} is on its way to your bank.`]
-      : [];
-  }
-
-  await flagForModerators(
-    transaction,
-    {
-      type: 'balance_owed_after_deletion',
-      subjectType: 'user',
-      subjectId: userId,
-      description: `This member deleted their account with ${formatPrice(owedMinor)} in their wallet and no bank account. It is still owed. Their reference is ${userId}.`,
-    },
-    context.clock.now(),
-  );
-
-  return [
-    `We still owe you ${formatPrice(owedMinor)}. To claim it, reply to this email and quote reference ${userId}.`,
-  ];
-}
-
+/** The caller has verified the user's password. */
 export async function deleteAccount(
   context: Context,
   userId: string,
-  password: string,
 ): Promise<void> {
-  await assertCurrentPassword(context, userId, password);
-
   await withTransaction(context.pool, async transaction => {
     // A checkout either commits first and blocks the deletion, or waits and finds the user deleted.
-    if (!(await lockUserForDeletion(transaction, userId))) {
+    const user = await lockUserForDeletion(transaction, userId);
+
+    if (!user) {
       throw createNotFoundError('account');
     }
 
     await assertNoBlockers(transaction, userId);
     await revokeSessions(context, transaction, { userId });
-    await withdrawListings(context, transaction, userId);
+    await unlistSellerItems(context, transaction, userId);
     await terminateHostShows(context, transaction, userId, 'host');
-    const balanceParagraphs = await settleBalance(context, transaction, userId);
+    const balanceParagraphs = await settleBalance(
+      context,
+      transaction,
+      userId,
+      user.isSuspended,
+    );
+
+    if (user.isSuspended) {
+      await insertSuspendedEmail(context, transaction, user.email);
+    }
 
     await enqueueFormerAddressEmail(transaction, userId, {
       subject: 'Your Rehang account has been deleted',

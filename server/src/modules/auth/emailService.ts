@@ -5,11 +5,12 @@ import type { Account } from '../users/schemas.ts';
 import { getAccount } from '../users/service.ts';
 import { countAttempt } from './attemptLimits.ts';
 import { consumeCode, requestCode } from './codes.ts';
+import { rethrowUniqueViolation } from './errors.ts';
 import { enqueueFormerAddressEmail } from './formerAddressEmails.ts';
 import { assertCurrentPassword } from './passwords.ts';
 import { updateEmail, updateEmailVerified } from './queries.ts';
 import type { EmailChangeBody } from './schemas.ts';
-import { rethrowUniqueViolation } from './service.ts';
+import { assertEmailNotSuspended } from './suspendedEmails.ts';
 
 const MAX_EMAIL_CHANGES = 5;
 
@@ -64,6 +65,7 @@ export async function changeEmail(
       ].join('\n\n'),
     });
     await updateEmail(transaction, userId, email);
+    await assertEmailNotSuspended(context, transaction, email);
   }).catch(rethrowUniqueViolation);
 
   return getAccount(context, userId);

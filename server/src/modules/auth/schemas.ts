@@ -42,10 +42,15 @@ const IdentifierSchema = Type.Optional(
   Type.String({ ...CASE_INSENSITIVE, maxLength: 254 }),
 );
 
-export const SignInBodySchema = Type.Object({
+export const CredentialsBodySchema = Type.Object({
   email: IdentifierSchema,
   username: IdentifierSchema,
   password: CurrentPasswordSchema,
+});
+export type CredentialsBody = Static<typeof CredentialsBodySchema>;
+
+export const SignInBodySchema = Type.Object({
+  ...CredentialsBodySchema.properties,
   deviceName: DeviceNameSchema,
 });
 

@@ -1,35 +1,25 @@
 import type { Context } from '../../context.ts';
-import { isConstraintViolation } from '../../database/query.ts';
 import { withTransaction } from '../../database/transaction.ts';
 import { ApiError, createFieldError } from '../../http/errors.ts';
 import type { Session } from '../../http/session.ts';
 import { getAccount } from '../users/service.ts';
+import { createUsernameTakenError, rethrowUniqueViolation } from './errors.ts';
 import { hashPassword, verifyPassword } from './passwords.ts';
-import { insertUser, selectCredentialsByIdentifier } from './queries.ts';
-import type { AuthResult, SignInBody, SignUpBody } from './schemas.ts';
+import {
+  type Credentials,
+  insertUser,
+  selectCredentialsByIdentifier,
+} from './queries.ts';
+import type {
+  AuthResult,
+  CredentialsBody,
+  SignInBody,
+  SignUpBody,
+} from './schemas.ts';
 import { createSession, revokeSessions } from './sessions.ts';
+import { assertEmailNotSuspended } from './suspendedEmails.ts';
 
 const RESERVED_USERNAMES = ['admin', 'support', 'moderator', 'rehang'];
-
-function createUsernameTakenError(): ApiError {
-  return createFieldError('username', 'That username is taken.', {
-    statusCode: 409,
-    code: 'username_taken',
-  });
-}
-
-export function rethrowUniqueViolation(error: unknown): never {
-  if (isConstraintViolation(error, 'users_email_key')) {
-    throw createFieldError('email', 'That email already has an account.', {
-      statusCode: 409,
-      code: 'email_taken',
-    });
-  }
-
-  throw isConstraintViolation(error, 'users_username_key')
-    ? createUsernameTakenError()
-    : error;
-}
 
 async function startSession(
   context: Context,
@@ -57,19 +47,23 @@ export async function signUp(
   }
 
   const passwordHash = await hashPassword(password);
-  const user = await insertUser(
-    context.pool,
-    { email, username, passwordHash },
-    context.clock.now(),
-  ).catch(rethrowUniqueViolation);
+  const userId = await withTransaction(context.pool, async transaction => {
+    const { id } = await insertUser(
+      transaction,
+      { email, username, passwordHash },
+      context.clock.now(),
+    );
+    await assertEmailNotSuspended(context, transaction, email);
+    return id;
+  }).catch(rethrowUniqueViolation);
 
-  return startSession(context, user.id, deviceName);
+  return startSession(context, userId, deviceName);
 }
 
-export async function signIn(
+async function verifyCredentials(
   context: Context,
-  body: SignInBody,
-): Promise<AuthResult> {
+  body: CredentialsBody,
+): Promise<Credentials> {
   const identifier = body.email || body.username;
 
   if (!identifier) {
@@ -90,13 +84,37 @@ export async function signIn(
     throw new ApiError(401, 'invalid_credentials', message);
   }
 
+  return credentials;
+}
+
+export async function signIn(
+  context: Context,
+  body: SignInBody,
+): Promise<AuthResult> {
+  const credentials = await verifyCredentials(context, body);
+
   if (credentials.isSuspended) {
     const message =
-      "This account is suspended. We've emailed you the reason. Reply to that email to appeal, get your data or have your account deleted.";
+      "This account is suspended. We've emailed you the reason. Reply to that email to appeal.";
     throw new ApiError(403, 'account_suspended', message);
   }
 
   return startSession(context, credentials.userId, body.deviceName);
+}
+
+/** Returns the user's id. A suspended user has no session, so each request carries the password. */
+export async function authenticateSuspendedUser(
+  context: Context,
+  body: CredentialsBody,
+): Promise<string> {
+  const { userId, isSuspended } = await verifyCredentials(context, body);
+
+  if (!isSuspended) {
+    const message = "This account isn't suspended. Sign in to continue.";
+    throw new ApiError(409, 'not_suspended', message);
+  }
+
+  return userId;
 }
 
 export async function signOut(

@@ -1,11 +1,14 @@
-import { Type } from 'typebox';
 import type { Context } from '../../context.ts';
 import { IdParamsSchema } from '../../http/schemas.ts';
 import { getUserId } from '../../http/session.ts';
 import type { App } from '../../module.ts';
+import { countAddressAttempt } from '../auth/attemptLimits.ts';
+import { CredentialsBodySchema } from '../auth/schemas.ts';
+import { authenticateSuspendedUser } from '../auth/service.ts';
 import { SignatureQuerySchema } from '../media/schemas.ts';
+import { ExportLinkSchema } from './schemas.ts';
 import {
-  createExportUrl,
+  createExportLink,
   EXPORT_FILE_NAME,
   getExportKey,
   renderExport,
@@ -17,16 +20,28 @@ export function registerDataExportRoutes(app: App, context: Context): void {
     {
       schema: {
         operationId: 'createDataExport',
-        response: {
-          201: Type.Object({ url: Type.String(), fileName: Type.String() }),
-        },
+        response: { 201: ExportLinkSchema },
       },
     },
     async (request, reply) =>
-      reply.code(201).send({
-        url: createExportUrl(context, getUserId(request)),
-        fileName: EXPORT_FILE_NAME,
-      }),
+      reply.code(201).send(createExportLink(context, getUserId(request))),
+  );
+
+  app.post(
+    '/suspended-account/exports',
+    {
+      config: { access: 'public' },
+      schema: {
+        operationId: 'exportSuspendedAccount',
+        body: CredentialsBodySchema,
+        response: { 201: ExportLinkSchema },
+      },
+    },
+    async (request, reply) => {
+      await countAddressAttempt(context, request.ip);
+      const userId = await authenticateSuspendedUser(context, request.body);
+      return reply.code(201).send(createExportLink(context, userId));
+    },
   );
 
   app.get(

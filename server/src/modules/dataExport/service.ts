@@ -6,6 +6,7 @@ import type { SignatureQuery } from '../media/schemas.ts';
 import { createMediaUrl, hasValidSignature } from '../media/urls.ts';
 import { getAccount } from '../users/service.ts';
 import { buildSectionQueries, selectOwnPhotos } from './queries.ts';
+import type { ExportLink } from './schemas.ts';
 
 export const EXPORT_FILE_NAME = 'rehang-data.json';
 
@@ -15,8 +16,11 @@ export function getExportKey(userId: string): string {
   return `export/${userId}/${EXPORT_FILE_NAME}`;
 }
 
-export function createExportUrl(context: Context, userId: string): string {
-  return createMediaUrl(context, getExportKey(userId));
+export function createExportLink(context: Context, userId: string): ExportLink {
+  return {
+    url: createMediaUrl(context, getExportKey(userId)),
+    fileName: EXPORT_FILE_NAME,
+  };
 }
 
 /** Builds the file for each download, so that no copy is stored. */

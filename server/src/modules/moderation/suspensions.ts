@@ -63,7 +63,7 @@ export async function suspendUser(
     userId,
     type: 'account_suspended',
     title: 'Your account is suspended',
-    body: `You can't sign in, and your listings are off sale. Open orders will settle by their deadlines, and your wallet is kept. To appeal, get a copy of your data or have your account deleted, reply to our email. The moderator's reason: ${justification.reason}`,
+    body: `You can't use Rehang, and your listings are off sale. Open orders will settle by their deadlines, and your wallet is kept. To appeal, reply to our email. To get a copy of your data or delete your account, sign in to the app. The moderator's reason: ${justification.reason}`,
     path: '/notifications',
     shouldEmail: true,
   });

@@ -1,6 +1,10 @@
 import { ADDRESS } from '../../support/addresses.ts';
 
 const PASSWORD = '{caller.password}';
+const SUSPENDED_CREDENTIALS = {
+  email: '{suspendedUser.email}',
+  password: '{suspendedUser.password}',
+};
 const REASON = 'Checked the evidence.';
 const LISTING = {
   title: 'Sundress',
@@ -37,6 +41,8 @@ export const ROUTE_TABLE = [
   ['public', 'POST /auth/password-reset/codes', { email: '{caller.email}' }],
   ['public', 'POST /auth/password-reset', { email: '{caller.email}', code: '{passwordReset.code}', newPassword: 'battery staple' }],
   ['user', 'POST /auth/logout'],
+  ['public', 'POST /suspended-account/exports', SUSPENDED_CREDENTIALS],
+  ['public', 'POST /suspended-account/deletion', SUSPENDED_CREDENTIALS],
 
   ['user', 'GET /me'],
   ['user', 'PATCH /me', { bio: 'Mostly denim.' }],

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { requestDeletion } from '../../support/accounts.ts';
 import { createActiveUser } from '../../support/activeUser.ts';
 import { ADDRESS } from '../../support/addresses.ts';
+import { suspendUser } from '../../support/moderation.ts';
 import { downloadMedia } from '../../support/photos.ts';
 import { useTestServer } from '../../support/testServer.ts';
 import { createUser } from '../../support/users.ts';
@@ -59,4 +60,29 @@ test('the URL stops working when the account is deleted', async () => {
   await requestDeletion(user);
 
   expect((await downloadMedia(server, url)).status).toBe(404);
+});
+
+test('a suspended user gets the export with their password', async () => {
+  const user = await createUser(server);
+  const { email, password } = user;
+  await suspendUser(server, user);
+
+  const { body } = await server.guest.post('/suspended-account/exports', {
+    email,
+    password,
+  });
+
+  expect((await downloadMedia(server, body.url)).body.account.id).toBe(user.id);
+});
+
+test("a wrong password does not get a suspended user's export", async () => {
+  const user = await createUser(server);
+  await suspendUser(server, user);
+
+  const { status } = await server.guest.post('/suspended-account/exports', {
+    email: user.email,
+    password: 'wrong',
+  });
+
+  expect(status).toBe(401);
 });

@@ -59,7 +59,7 @@ test('a suspended user is told how to ask for their data or its deletion', async
   expect(server.context.mailer.outbox).toContainEqual(
     expect.objectContaining({
       to: user.email,
-      text: expect.stringMatching(/copy of your data.*deleted, reply/),
+      text: expect.stringMatching(/copy of your data or delete your account/),
     }),
   );
 });
