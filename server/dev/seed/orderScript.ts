@@ -78,10 +78,11 @@ const LABEL_STEPS: Step[] = [
       }),
   ],
 ];
-const SHIPPING_STEPS: Step[] = [
-  ...LABEL_STEPS,
-  [21.2, ({ seller, id }) => addTrackingEvent(seller, id, 'scanned')],
+const SCAN_STEP: Step = [
+  21.2,
+  ({ seller, id }) => addTrackingEvent(seller, id, 'scanned'),
 ];
+const SHIPPING_STEPS: Step[] = [...LABEL_STEPS, SCAN_STEP];
 const DELIVERY_STEPS: Step[] = [
   ...SHIPPING_STEPS,
   [50.6, ({ seller, id }) => addTrackingEvent(seller, id, 'delivered')],
@@ -96,5 +97,10 @@ export const STEPS_BY_STATUS: Record<OrderStatus, Step[]> = {
   completed: [...DELIVERY_STEPS, [54.1, confirmAndReview]],
   disputed: [...DELIVERY_STEPS, [70.3, reportDamage]],
   refunded: [...DELIVERY_STEPS, [53.4, reportDamage], [75.8, refundClaim]],
-  cancelled: [[0.4, order => postAction(order.buyer, order, 'cancel')]],
+  // A scan after the cancellation raises a payment alert for the moderator.
+  cancelled: [
+    ...LABEL_STEPS,
+    [3.1, order => postAction(order.seller, order, 'cancel')],
+    SCAN_STEP,
+  ],
 };

@@ -3,10 +3,14 @@ import type { Page } from '../../src/http/pagination.ts';
 import { sendMessage } from '../../src/modules/chat/messages.ts';
 import type { Message, ThreadDetail } from '../../src/modules/chat/schemas.ts';
 import type { Item } from '../../src/modules/items/schemas.ts';
-import type { CaseSummary } from '../../src/modules/moderation/caseSchemas.ts';
+import type {
+  CaseDecisionBody,
+  CaseSummary,
+} from '../../src/modules/moderation/caseSchemas.ts';
 import type { ReportBody } from '../../src/modules/moderation/reportSchemas.ts';
-import { type Member, unwrapResponse } from '../apiClient.ts';
+import { type Member, signUpMember, unwrapResponse } from '../apiClient.ts';
 import { completeIdentityCheck } from '../identitySteps.ts';
+import { DEMO_PASSWORD } from './members.ts';
 import { type SeedContext, setHoursAgo } from './seedContext.ts';
 
 async function sendReport(reporter: Member, body: ReportBody): Promise<void> {
@@ -33,24 +37,40 @@ async function seedIdentityChecks(seed: SeedContext): Promise<void> {
   await completeIdentityCheck(finlay, 'needs_review');
 }
 
-async function seedDismissedReport({ members }: SeedContext): Promise<void> {
+async function decideProfileReport(
+  { members }: SeedContext,
+  target: Member,
+  decision: CaseDecisionBody,
+): Promise<void> {
   await sendReport(members.finlay, {
     targetType: 'user',
-    targetId: members.rosie_rails.id,
+    targetId: target.id,
     reason: 'spam',
   });
+
   const { items: cases } = await unwrapResponse(
     members.sam_mod.get<Page<CaseSummary>>('/moderation/cases?queue=other'),
   );
 
   for (const { id } of cases) {
     await unwrapResponse(
-      members.sam_mod.post(`/moderation/cases/${id}/decision`, {
-        action: 'dismiss',
-        reason: 'Inviting offers in a bio is allowed.',
-      }),
+      members.sam_mod.post(`/moderation/cases/${id}/decision`, decision),
     );
   }
+}
+
+async function seedDecidedReports(seed: SeedContext): Promise<void> {
+  const spammer = await signUpMember(seed.app, 'dan_deals', DEMO_PASSWORD);
+  await unwrapResponse(seed.members.jo_22.put(`/users/${spammer.id}/block`));
+
+  await decideProfileReport(seed, seed.members.rosie_rails, {
+    action: 'dismiss',
+    reason: 'Inviting offers in a bio is allowed.',
+  });
+  await decideProfileReport(seed, spammer, {
+    action: 'suspend',
+    reason: "Spam and advertising aren't allowed on Rehang.",
+  });
 }
 
 async function seedListingReports(seed: SeedContext): Promise<void> {
@@ -112,7 +132,7 @@ async function seedMessageReport(seed: SeedContext): Promise<void> {
 export async function seedModeration(seed: SeedContext): Promise<void> {
   setHoursAgo(seed, 0.2);
   await seedIdentityChecks(seed);
-  await seedDismissedReport(seed);
+  await seedDecidedReports(seed);
   await seedListingReports(seed);
   await seedMessageReport(seed);
 }

@@ -4,7 +4,7 @@ import { refreshViewerCounts } from '../../src/modules/shows/presence.ts';
 import type { LiveShow } from '../../src/modules/shows/schemas.ts';
 import { renewPresence } from '../../src/modules/shows/viewerQueries.ts';
 import { type Member, unwrapResponse } from '../apiClient.ts';
-import type { SeedContext } from './seedContext.ts';
+import { type SeedContext, setHoursAgo } from './seedContext.ts';
 
 /** The listing that the sample stream shows. Its seller hosts the live show. */
 export const FEATURED_ITEM_INDEX = 4;
@@ -32,6 +32,21 @@ async function createShow(
       isAdultConfirmed: true,
     }),
   );
+}
+
+async function seedEndedShow(seed: SeedContext): Promise<void> {
+  const { maya_k: host, hana_m: viewer } = seed.members;
+
+  setHoursAgo(seed, 0.7);
+  const { id } = await createShow(host, 'Summer dresses, one by one');
+  await unwrapResponse(host.post(`/shows/${id}/start`));
+  await unwrapResponse(
+    viewer.post(`/shows/${id}/messages`, { text: 'So pretty!' }),
+  );
+
+  setHoursAgo(seed, 0.25);
+  await unwrapResponse(host.post(`/shows/${id}/end`));
+  setHoursAgo(seed, 0);
 }
 
 async function seedLiveShow(seed: SeedContext): Promise<void> {
@@ -68,6 +83,7 @@ export async function seedShows(seed: SeedContext): Promise<void> {
   const now = context.clock.now();
   const evening = set(now, { hours: 19, minutes: 30, seconds: 0 });
 
+  await seedEndedShow(seed);
   await seedLiveShow(seed);
   await createShow(members.maya_k, 'Ten years of dresses', addDays(evening, 1));
   await createShow(
