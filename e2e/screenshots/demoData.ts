@@ -14,7 +14,6 @@ async function signIn(username: string) {
 export async function loadDemoData() {
   const buyer = await signIn('jo_22');
   const seller = await signIn('maya_k');
-  const moderator = await signIn('sam_mod');
 
   const listRecords = async (path: string) => (await buyer.get(path)).items;
   const items = await listRecords(`/users/${seller.id}/items`);
@@ -22,12 +21,19 @@ export async function loadDemoData() {
   const threads = await listRecords('/threads');
   const shows = await listRecords('/shows');
   const savedSearches = await listRecords('/saved-searches');
+  const liveShow = shows.find(show => show.status === 'live');
+  // No list holds an ended show, but the oldest show alert links to one.
+  const showAlert = (await listRecords('/notifications?limit=60')).findLast(
+    notification => notification.path.startsWith('/shows/'),
+  );
 
   const ids: Record<string, string | undefined> = {
     seller: seller.id,
     item: items.find(item => item.status === 'active')?.id,
+    sold_item: orders.at(0)?.items[0].itemId,
     thread: threads.find(thread => !thread.orderId)?.id,
     savedSearch: savedSearches[0]?.id,
+    ended_show: showAlert?.path.split('/').at(-1),
     ...Object.fromEntries(shows.map(show => [`${show.status}_show`, show.id])),
     ...Object.fromEntries(
       orders.toReversed().map(order => [`${order.status}_order`, order.id]),
@@ -38,7 +44,10 @@ export async function loadDemoData() {
     tokens: {
       buyer: buyer.token,
       seller: seller.token,
-      moderator: moderator.token,
+      moderator: (await signIn('sam_mod')).token,
+      host: (await signIn(liveShow.host.username)).token,
+      /** Has no orders, and an unverified email address. */
+      newMember: (await signIn('isla_b')).token,
       visitor: undefined,
     },
     resolvePath: (path: string) =>
@@ -55,3 +64,4 @@ export async function loadDemoData() {
 }
 
 export type DemoData = Awaited<ReturnType<typeof loadDemoData>>;
+export type DemoUser = keyof DemoData['tokens'];

@@ -2,27 +2,32 @@ import { defineConfig } from '@playwright/test';
 import baseConfig from '../../playwright.config';
 import { API_PORT, API_URL } from './apiUrl';
 
-const COLOR_SCHEMES = ['light', 'dark'] as const;
 const VIEWPORTS = [
   { width: 390, height: 844 },
   { width: 320, height: 568 },
 ];
+const VITE_OPTIONS =
+  '--config dev/vite.config.mts --mode development --outDir ../build/screenshots --logLevel error';
 
-// Select themes and sizes with `--project 'dark-*'`, and screens and states with `--grep 'wallet.*@empty'`.
 export default defineConfig({
   ...baseConfig,
   testDir: '.',
   testIgnore: [],
   outputDir: '../../test-results/screenshots',
-  workers: 1,
-  projects: COLOR_SCHEMES.flatMap(colorScheme =>
-    VIEWPORTS.map(viewport => ({
-      name: `${colorScheme}-${viewport.width}`,
-      use: { colorScheme, viewport },
-    })),
-  ),
+  fullyParallel: true,
+  workers: '100%',
+  projects: VIEWPORTS.map(viewport => ({
+    name: String(viewport.width),
+    use: { viewport },
+  })),
   webServer: [
-    { ...baseConfig.webServer, cwd: '../..', reuseExistingServer: true },
+    {
+      ...baseConfig.webServer,
+      // Only a development build logs React's warnings.
+      command: `NODE_ENV=development vite build ${VITE_OPTIONS} && vite preview ${VITE_OPTIONS}`,
+      cwd: '../..',
+      reuseExistingServer: true,
+    },
     {
       command: 'node --import tsx dev/screenshotServer.ts',
       cwd: '../../server',

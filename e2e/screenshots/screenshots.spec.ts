@@ -1,77 +1,81 @@
 import { join } from 'node:path';
-import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page, type Route } from '@playwright/test';
-import { type Phone, test } from './fixtures';
+import { expect, type Route } from '@playwright/test';
+import { findSeriousViolations } from './checks';
+import { test } from './fixtures';
+import type { Phone } from './phone';
 import {
   interceptRequests,
   sendEmptyResponse,
   sendServerError,
 } from './responses';
-import { SCREENS } from './screens';
+import type { ScreenRow } from './screenRow';
+import { SCREENS_BY_AREA } from './screens';
 
 const OUTPUT_DIRECTORY = join(__dirname, '../../screenshots');
+const COLOR_SCHEMES = ['dark', 'light'] as const;
 
-async function findSeriousViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
-    // A phone detaches the inactive tabs. The preview only hides them from screen readers.
-    .exclude('[aria-hidden="true"]')
-    .options({ resultTypes: ['violations'] })
-    .setLegacyMode()
-    .analyze();
+/** `handleRoute` answers the requests of the last step alone, so that the earlier steps work. */
+async function openScreen(
+  phone: Phone,
+  [, , user, path, ...steps]: ScreenRow,
+  handleRoute?: (route: Route) => unknown,
+) {
+  const actions = [
+    () => phone.launchApp(user, path),
+    ...steps.map(step => () => phone.runStep(step)),
+  ];
 
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) =>
-      nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`),
-    );
+  for (const runAction of actions.slice(0, -1)) {
+    await runAction();
+    await phone.waitUntilLoaded();
+  }
+
+  if (handleRoute) {
+    await interceptRequests(phone.page, handleRoute);
+  }
+
+  await actions.at(-1)();
 }
 
-for (const [name, contentKind, user, path, ...controlNames] of SCREENS) {
-  /** `handleRoute` answers the requests of the last step alone, so that the earlier steps work. */
-  async function openScreen(
-    phone: Phone,
-    handleRoute?: (route: Route) => unknown,
-  ) {
-    const steps = [
-      () => phone.launchApp(user, path),
-      ...controlNames.map(controlName => () => phone.pressControl(controlName)),
-    ];
+/** The app follows the system's theme, so one launch serves both. */
+async function captureState(phone: Phone, name: string, state: string) {
+  const { page } = phone;
 
-    for (const runStep of steps.slice(0, -1)) {
-      await runStep();
-      await phone.waitUntilLoaded();
-    }
+  for (const colorScheme of COLOR_SCHEMES) {
+    const variant = `${colorScheme}-${test.info().project.name}`;
 
-    if (handleRoute) {
-      await interceptRequests(phone.page, handleRoute);
-    }
-
-    await steps.at(-1)();
-  }
-
-  function saveScreenshot({ page }: Phone, state: string) {
-    return page.screenshot({
-      path: join(
-        OUTPUT_DIRECTORY,
-        test.info().project.name,
-        state,
-        `${name}.png`,
-      ),
+    await page.emulateMedia({ colorScheme });
+    await phone.waitUntilRendered();
+    await page.screenshot({
+      path: join(OUTPUT_DIRECTORY, variant, state, `${name}.png`),
     });
-  }
 
-  // Two states share a test when the second follows from the first, which saves a launch.
+    if (state === 'loaded') {
+      expect.soft(await findSeriousViolations(page), variant).toEqual([]);
+    }
+  }
+}
+
+// States share a test when one follows from another, which saves a launch.
+function defineTests(row: ScreenRow) {
+  const [name, contentKind] = row;
+
   test(name, { tag: ['@loaded', '@offline'] }, async ({ phone }) => {
-    await openScreen(phone);
+    await openScreen(phone, row);
     await phone.waitUntilLoaded();
-    await saveScreenshot(phone, 'loaded');
-    const violations = await findSeriousViolations(phone.page);
+    await expect(
+      phone.page.getByRole('progressbar', { name: 'Loading', exact: true }),
+    ).toHaveCount(0);
+    await captureState(phone, name, 'loaded');
 
     await phone.page.context().setOffline(true);
-    await phone.waitUntilRendered();
-    await saveScreenshot(phone, 'offline');
+    await captureState(phone, name, 'offline');
+    await phone.page.context().setOffline(false);
 
-    expect(violations).toEqual([]);
+    if (await phone.scrollToEnd()) {
+      await phone.waitUntilLoaded();
+      await captureState(phone, name, 'scrolled');
+    }
   });
 
   if (contentKind !== 'static') {
@@ -84,24 +88,27 @@ for (const [name, contentKind, user, path, ...controlNames] of SCREENS) {
           resolve => (releaseRequests = resolve),
         );
 
-        await openScreen(phone, route =>
+        await openScreen(phone, row, route =>
           release.then(() => sendServerError(route)),
         );
-        await phone.waitUntilRendered();
-        await saveScreenshot(phone, 'loading');
+        await captureState(phone, name, 'loading');
 
         releaseRequests();
         await phone.waitUntilLoaded();
-        await saveScreenshot(phone, 'error');
+        await captureState(phone, name, 'error');
       },
     );
   }
 
   if (contentKind === 'list') {
     test(`${name} without records`, { tag: '@empty' }, async ({ phone }) => {
-      await openScreen(phone, sendEmptyResponse);
+      await openScreen(phone, row, sendEmptyResponse);
       await phone.waitUntilLoaded();
-      await saveScreenshot(phone, 'empty');
+      await captureState(phone, name, 'empty');
     });
   }
+}
+
+for (const [area, rows] of Object.entries(SCREENS_BY_AREA)) {
+  test.describe(area, () => rows.forEach(defineTests));
 }

@@ -1,13 +1,13 @@
 import { rm } from 'node:fs/promises';
-import { dropDatabase } from './databaseSetup.ts';
-import { DEFAULT_DATABASE_URL } from './devConfig.ts';
+import { dropDatabase, replaceDatabaseName } from './databaseSetup.ts';
+import { loadDevConfig } from './devConfig.ts';
 
 // The dev server on a database of its own. Each run seeds anew, because demo orders pass their deadlines.
-const databaseUrl = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
-databaseUrl.pathname = '/rehang_screenshots';
+const { DATABASE_URL, PORT } = loadDevConfig(process.env);
+const name = `rehang_screenshots_${PORT}`;
 
-process.env.DATABASE_URL = databaseUrl.href;
-process.env.MEDIA_DIRECTORY = 'tmp/screenshot-media';
+process.env.DATABASE_URL = replaceDatabaseName(DATABASE_URL, name);
+process.env.MEDIA_DIRECTORY = `tmp/${name}`;
 
 await dropDatabase(process.env.DATABASE_URL);
 await rm(process.env.MEDIA_DIRECTORY, { recursive: true, force: true });
