@@ -4,6 +4,7 @@ import { Logger, run, runOnce, type RunnerOptions } from 'graphile-worker';
 import type { Context } from '../context.ts';
 import type { Module } from '../module.ts';
 import type { RecurringJob } from './jobTypes.ts';
+import { unlockAbandonedJobs } from './unlockAbandonedJobs.ts';
 
 const RECURRING_INTERVAL_MS = 3000;
 
@@ -35,7 +36,10 @@ function createQueueOptions(
 }
 
 function getRecurringJobs(modules: Module[]): RecurringJob[] {
-  return modules.flatMap(module => module.recurringJobs ?? []);
+  return [
+    ...modules.flatMap(module => module.recurringJobs ?? []),
+    unlockAbandonedJobs,
+  ];
 }
 
 async function repeatJob(
