@@ -8,6 +8,7 @@ import {
 import { withTransaction } from '../../database/transaction.ts';
 import { enqueueJob } from '../../jobs/enqueueJob.ts';
 import type { Email } from '../../providers/Mailer.ts';
+import { createAppLink } from '../notifications/appLinks.ts';
 
 interface Participant {
   threadId: string;
@@ -68,14 +69,17 @@ function selectUnreadThread(
 }
 
 /** Leaves the messages' text out, so that nobody can send a link in our name. */
-function createEmail({ email, itemTitle, unreadCount }: UnreadThread): Email {
+function createEmail(
+  { email, itemTitle, unreadCount }: UnreadThread,
+  threadUrl: string,
+): Email {
   const summary =
     unreadCount === 1 ? 'an unread message' : `${unreadCount} unread messages`;
 
   return {
     to: email,
     subject: `You have ${summary}`,
-    text: `You have ${summary} about “${itemTitle}”.\n\nOpen the Rehang app to reply. You can switch these emails off in Settings.`,
+    text: `You have ${summary} about “${itemTitle}”.\n\nReply in Rehang: ${threadUrl}\n\nYou can switch these emails off in Settings.`,
   };
 }
 
@@ -98,6 +102,10 @@ export async function emailUnreadThread(
   const thread = await selectUnreadThread(context.pool, participant);
 
   if (thread) {
-    await context.mailer.sendEmail(createEmail(thread));
+    const threadUrl = createAppLink(
+      context,
+      `/threads/${participant.threadId}`,
+    );
+    await context.mailer.sendEmail(createEmail(thread, threadUrl));
   }
 }

@@ -70,11 +70,13 @@ export function selectNotification(
 export function selectNotificationEmail(
   database: Database,
   notificationId: string,
-): Promise<{ email: string; title: string; body: string } | undefined> {
+): Promise<
+  { email: string; title: string; body: string; path: string } | undefined
+> {
   return queryOptionalRow(
     database,
     sql`
-      SELECT users.email, notifications.title, notifications.body
+      SELECT users.email, notifications.title, notifications.body, notifications.path
       FROM notifications
       JOIN users ON users.id = notifications.user_id
       WHERE notifications.id = ${notificationId} AND users.deleted_at IS NULL

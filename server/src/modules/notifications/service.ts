@@ -12,6 +12,7 @@ import {
   publishAfterCommit,
 } from '../../realtime/events.ts';
 import { toPhoto } from '../media/urls.ts';
+import { createAppLink } from './appLinks.ts';
 import {
   insertNotification,
   type NotificationRow,
@@ -106,7 +107,7 @@ export async function emailNotification(
     await context.mailer.sendEmail({
       to: row.email,
       subject: row.title,
-      text: `${row.body}\n\nRehang`,
+      text: `${row.body}\n\nOpen in Rehang: ${createAppLink(context, row.path)}`,
     });
   }
 }

@@ -67,6 +67,7 @@ export const ROUTE_TABLE = [
   ['user', 'GET /me/bundle-discounts'],
   ['user', 'PUT /me/bundle-discounts', { discounts: [{ minItemCount: 2, percent: 10 }] }],
 
+  ['public', 'GET /open?path=/wallet'],
   ['user', 'GET /notifications'],
   ['user', 'GET /notifications/unread-count'],
   ['user', 'POST /notifications/read', { lastReadId: '1' }],

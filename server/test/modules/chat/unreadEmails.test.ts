@@ -28,6 +28,14 @@ test('messages that stay unread for 30 minutes cause one email', async () => {
   ]);
 });
 
+test('the email links to the thread', async () => {
+  const { thread } = await createUnreadChat();
+
+  await server.advanceClock({ minutes: 30 });
+
+  expect(getUnreadEmails()[0].text).toContain(`?path=/threads/${thread.id}`);
+});
+
 test('no email is sent before 30 minutes', async () => {
   await createUnreadChat();
 

@@ -43,6 +43,22 @@ test('an emailed notification goes to the account address', async () => {
   ]);
 });
 
+test("an email's link leads to the notification's screen", async () => {
+  await notifyUser(await createUser(server), { shouldEmail: true });
+  await server.runJobs();
+  const [url] = /http\S+/.exec(server.context.mailer.outbox[0].text);
+
+  const { body } = await server.app.inject({ url });
+
+  expect(body).toContain('href="rehang://orders/1"');
+});
+
+test("the link page refuses a path that is not one of the app's", async () => {
+  const { status } = await server.guest.get('/open?path=//other.example');
+
+  expect(status).toBe(400);
+});
+
 test('marking read leaves later notifications unread', async () => {
   const user = await createUser(server);
   await notifyUser(user);
