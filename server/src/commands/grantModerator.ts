@@ -12,7 +12,13 @@ if (!databaseUrl || !username) {
 }
 
 const client = new Client({ connectionString: databaseUrl });
-await client.connect();
+
+await client.connect().catch((error: NodeJS.ErrnoException) => {
+  console.error(
+    `Cannot connect to PostgreSQL (${error.message || error.code}). Set DATABASE_URL to postgresql://USER:PASSWORD@HOST:5432/DATABASE.`,
+  );
+  process.exit(1);
+});
 
 const updatedCount = await executeStatement(
   client,

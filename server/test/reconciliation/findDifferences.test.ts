@@ -93,7 +93,7 @@ test('the command exits with 1 on a difference', async () => {
   await createOrder(server);
   await server.context.pool.query('UPDATE wallets SET pending_minor = 1');
 
-  expect(await runCommand(server, 'dev/reconcile.ts')).toMatchObject({
+  expect(await runCommand(server, ['dev/reconcile.ts'])).toMatchObject({
     exitCode: 1,
     stdout: expect.stringContaining('Differences found: 1'),
   });
