@@ -21,6 +21,10 @@ const MIN_FONT_SIZE = 6;
 const EMOJI_PATTERN =
   /\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Regional_Indicator}|\u200d|\ufe0f|\u20e3/gu;
 
+/** A run of characters outside the Latin, Greek and Cyrillic that the font covers. */
+const UNPRINTABLE_PATTERN =
+  /(?:[^\n -~\u00a0-\u02bc\u0370-\u04ff\u1e00-\u1ef9\u2010-\u2027€] *)+(?<! )/gu;
+
 interface TextBox {
   top: number;
   height: number;
@@ -43,13 +47,22 @@ const TEXT_BOXES = {
   contents: { top: 392, height: 28, fontSize: 9 },
 } satisfies Record<string, TextBox>;
 
-/** Drops emoji, which the font lacks, and shrinks the text until it fits the box. */
+/** The font would draw an empty box for each character that it lacks. */
+function toPrintableText(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(EMOJI_PATTERN, '')
+    .replace(UNPRINTABLE_PATTERN, '[not printable]')
+    .replace(/ +/g, ' ');
+}
+
+/** Shrinks the text until it fits the box. */
 function drawText(
   document: PDFKit.PDFDocument,
   text: string,
   { top, height, fontSize, font = REGULAR_FONT, align }: TextBox,
 ): void {
-  const printableText = text.replace(EMOJI_PATTERN, '').replace(/ +/g, ' ');
+  const printableText = toPrintableText(text);
   const options = { width: TEXT_WIDTH, align };
   let size = fontSize;
   document.font(font).fontSize(size);

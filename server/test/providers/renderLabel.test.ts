@@ -31,6 +31,15 @@ test.each(['Łucja Wiśniewska', 'Tŷ Gwyn', 'Олена'])(
   },
 );
 
+test.each(['王 小明', 'प्रिया शर्मा', 'محمد علي'])(
+  'the name %s, whose script the font lacks, is marked as not printable',
+  async fullName => {
+    expect(await getLabelText({ recipient: { fullName } })).toContain(
+      'DELIVER TO [not printable] 14 Example Road',
+    );
+  },
+);
+
 test("the label holds the sender's address", async () => {
   const text = await getLabelText({
     sender: { city: 'York', postcode: 'YO1 7HH' },

@@ -12,7 +12,7 @@ function listShipments() {
 }
 
 describe('getting a label', () => {
-  test("the seller gets the courier's PDF for both addresses, in any script", async () => {
+  test("the seller gets the courier's PDF for both addresses", async () => {
     const buyer = await createBuyer(server);
     const address = await createAddress(buyer, { fullName: 'Олена' });
     const { order, seller } = await createOrder(server, {
