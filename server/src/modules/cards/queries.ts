@@ -74,6 +74,16 @@ export function selectCardSetup(
   );
 }
 
+export function selectCardSetups(
+  database: Database,
+  userId: string,
+): Promise<{ id: string }[]> {
+  return queryRows(
+    database,
+    sql`SELECT id FROM card_setups WHERE user_id = ${userId}`,
+  );
+}
+
 /** Also deletes the set-up's card, so that completing it again cannot restore the card. */
 export async function deleteCardSetup(
   database: Database,

@@ -13,6 +13,7 @@ import {
   selectCard,
   selectCards,
   selectCardSetup,
+  selectCardSetups,
 } from './queries.ts';
 import type { Card, CardSetup } from './schemas.ts';
 
@@ -111,6 +112,19 @@ export async function removeCard(
   await deleteCardSetup(context.pool, card.setupId);
 }
 
+/** The provider holds the card of a finished page, even if the app never completed the set-up. */
+async function removeUnsavedCard(
+  context: Context,
+  setupId: string,
+): Promise<void> {
+  const payments = getProvider(context, 'payments');
+  const setup = await payments.getCardSetup(setupId);
+
+  if (setup?.status === 'succeeded') {
+    await payments.removeCard(setup.card.token);
+  }
+}
+
 /** For account erasure. It can be repeated after a failure. */
 export async function removeAllCards(
   context: Context,
@@ -118,5 +132,9 @@ export async function removeAllCards(
 ): Promise<void> {
   for (const card of await selectCards(context.pool, userId)) {
     await removeCard(context, userId, card.id);
+  }
+
+  for (const { id } of await selectCardSetups(context.pool, userId)) {
+    await awaitProviderCall(context, removeUnsavedCard(context, id));
   }
 }

@@ -8,6 +8,7 @@ import {
   submitIdentityCheck,
 } from '../../support/accounts.ts';
 import { createActiveUser, PERSONAL_VALUES } from '../../support/activeUser.ts';
+import { TEST_CARDS } from '../../support/cards.ts';
 import {
   createChat,
   createMessage,
@@ -139,6 +140,17 @@ test('the providers keep no card and no identity check', async () => {
     [user.id],
   );
   expect(references).toEqual([]);
+});
+
+test('the provider keeps no card from a set-up that the app never completed', async () => {
+  const { payments } = server.context.providers;
+  const user = await createUser(server);
+  const setup = await unwrapResponse(user.post('/card-setups'));
+  await payments.enterCard(setup.id, TEST_CARDS.succeeding);
+
+  await deleteAndErase(server, user);
+
+  expect(await payments.getCardSetup(setup.id)).toBeUndefined();
 });
 
 test('erasure is retried after a provider timeout', async () => {
