@@ -141,6 +141,18 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["UnreadNotificationCount"],
       }),
+      getAppLinkPage: build.query<
+        GetAppLinkPageApiResponse,
+        GetAppLinkPageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/open`,
+          params: {
+            path: queryArg.path,
+          },
+        }),
+        providesTags: [],
+      }),
       signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
         query: (queryArg) => ({
           url: `/auth/signup`,
@@ -1607,6 +1619,10 @@ export type MarkNotificationsReadApiArg = {
   body: {
     lastReadId: string;
   };
+};
+export type GetAppLinkPageApiResponse = unknown;
+export type GetAppLinkPageApiArg = {
+  path: string;
 };
 export type SignUpApiResponse = /** status 201 Default Response */ AuthResult;
 export type SignUpApiArg = {
@@ -3406,6 +3422,7 @@ export const {
   useListNotificationsQuery,
   useGetUnreadNotificationCountQuery,
   useMarkNotificationsReadMutation,
+  useGetAppLinkPageQuery,
   useSignUpMutation,
   useSignInMutation,
   useSignOutMutation,

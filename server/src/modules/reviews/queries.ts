@@ -74,7 +74,10 @@ export function markReviewRemoved(
   );
 }
 
-/** Adds the review to its subject's rating (`sign` 1), or takes it out (`sign` -1). */
+/**
+ * Adds the review to its subject's rating (`sign` 1), or takes it out (`sign` -1).
+ * A deleted account's rating stays zero.
+ */
 export async function updateRating(
   transaction: Transaction,
   { subjectId, stars }: ReviewRow,
@@ -85,7 +88,7 @@ export async function updateRating(
     sql`
       UPDATE users
       SET rating_sum = rating_sum + ${sign * stars}, rating_count = rating_count + ${sign}
-      WHERE id = ${subjectId}
+      WHERE id = ${subjectId} AND deleted_at IS NULL
     `,
   );
 }

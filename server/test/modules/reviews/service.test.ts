@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 import { withTransaction } from '../../../src/database/transaction.ts';
 import { removeReview } from '../../../src/modules/reviews/service.ts';
+import { requestDeletion } from '../../support/accounts.ts';
+import { createCase } from '../../support/moderation.ts';
 import { createOrder, getOrder } from '../../support/orders.ts';
 import { useTestServer } from '../../support/testServer.ts';
 import { createUser } from '../../support/users.ts';
@@ -106,4 +108,13 @@ test('a removed review leaves the profile and the rating, and cannot be rewritte
   expect(await listReviews(seller)).toEqual([]);
   expect((await getProfile(seller)).ratingCount).toBe(0);
   expect((await postReview(buyer, order)).body.code).toBe('already_reviewed');
+});
+
+test('a review of a member who has since left can be removed', async () => {
+  const { order, buyer, seller } = await createCompletedOrder();
+  const { body: review } = await postReview(buyer, order);
+  const { decideCase } = await createCase(server, 'review', review.id);
+  await requestDeletion(seller);
+
+  expect((await decideCase('remove')).status).toBe(200);
 });
