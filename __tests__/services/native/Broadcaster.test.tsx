@@ -2,6 +2,7 @@ import { expect, jest, test } from '@jest/globals';
 import { act, render, screen } from '@testing-library/react-native';
 import { mediaDevices, RTCPeerConnection, RTCView } from 'react-native-webrtc';
 import { Broadcaster } from '../../../src/services/native/Broadcaster';
+import { setAppState } from '../../support/appState';
 import {
   createFakePeerConnection,
   mockWhipResponse,
@@ -110,6 +111,25 @@ test('a failed flip reports the camera that is still open', async () => {
 
   expect(props.onFacingModeError.mock.calls).toEqual([['user']]);
   expect(props.onCaptureError).not.toHaveBeenCalled();
+});
+
+test('the camera stops in the background', async () => {
+  const { videoTrack } = mockCapture();
+  await renderBroadcaster();
+
+  await setAppState('background');
+
+  expect(videoTrack.enabled).toBe(false);
+});
+
+test('the camera restarts on a return from the background', async () => {
+  const { videoTrack } = mockCapture();
+  await renderBroadcaster();
+  await setAppState('background');
+
+  await setAppState('active');
+
+  expect(videoTrack.enabled).toBe(true);
 });
 
 test('a camera that opens after unmounting is released', async () => {

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { AppState, View } from 'react-native';
 import {
   mediaDevices,
   type MediaStream,
@@ -29,8 +29,26 @@ const nativeWebRtc: WebRtcPlatform<MediaStream> = {
   },
 };
 
+/**
+ * Android disconnects the camera of a background app, and the library does not
+ * reopen it. Disabling a video track stops its capture, and enabling it restarts it.
+ */
+function useForegroundCapture(stream: MediaStream | undefined): void {
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', appState => {
+      for (const track of stream?.getVideoTracks() ?? []) {
+        track.enabled = appState !== 'background';
+      }
+    });
+
+    return () => subscription.remove();
+  }, [stream]);
+}
+
 export function Broadcaster(props: BroadcasterProps): ReactElement {
   const stream = useWebRtcBroadcast(nativeWebRtc, props);
+
+  useForegroundCapture(stream);
 
   return stream ? (
     <RTCView
