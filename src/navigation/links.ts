@@ -13,11 +13,22 @@ const LINK_CONFIG = {
   ),
 };
 
-/** Takes an in-app path, a `rehang://` link or a web link. */
+const ORIGIN_PATTERN = /^(rehang:\/\/|https?:\/\/[^/]+)/;
+const PATH_PATTERN = /^[\w/-]+$/;
+
+/**
+ * Takes an in-app path, a `rehang://` link or a web link. Anyone can write a link,
+ * so its query string sets no parameter, and an id may hold no escape or punctuation.
+ */
 export function findLinkedRoute(
   link: string,
 ): { name: string; params?: object } | undefined {
-  const path = link.replace(/^(rehang:\/\/|https?:\/\/[^/]+)/, '');
+  const path = link.replace(ORIGIN_PATTERN, '').replace(/[?#].*/, '');
+
+  if (!PATH_PATTERN.test(path)) {
+    return undefined;
+  }
+
   return getStateFromPath(path, LINK_CONFIG)?.routes.find(
     route => route.name in LINK_CONFIG.screens,
   );
