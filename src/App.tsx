@@ -13,7 +13,7 @@ import { ThemeProvider } from './view/elements/ThemeProvider';
 export function App({ services, apiUrl }: Environment): ReactElement {
   const [store] = useState(() => createStore({ services, apiUrl }));
 
-  useEffect(() => watchDevice(store.dispatch, apiUrl), [store, apiUrl]);
+  useEffect(() => watchDevice(store.dispatch), [store]);
 
   return (
     <GestureHandlerRootView>

@@ -4,15 +4,12 @@ import { AppState } from 'react-native';
 import { api } from '../api/generatedApi';
 
 /** Tells the API cache about connectivity and the foreground, until the result is called. */
-export function watchDevice(dispatch: Dispatch, apiUrl: string): () => void {
+export function watchDevice(dispatch: Dispatch): () => void {
   const { onOnline, onOffline, onFocus, onFocusLost } = api.internalActions;
   let wasOnline = true;
 
-  // By default, NetInfo polls a third party on iOS.
-  NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/health/live`,
-    reachabilityTest: async response => response.ok,
-  });
+  // Only `isConnected` is read. The reachability check would poll a third party on iOS.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
 
   const stopWatchingNetwork = NetInfo.addEventListener(({ isConnected }) => {
     const isOnline = isConnected !== false;
@@ -23,7 +20,13 @@ export function watchDevice(dispatch: Dispatch, apiUrl: string): () => void {
     }
   });
   const appStateSubscription = AppState.addEventListener('change', appState => {
-    dispatch(appState === 'active' ? onFocus() : onFocusLost());
+    if (appState === 'active') {
+      // iOS reports no network change that happens while the app is in the background.
+      void NetInfo.refresh();
+      dispatch(onFocus());
+    } else {
+      dispatch(onFocusLost());
+    }
   });
 
   return () => {
