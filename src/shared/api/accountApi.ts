@@ -3,7 +3,6 @@ import { REQUEST_TIMEOUT_MS } from '../../config';
 import { deleteUserDrafts } from '../redux/draftsSlice';
 import { signedOut } from '../redux/sessionSlice';
 import type { AppThunk } from '../redux/store';
-import { runInOrder } from '../utils/runInOrder';
 import { toApiError } from './apiError';
 import {
   api,
@@ -12,6 +11,7 @@ import {
   type NotificationTopic,
   type UpdateNotificationPreferenceApiArg,
 } from './generatedApi';
+import { sendToggle } from './sendToggle';
 
 type PreferenceChange = UpdateNotificationPreferenceApiArg['body'];
 
@@ -51,24 +51,19 @@ function patchPreference({
   };
 }
 
-/** Moves the switch at once, and moves it back and rejects when the request fails. */
 export function setNotificationPreference(
   body: PreferenceChange,
 ): AppThunk<Promise<void>> {
   const endpoint = api.endpoints.updateNotificationPreference;
 
-  return async dispatch => {
-    dispatch(patchPreference(body));
-
-    try {
-      await runInOrder(`notification:${body.channel}:${body.topic}`, () =>
+  return dispatch =>
+    sendToggle({
+      key: `notification:${body.channel}:${body.topic}`,
+      isOn: body.isEnabled,
+      showState: isEnabled => dispatch(patchPreference({ ...body, isEnabled })),
+      sendRequest: () =>
         dispatch(endpoint.initiate({ body }, { track: false })).unwrap(),
-      );
-    } catch (error) {
-      dispatch(patchPreference({ ...body, isEnabled: !body.isEnabled }));
-      throw error;
-    }
-  };
+    });
 }
 
 /**

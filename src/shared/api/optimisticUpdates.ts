@@ -1,10 +1,7 @@
 import { favouriteChanged } from '../redux/feedCacheSlice';
 import type { AppThunk } from '../redux/store';
-import { runInOrder } from '../utils/runInOrder';
 import { api, type Item } from './generatedApi';
-
-// Each thunk shows the change at once, and reverts it and rejects when the request
-// fails. Requests for one subject go in order, so that the last tap wins.
+import { sendToggle } from './sendToggle';
 
 export function setFavourite(
   item: Item,
@@ -13,18 +10,15 @@ export function setFavourite(
   const { addFavourite, removeFavourite } = api.endpoints;
   const endpoint = isFavourite ? addFavourite : removeFavourite;
 
-  return async dispatch => {
-    dispatch(favouriteChanged({ item, isFavourite }));
-
-    try {
-      await runInOrder(`favourite:${item.id}`, () =>
+  return dispatch =>
+    sendToggle({
+      key: `favourite:${item.id}`,
+      isOn: isFavourite,
+      showState: isOn =>
+        dispatch(favouriteChanged({ item, isFavourite: isOn })),
+      sendRequest: () =>
         dispatch(endpoint.initiate({ id: item.id }, { track: false })).unwrap(),
-      );
-    } catch (error) {
-      dispatch(favouriteChanged({ item, isFavourite: !isFavourite }));
-      throw error;
-    }
-  };
+    });
 }
 
 function patchFollow(userId: string, isFollowing: boolean): AppThunk {
@@ -56,16 +50,12 @@ export function setFollowing(
   const { followUser, unfollowUser } = api.endpoints;
   const endpoint = isFollowing ? followUser : unfollowUser;
 
-  return async dispatch => {
-    dispatch(patchFollow(userId, isFollowing));
-
-    try {
-      await runInOrder(`follow:${userId}`, () =>
+  return dispatch =>
+    sendToggle({
+      key: `follow:${userId}`,
+      isOn: isFollowing,
+      showState: isOn => dispatch(patchFollow(userId, isOn)),
+      sendRequest: () =>
         dispatch(endpoint.initiate({ id: userId }, { track: false })).unwrap(),
-      );
-    } catch (error) {
-      dispatch(patchFollow(userId, !isFollowing));
-      throw error;
-    }
-  };
+    });
 }

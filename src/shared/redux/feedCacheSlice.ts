@@ -12,12 +12,15 @@ interface FeedCacheState {
   favourites: Record<string, boolean>;
   /** Counts that the user's own taps changed after the items were fetched. */
   favouriteCounts: Record<string, number>;
+  /** Items tapped since the ids were last requested, whose state the response may predate. */
+  tappedItemIds: string[];
 }
 
 const initialState: FeedCacheState = {
   items: [],
   favourites: {},
   favouriteCounts: {},
+  tappedItemIds: [],
 };
 
 function getFavouriteCount(state: FeedCacheState, item: Item): number {
@@ -26,6 +29,15 @@ function getFavouriteCount(state: FeedCacheState, item: Item): number {
 
 function getIsFavourite(state: FeedCacheState, item: Item): boolean {
   return state.favourites[item.id] ?? false;
+}
+
+function pickEntries<Value>(
+  record: Record<string, Value>,
+  keys: string[],
+): Record<string, Value> {
+  return Object.fromEntries(
+    Object.entries(record).filter(([key]) => keys.includes(key)),
+  );
 }
 
 export const feedCacheSlice = createSlice({
@@ -42,6 +54,7 @@ export const feedCacheSlice = createSlice({
         const count = getFavouriteCount(state, item) + (isFavourite ? 1 : -1);
         state.favourites[item.id] = isFavourite;
         state.favouriteCounts[item.id] = Math.max(count, 0);
+        state.tappedItemIds.push(item.id);
       }
     },
   },
@@ -65,13 +78,22 @@ export const feedCacheSlice = createSlice({
         },
       )
       .addMatcher(
+        discoveryApi.endpoints.listFavouriteIds.matchPending,
+        state => {
+          state.tappedItemIds = [];
+        },
+      )
+      .addMatcher(
         discoveryApi.endpoints.listFavouriteIds.matchFulfilled,
         (state, { payload }) => {
-          state.favourites = Object.fromEntries(
-            payload.ids.map(id => [id, true]),
-          );
+          const { favourites, favouriteCounts, tappedItemIds } = state;
+
+          state.favourites = {
+            ...Object.fromEntries(payload.ids.map(id => [id, true])),
+            ...pickEntries(favourites, tappedItemIds),
+          };
           // The lists are refetched on the same events as the ids.
-          state.favouriteCounts = {};
+          state.favouriteCounts = pickEntries(favouriteCounts, tappedItemIds);
         },
       ),
 });
