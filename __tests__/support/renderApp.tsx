@@ -22,7 +22,8 @@ export const user = userEvent.setup({
 });
 
 beforeEach(async () => {
-  jest.useFakeTimers();
+  // A fixed local time keeps labels such as "Today" independent of the date and the time zone.
+  jest.useFakeTimers({ now: new Date(2027, 0, 10, 12) });
   mockApi.reset();
   await AsyncStorage.clear();
 });
