@@ -2,6 +2,7 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { DEMO_PASSWORD } from '../server/dev/seed/members';
 import { runNodeScript } from './runNodeScript';
 
 const DEVELOPMENT_SOURCE_PATTERN = /^(dev|__tests__|e2e|server)\//;
@@ -42,6 +43,12 @@ function checkSourceMap(sourceMapPath: string): void {
   }
 }
 
+function checkTestLogins(bundlePath: string): void {
+  if (readFileSync(bundlePath, 'utf8').includes(DEMO_PASSWORD)) {
+    throw new Error(`${bundlePath} contains the test logins' password`);
+  }
+}
+
 function formatFileSize(filePath: string): string {
   return `${(statSync(filePath).size / 1_000_000).toFixed(2)} MB`;
 }
@@ -66,6 +73,7 @@ function buildBundle(platform: 'android' | 'ios'): void {
     `--assets-dest=${outputDirectory}`,
   ]);
   checkSourceMap(sourceMapPath);
+  checkTestLogins(bundlePath);
 
   execFileSync(
     getHermesCompilerPath(),
