@@ -55,3 +55,8 @@ export function getErrorMessage(error: unknown): string | undefined {
 export function isTransientError({ status }: ApiError): boolean {
   return status === 0 || status === 429 || status >= 500;
 }
+
+/** Like `isTransientError`, for a query's `error`, which is undefined after a success. */
+export function isTransientFailure(error: unknown): boolean {
+  return error !== undefined && isTransientError(toApiError(error));
+}

@@ -6,7 +6,7 @@ import { type Cursor, definePagedQuery, type Page } from './pagedQuery';
 /** What every message changes, without the details of an open thread. */
 export const INBOX_TAG = { type: 'Threads', id: 'inbox' } as const;
 
-export const { useThreadsInfiniteQuery, useBlockedUsersInfiniteQuery } = api
+export const chatApi = api
   .enhanceEndpoints({
     endpoints: {
       getUnreadMessageCount: { providesTags: [INBOX_TAG] },
@@ -34,6 +34,9 @@ export const { useThreadsInfiniteQuery, useBlockedUsersInfiniteQuery } = api
       }),
     }),
   });
+
+export const { useThreadsInfiniteQuery, useBlockedUsersInfiniteQuery } =
+  chatApi;
 
 /** Takes a receipt of the thread's other user. */
 export function applyReadReceipt({

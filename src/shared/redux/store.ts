@@ -11,6 +11,7 @@ import { rememberEnhancer, rememberReducer } from 'redux-remember';
 import type { Services } from '../../services/Services';
 import { api } from '../api/generatedApi';
 import { accountSlice } from './accountSlice';
+import { chatCacheSlice } from './chatCacheSlice';
 import { checkoutSlice } from './checkoutSlice';
 import { draftsSlice } from './draftsSlice';
 import { feedCacheSlice } from './feedCacheSlice';
@@ -30,6 +31,7 @@ export interface Environment {
 /** A released app must be able to read what earlier releases stored in these slices. */
 const PERSISTED_SLICES = [
   accountSlice,
+  chatCacheSlice,
   checkoutSlice,
   draftsSlice,
   feedCacheSlice,

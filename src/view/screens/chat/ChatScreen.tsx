@@ -1,39 +1,28 @@
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../../navigation/routes';
-import { useGetThreadQuery } from '../../../shared/api/generatedApi';
-import { useMessageHistoryQuery } from '../../../shared/api/messageHistoryApi';
 import { QueryView } from '../../elements/QueryView';
 import { Screen } from '../../elements/Screen';
 import { ChatSkeleton } from './ChatSkeleton';
 import { Conversation } from './Conversation';
+import { useConversation } from './useConversation';
 
 export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
   const { threadId } = route.params;
-  const threadQuery = useGetThreadQuery({ id: threadId });
-  const historyQuery = useMessageHistoryQuery(threadId);
-  const thread = threadQuery.currentData;
-  const messages = historyQuery.currentData;
+  const query = useConversation(threadId);
 
-  if (thread && messages) {
+  if (query.currentData) {
     return (
       <Conversation
         key={threadId}
-        thread={thread}
-        messages={messages}
-        onRetryHistory={historyQuery.isError ? historyQuery.refetch : undefined}
+        {...query.currentData}
+        onRetryHistory={query.error ? query.refetch : undefined}
       />
     );
   }
 
-  const pendingQuery = {
-    error: threadQuery.error ?? historyQuery.error,
-    isFetching: threadQuery.isFetching || historyQuery.isFetching,
-    refetch: () => Promise.all([threadQuery.refetch(), historyQuery.refetch()]),
-  };
-
   return (
     <Screen>
-      <QueryView query={pendingQuery} skeleton={<ChatSkeleton />}>
+      <QueryView query={query} skeleton={<ChatSkeleton />}>
         {() => null}
       </QueryView>
     </Screen>

@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { Divider, EmptyState } from '../../../design-system';
-import { useThreadsInfiniteQuery } from '../../../shared/api/chatApi';
 import { PagedList } from '../../elements/PagedList';
 import { Screen } from '../../elements/Screen';
 import { ThreadRow } from './ThreadRow';
+import { useInbox } from './useInbox';
 
 export function InboxScreen(): ReactElement {
   const navigation = useNavigation();
-  const query = useThreadsInfiniteQuery({});
+  const query = useInbox();
 
   return (
     <Screen variant="tab" title="Inbox">
