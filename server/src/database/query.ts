@@ -1,5 +1,5 @@
 import { DatabaseError, type PoolClient } from 'pg';
-import type { Sql } from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 
 export { empty, join, raw, default as sql, type Sql } from 'sql-template-tag';
 
@@ -15,6 +15,14 @@ interface Statement {
 /** Names a hot statement of constant text, so each connection parses it once. */
 export function prepareStatement(name: string, statement: Sql): Statement {
   return { name, text: statement.text, values: statement.values };
+}
+
+/**
+ * For the id of a list's owner. Knowing that one owner has many rows, the planner
+ * would look for them along an index of the whole table, where they can be last.
+ */
+export function hideIdFromPlanner(id: string): Sql {
+  return sql`(SELECT ${id}::bigint)`;
 }
 
 const keysByColumnName = new Map<string, string>();

@@ -1,5 +1,6 @@
 import {
   type Database,
+  hideIdFromPlanner,
   queryRow,
   queryRows,
   type Sql,
@@ -148,7 +149,7 @@ export function selectOrderPage(
 
   return selectDetailRows(
     database,
-    sql`${userColumn} = ${userId} ${buildNewestFirstClause(sql`id`, query)}`,
+    sql`${userColumn} = ${hideIdFromPlanner(userId)} ${buildNewestFirstClause(sql`id`, query)}`,
   );
 }
 

@@ -1,5 +1,5 @@
 import { empty, type Sql, sql } from '../../database/query.ts';
-import type { Category } from '../taxonomy/vocabulary.ts';
+import type { FeedQuery } from './feedSchemas.ts';
 
 /**
  * Whether a row of `items` appears in feeds, search and alerts. It must imply
@@ -24,7 +24,16 @@ export function buildPriceCondition(
   `;
 }
 
-/** Continues a WHERE clause. */
-export function buildCategoryClause(category: Category | undefined): Sql {
-  return category ? sql`AND items.category = ${category}` : empty;
+export interface FeedSelection extends FeedQuery {
+  termQuery: string | null;
+}
+
+export function buildFeedCondition({
+  category,
+  termQuery,
+}: FeedSelection): Sql {
+  return sql`
+    ${IS_LISTED} AND ${buildTermCondition(termQuery)}
+    ${category ? sql`AND items.category = ${category}` : empty}
+  `;
 }

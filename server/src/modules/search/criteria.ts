@@ -71,34 +71,36 @@ export function formatAnyTerm(terms: string[]): string {
   return `(${terms.map(quoteTerm).join(' | ')})`;
 }
 
-function formatAllClauses(clauses: (string | null)[]): string | null {
-  return clauses.filter(clause => clause !== null).join(' & ') || null;
+function formatClauses(criteria: SearchCriteria): string[] {
+  return [
+    ...criteria.termGroups.map(formatAnyTerm),
+    ...criteria.excludedTerms.map(term => `!${quoteTerm(term)}`),
+  ];
 }
 
 /** Returns the tsquery of `criteria`, or null when every item matches. */
 export function formatTermQuery(criteria: SearchCriteria): string | null {
-  return formatAllClauses([
-    ...criteria.termGroups.map(formatAnyTerm),
-    ...criteria.excludedTerms.map(term => `!${quoteTerm(term)}`),
-  ]);
+  return formatClauses(criteria).join(' & ') || null;
 }
 
+/** Two disjoint tsqueries that together match a search, the more relevant first. */
+export type RelevanceTiers = [string, string];
+
 /**
- * Splits the matches into disjoint tsqueries, most relevant first. The first tier
- * holds the suggested item types, or else the items with every keyword in the title.
+ * The first tier holds the suggested item types, or else the items with every keyword
+ * in the title. Returns null when neither exists, so that all matches rank alike.
  */
 export function formatRelevanceTiers(
   criteria: SearchCriteria,
   suggestedItemTypes: string[] = [],
-): (string | null)[] {
-  const termQuery = formatTermQuery(criteria);
+): RelevanceTiers | null {
   const preference =
     suggestedItemTypes.length > 0
       ? formatAnyTerm(createFacetTerms('itemType', suggestedItemTypes))
-      : formatAllClauses(criteria.keywords.map(createTitleTerm).map(quoteTerm));
+      : criteria.keywords.map(createTitleTerm).map(quoteTerm).join(' & ');
 
-  if (preference === null) {
-    return [termQuery];
+  if (preference === '') {
+    return null;
   }
 
   // A title term implies its keyword, whose long posting list the index need not read.
@@ -108,10 +110,7 @@ export function formatRelevanceTiers(
   );
 
   return [
-    formatAllClauses([
-      formatTermQuery({ ...criteria, termGroups }),
-      preference,
-    ]),
-    formatAllClauses([termQuery, `!(${preference})`]),
+    [...formatClauses({ ...criteria, termGroups }), preference].join(' & '),
+    [...formatClauses(criteria), `!(${preference})`].join(' & '),
   ];
 }

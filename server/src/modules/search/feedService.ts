@@ -3,14 +3,14 @@ import { createPage, type Page } from '../../http/pagination.ts';
 import { toItem } from '../items/presenter.ts';
 import type { Item } from '../items/schemas.ts';
 import type { Facet } from '../items/searchTerms.ts';
+import type { FeedSelection } from './conditions.ts';
 import { createCriteria, formatAnyTerm, formatTermQuery } from './criteria.ts';
 import {
-  type FeedSelection,
-  selectFollowingPage,
   selectPersonalizedPage,
   selectPreferredTerms,
-} from './feedQueries.ts';
+} from './personalizedQueries.ts';
 import type { FeedQuery } from './feedSchemas.ts';
+import { selectFollowingPage } from './followingQueries.ts';
 
 function formatFacetQuery(terms: string[], facet: Facet): string | null {
   const facetTerms = terms.filter(term => term.startsWith(`${facet}:`));

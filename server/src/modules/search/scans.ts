@@ -10,7 +10,7 @@ import { buildTermCondition } from './conditions.ts';
 import type { SearchSort } from './schemas.ts';
 
 // The planner misjudges correlated terms, and may then walk a whole index in
-// sort order. Each query here has one possible plan, and returns `id, price_minor`.
+// sort order. Each query here has one possible plan, and returns at least `id, price_minor`.
 
 export type ItemOrder = Exclude<SearchSort, 'relevance'>;
 
@@ -55,9 +55,9 @@ export function buildWindowScan(scan: Scan, windowSize: number): Sql {
 function buildMatches(scan: Scan, termQuery: Sql): Sql {
   // OFFSET 0 hides the outer filter, order and limit from the planner.
   return sql`
-    SELECT id, price_minor
+    SELECT *
     FROM (
-      SELECT id, price_minor, category FROM items
+      SELECT id, seller_id, price_minor, category, search_terms FROM items
       WHERE ${scan.condition} AND search_terms @@ ${termQuery}
       OFFSET 0
     ) AS items

@@ -11,88 +11,55 @@ import {
 } from './criteria.ts';
 import {
   countMatchingItems,
-  type Keyset,
   selectMatchingIds,
   selectMatchingItems,
 } from './queries.ts';
+import { selectItemsByRelevance } from './relevanceQueries.ts';
 import type {
   CountQuery,
   ResultCount,
   SearchPage,
   SearchQuery,
+  SearchSort,
   SizeMatchQuery,
 } from './schemas.ts';
+import type { Keyset } from './selection.ts';
 
 const MAX_RESULT_COUNT = 500;
 
-interface ResultRow extends Keyset {
-  item: ItemRow;
-}
+type ResultRow = ItemRow & { tier?: number };
 
 function parseCursor(cursor: string | undefined): Keyset | undefined {
   const [sortKey, id] = cursor?.split('_') ?? [];
   return id ? { sortKey: Number(sortKey), id } : undefined;
 }
 
-/** Reads the tiers in turn, each newest first, until the page is full. */
-async function findByTier(
-  context: Context,
-  query: SearchQuery,
-  tiers: (string | null)[],
-): Promise<ResultRow[]> {
-  const cursor = parseCursor(query.cursor);
-  const results: ResultRow[] = [];
-
-  for (const [tier, termQuery] of tiers.entries()) {
-    const rowLimit = getRowLimit(query) - results.length;
-
-    if (rowLimit > 0 && tier >= (cursor?.sortKey ?? 0)) {
-      const after = tier === cursor?.sortKey ? cursor : undefined;
-      const rows = await selectMatchingItems(
-        context.pool,
-        { ...query, termQuery },
-        { sort: 'newest', after, rowLimit },
-      );
-      results.push(...rows.map(item => ({ id: item.id, sortKey: tier, item })));
-    }
-  }
-
-  return results;
-}
-
-async function findByPrice(
-  context: Context,
-  query: SearchQuery,
-  sort: 'price_asc' | 'price_desc',
-  termQuery: string | null,
-): Promise<ResultRow[]> {
-  const rows = await selectMatchingItems(
-    context.pool,
-    { ...query, termQuery },
-    { sort, after: parseCursor(query.cursor), rowLimit: getRowLimit(query) },
-  );
-
-  return rows.map(item => ({ id: item.id, sortKey: item.priceMinor, item }));
+function formatCursor(row: ResultRow, sort: SearchSort | undefined): string {
+  const isPriceOrder = sort === 'price_asc' || sort === 'price_desc';
+  return `${isPriceOrder ? row.priceMinor : (row.tier ?? 0)}_${row.id}`;
 }
 
 function findResults(
-  context: Context,
+  { pool }: Context,
   query: SearchQuery,
   criteria: SearchCriteria,
 ): Promise<ResultRow[]> {
-  switch (query.sort) {
-    case 'price_asc':
-    case 'price_desc':
-      return findByPrice(context, query, query.sort, formatTermQuery(criteria));
-    case 'newest':
-      return findByTier(context, query, [formatTermQuery(criteria)]);
-    default:
-      return findByTier(
-        context,
-        query,
-        formatRelevanceTiers(criteria, query.suggestedItemType),
-      );
+  const { sort = 'relevance' } = query;
+  const selection = { ...query, termQuery: formatTermQuery(criteria) };
+  const range = {
+    after: parseCursor(query.cursor),
+    rowLimit: getRowLimit(query),
+  };
+
+  if (sort !== 'relevance') {
+    return selectMatchingItems(pool, selection, { ...range, sort });
   }
+
+  const tiers = formatRelevanceTiers(criteria, query.suggestedItemType);
+
+  return tiers
+    ? selectItemsByRelevance(pool, selection, tiers, range)
+    : selectMatchingItems(pool, selection, { ...range, sort: 'newest' });
 }
 
 export async function searchItems(
@@ -103,8 +70,8 @@ export async function searchItems(
   const page = createPage(
     await findResults(context, query, criteria),
     query,
-    row => toItem(context, row.item),
-    row => `${row.sortKey}_${row.id}`,
+    row => toItem(context, row),
+    row => formatCursor(row, query.sort),
   );
 
   return { ...page, correctedQuery: criteria.correctedQuery };

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { SAMPLE_SIZE } from '../../../src/modules/search/sampling.ts';
 import {
   copyItem,
   createListings,
@@ -106,6 +107,25 @@ describe('the following feed', () => {
     expect(await getTitles(follower, PATH, { category: 'shoes' })).toEqual([
       'Loafers',
     ]);
+  });
+
+  test("pages through only followed sellers' items in a rare size", async () => {
+    const rareShoes = { ...SHOES, size: 'UK 3' };
+    const { follower } = await createFollower([
+      { ...rareShoes, title: 'Old' },
+      SHOES,
+      { ...rareShoes, title: 'New' },
+    ]);
+    const { items } = await createListings(server, [rareShoes, 'Skirt']);
+    await copyItem(server, items[1], SAMPLE_SIZE);
+
+    expect(
+      await getTitles(follower, PATH, {
+        category: 'shoes',
+        shoeSize: '3',
+        limit: 1,
+      }),
+    ).toEqual(['New', 'Old']);
   });
 
   test('omits a seller who blocked the follower', async () => {

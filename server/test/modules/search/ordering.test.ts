@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { SCAN_WINDOW_SIZE } from '../../../src/modules/search/queries.ts';
+import { SAMPLE_SIZE } from '../../../src/modules/search/sampling.ts';
 import {
   copyItem,
   createListings,
@@ -41,6 +42,24 @@ describe('sorting', () => {
     expect(await searchTitles({ query: 'jeans' })).toEqual([
       'Blue jeans',
       'White shirt',
+    ]);
+  });
+
+  test('a rare search pages through its title matches, then its description matches', async () => {
+    const { items } = await createListings(server, [
+      'Old kimono',
+      { title: 'Old sash', description: 'For a kimono' },
+      'New kimono',
+      { title: 'New sash', description: 'For a kimono' },
+      'Plain top',
+    ]);
+    await copyItem(server, items[4], SAMPLE_SIZE);
+
+    expect(await searchTitles({ query: 'kimono' })).toEqual([
+      'New kimono',
+      'Old kimono',
+      'New sash',
+      'Old sash',
     ]);
   });
 
