@@ -1,10 +1,12 @@
 import { createApiClient } from '../support/api';
 import { API_URL } from './apiUrl';
 
+export const DEMO_PASSWORD = 'rehang-demo';
+
 async function signIn(username: string) {
   const { token, user } = await createApiClient(API_URL).post('/auth/login', {
     username,
-    password: 'rehang-demo',
+    password: DEMO_PASSWORD,
   });
 
   return { ...createApiClient(API_URL, token), id: user.id, token };

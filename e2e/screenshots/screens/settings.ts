@@ -1,6 +1,13 @@
+import { DEMO_PASSWORD } from '../demoData';
 import type { ScreenRow, Step } from '../screenRow';
 
 const RESET_STEPS: Step[] = ['Sign in', 'Forgotten your password?'];
+const SUSPENDED_STEPS: Step[] = [
+  'Sign in',
+  { field: 'Email or username', text: 'dan_deals' },
+  { field: 'Password', text: DEMO_PASSWORD },
+  'Sign in',
+];
 
 // prettier-ignore
 export const SETTINGS_SCREENS: ScreenRow[] = [
@@ -26,5 +33,7 @@ export const SETTINGS_SCREENS: ScreenRow[] = [
 
   ['delete-account',        'record', 'newMember', '/settings/delete-account'],
   ['delete-confirm',        'static', 'newMember', '/settings/delete-account', 'Delete my account'],
+  ['suspended-account',     'static', 'visitor',   '/', ...SUSPENDED_STEPS],
+  ['suspended-delete',      'static', 'visitor',   '/', ...SUSPENDED_STEPS, 'Delete account'],
   ['delete-blocked',        'static', 'seller',    '/settings/delete-account'],
 ];

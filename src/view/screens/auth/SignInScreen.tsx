@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button, Text } from '../../../design-system';
 import { useSubmit } from '../../../hooks/useSubmit';
 import type { ScreenProps } from '../../../navigation/routes';
+import { toApiError } from '../../../shared/api/apiError';
 import { useSignInMutation } from '../../../shared/api/generatedApi';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { signedIn } from '../../../shared/redux/sessionSlice';
@@ -10,6 +11,10 @@ import { FormEmailField } from '../../elements/form/FormEmailField';
 import { FormPasswordField } from '../../elements/form/FormPasswordField';
 import { SubmitButton } from '../../elements/form/SubmitButton';
 import { ScrollScreen } from '../../elements/Screen';
+import {
+  type Credentials,
+  SuspendedAccountScreen,
+} from '../suspendedAccount/SuspendedAccountScreen';
 import { getDeviceName } from './getDeviceName';
 
 export function SignInScreen({
@@ -18,11 +23,26 @@ export function SignInScreen({
   const dispatch = useAppDispatch();
   const [signIn] = useSignInMutation();
   const form = useForm({ defaultValues: { email: '', password: '' } });
+  const [suspendedCredentials, setSuspendedCredentials] =
+    useState<Credentials>();
 
   const submission = useSubmit(form, async values => {
     const body = { ...values, deviceName: getDeviceName() };
-    dispatch(signedIn(await signIn({ body }).unwrap()));
+
+    try {
+      dispatch(signedIn(await signIn({ body }).unwrap()));
+    } catch (error) {
+      if (toApiError(error).code !== 'account_suspended') {
+        throw error;
+      }
+
+      setSuspendedCredentials(values);
+    }
   });
+
+  if (suspendedCredentials) {
+    return <SuspendedAccountScreen credentials={suspendedCredentials} />;
+  }
 
   return (
     <ScrollScreen

@@ -90,13 +90,14 @@ const PRIVACY: LegalDocument = {
       paragraphs: [
         'Until you delete your account. We then erase your personal data within 30 days. Your messages and reviews stay with other members, without your name.',
         'We keep records of orders, refunds and withdrawals, without your name, email or address. The payment provider and the courier keep their own records.',
+        "If you delete a suspended account, we keep a scrambled code (a hash) made from its email address, so that the address can't open a new account.",
       ],
     },
     {
       heading: 'Your rights',
       paragraphs: [
         'In Settings you can correct your details, export your data and delete your account. To object to a use of your data or ask anything else, reply to any email from Rehang.',
-        "If your account is suspended, you keep these rights. Reply to the email about your suspension to ask for a copy of your data or to have your account deleted. We'll answer within a month.",
+        'If your account is suspended, you keep these rights. Sign in as usual to export your data or delete your account.',
         "You can also complain to the Information Commissioner's Office.",
       ],
     },
@@ -147,7 +148,7 @@ const PROHIBITED_ITEMS: LegalDocument = {
     {
       heading: 'Seen one?',
       paragraphs: [
-        "Open the listing's menu and choose Report. The seller isn't told who reported it.",
+        "Tap the flag on the listing to report it. The seller isn't told who reported it.",
       ],
     },
   ],

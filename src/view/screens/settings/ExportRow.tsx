@@ -4,19 +4,22 @@ import { ActivityIndicator } from 'react-native';
 import { ListRow, showToast, useColors } from '../../../design-system';
 import { useServices } from '../../../services/ServicesContext';
 import { toApiError } from '../../../shared/api/apiError';
-import { useCreateDataExportMutation } from '../../../shared/api/generatedApi';
+import type { CreateDataExportApiResponse } from '../../../shared/api/generatedApi';
 
-export function ExportRow(): ReactElement {
+interface ExportRowProps {
+  createExport(): Promise<CreateDataExportApiResponse>;
+}
+
+export function ExportRow({ createExport }: ExportRowProps): ReactElement {
   const colors = useColors();
   const { sharing } = useServices();
-  const [createExport] = useCreateDataExportMutation();
   const [isExporting, setIsExporting] = useState(false);
 
   async function shareExport(): Promise<void> {
     setIsExporting(true);
 
     try {
-      const file = await createExport().unwrap();
+      const file = await createExport();
       await sharing.shareFile({ ...file, mimeType: 'application/json' });
     } catch (error) {
       showToast(toApiError(error).message);
@@ -31,7 +34,12 @@ export function ExportRow(): ReactElement {
       title="Export my data"
       subtitle="One file to save or share"
       trailing={
-        isExporting ? <ActivityIndicator color={colors.link} /> : undefined
+        isExporting ? (
+          <ActivityIndicator
+            aria-label="Preparing your file"
+            color={colors.link}
+          />
+        ) : undefined
       }
       onPress={isExporting ? undefined : shareExport}
     />

@@ -15,6 +15,7 @@ import type { ReactElement } from 'react';
 import { Column, ListGroup, ListRow } from '../../../design-system';
 import { useAccount } from '../../../hooks/useAccount';
 import type { ScreenProps } from '../../../navigation/routes';
+import { useCreateDataExportMutation } from '../../../shared/api/generatedApi';
 import { ScrollScreen } from '../../elements/Screen';
 import { AccountCard } from './AccountCard';
 import { AppearanceCard } from './AppearanceCard';
@@ -25,6 +26,7 @@ export function SettingsScreen({
   navigation: { navigate },
 }: ScreenProps<'Settings'>): ReactElement {
   const { verified } = useAccount();
+  const [createExport] = useCreateDataExportMutation();
 
   return (
     <ScrollScreen title="Settings">
@@ -98,7 +100,7 @@ export function SettingsScreen({
           />
         </ListGroup>
         <ListGroup title="Your data">
-          <ExportRow />
+          <ExportRow createExport={() => createExport().unwrap()} />
           <ListRow
             icon={Trash}
             title="Delete account"
