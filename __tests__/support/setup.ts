@@ -4,8 +4,8 @@ import 'react-native-gesture-handler/jestSetup';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-  ...jest.requireActual('./BottomSheetModal'),
 }));
 // One ref for the whole file lets a test open any screen of the real navigator.
 jest.mock('@react-navigation/native', () => {

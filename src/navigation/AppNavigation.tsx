@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -41,9 +41,9 @@ export function AppNavigation({
       onReady={() => setIsReady(true)}
     >
       <OpenPathContext value={openPath}>
-        <BottomSheetModalProvider>
+        <PortalProvider>
           <RootNavigator isSignedIn={isSignedIn} />
-        </BottomSheetModalProvider>
+        </PortalProvider>
         {isSignedIn && isReady && (
           <SignedInOverlay
             navigation={navigationRef}

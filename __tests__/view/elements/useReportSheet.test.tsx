@@ -1,9 +1,10 @@
 import { expect, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createItemDetail } from '../../support/fixtures';
 import {
   getRequestBodies,
   mockApi,
+  navigationRef,
   pressButton,
   renderScreen,
   user,
@@ -53,4 +54,12 @@ test('a failed report keeps the details and offers a retry', async () => {
 
   expect(screen.getByDisplayValue('Wrong label')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+test('the sheet closes when a link opens another screen', async () => {
+  await openReportSheet();
+
+  await act(async () => navigationRef.navigate('Notifications'));
+
+  expect(screen.queryByText('Report this listing')).toBeNull();
 });

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Button } from './Button';
 import { Notice } from './Notice';
-import { Sheet, type SheetState } from './Sheet';
+import { Sheet } from './Sheet';
 import { Text } from './Text';
+import type { SheetState } from './useSheet';
 
 interface ConfirmSheetProps extends SheetState {
   title: string;

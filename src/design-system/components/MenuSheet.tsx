@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ListRow, type ListRowProps } from './ListRow';
-import { Sheet, type SheetState } from './Sheet';
+import { Sheet } from './Sheet';
+import type { SheetState } from './useSheet';
 
 export interface MenuAction extends ListRowProps {
   onPress(): void;

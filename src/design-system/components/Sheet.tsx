@@ -1,33 +1,23 @@
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
-  BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
 import X from 'lucide-react-native/icons/x';
-import {
-  createContext,
-  memo,
-  type ReactElement,
-  type ReactNode,
-  useEffect,
-  useRef,
-} from 'react';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { createContext, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../theme';
 import { MOTION, RADIUS, SCREEN_MARGIN, SPACING } from '../tokens';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { Text } from './Text';
+import type { SheetState } from './useSheet';
+import { useSheetLifecycle } from './useSheetLifecycle';
 
 export const IsInSheetContext = createContext(false);
-
-export interface SheetState {
-  isOpen: boolean;
-  onClose(): void;
-}
 
 interface SheetProps extends SheetState {
   title: string;
@@ -52,79 +42,17 @@ function renderBackdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
-function SheetModal({
-  isOpen,
-  onClose,
+function SheetContent({
   title,
+  onClose,
   children,
-  isTall,
   footer,
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const modalRef = useRef<BottomSheetModal>(null);
-  const isPresentedRef = useRef(false);
-  // The library never completes a dismissal that precedes its opening animation.
-  const hasOpenedRef = useRef(false);
-
-  useEffect(() => {
-    if (isOpen) {
-      Keyboard.dismiss();
-      modalRef.current?.present();
-    } else if (isPresentedRef.current && hasOpenedRef.current) {
-      modalRef.current?.dismiss();
-    }
-
-    isPresentedRef.current = isOpen;
-  }, [isOpen]);
-
-  useEffect(() => {
-    if (!isOpen || Platform.OS !== 'android') {
-      return undefined;
-    }
-
-    return BackHandler.addEventListener('hardwareBackPress', () => {
-      modalRef.current?.dismiss();
-      return true;
-    }).remove;
-  }, [isOpen]);
-
-  function handleChange(index: number): void {
-    hasOpenedRef.current = index >= 0;
-
-    if (hasOpenedRef.current && !isPresentedRef.current) {
-      modalRef.current?.dismiss();
-    }
-  }
-
-  function handleDismiss(): void {
-    hasOpenedRef.current = false;
-
-    // The owner already knows of a dismissal that it asked for through `isOpen`.
-    if (isPresentedRef.current) {
-      isPresentedRef.current = false;
-      onClose();
-    }
-  }
 
   return (
-    <BottomSheetModal
-      ref={modalRef}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      stackBehavior="push"
-      keyboardBlurBehavior="restore"
-      topInset={insets.top + SPACING.lg}
-      snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
-      enableDynamicSizing={!isTall}
-      animationConfigs={ANIMATION}
-      backdropComponent={renderBackdrop}
-      backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
-      onChange={handleChange}
-      onDismiss={handleDismiss}
-    >
+    <>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           role="dialog"
@@ -156,18 +84,48 @@ function SheetModal({
           {footer}
         </View>
       )}
-    </BottomSheetModal>
+    </>
   );
 }
 
-// An update that coincides with the end of a dismissal adds the library's portal back,
-// and nothing removes it. So a closing or closed sheet does not re-render.
-function areBothClosed(previous: SheetProps, next: SheetProps): boolean {
-  return !previous.isOpen && !next.isOpen;
-}
+/**
+ * Its children are mounted only while it is on screen. It does not use `BottomSheetModal`,
+ * whose portal stays mounted when a re-render coincides with the end of a dismissal.
+ */
+export function Sheet(props: SheetProps): ReactElement | null {
+  const { top } = useSafeAreaInsets();
+  const { isMounted, instanceKey, sheetRef, handleIndexChange, handleClosed } =
+    useSheetLifecycle(props);
 
-/** Its children are mounted only while it is on screen. */
-export const Sheet = memo(SheetModal, areBothClosed);
+  if (!isMounted) {
+    return null;
+  }
+
+  return (
+    <Portal>
+      <BottomSheet
+        key={instanceKey}
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        enablePanDownToClose
+        keyboardBlurBehavior="restore"
+        topInset={top + SPACING.lg}
+        snapPoints={props.isTall ? TALL_SNAP_POINTS : undefined}
+        enableDynamicSizing={!props.isTall}
+        animationConfigs={ANIMATION}
+        backdropComponent={renderBackdrop}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        onChange={handleIndexChange}
+        onClose={handleClosed}
+      >
+        <SheetContent {...props} />
+      </BottomSheet>
+    </Portal>
+  );
+}
 
 // The library's own background and handle announce themselves as sliders.
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {

@@ -1,5 +1,9 @@
 import { useState } from 'react';
-import type { SheetState } from './Sheet';
+
+export interface SheetState {
+  isOpen: boolean;
+  onClose(): void;
+}
 
 /** Spread the result onto a sheet, and call `open` to show it. */
 export function useSheet(): SheetState & { open(): void } {
