@@ -4,6 +4,7 @@ import {
   type Sql,
   sql,
 } from '../../database/query.ts';
+import { querySharedRows } from '../../database/sharedQuery.ts';
 import { ITEM_COLUMNS, type ItemRow } from '../items/queries.ts';
 import { buildTermCondition } from './conditions.ts';
 import { countScannedItems, isCommonSearch } from './sampling.ts';
@@ -40,8 +41,9 @@ export function selectScannedItems(
   );
 }
 
+/** The newest feed's pages are the same for every user. */
 function selectPage(database: Database, scan: Scan): Promise<ItemRow[]> {
-  return queryRows(
+  return querySharedRows(
     database,
     sql`
       SELECT ${ITEM_COLUMNS}
