@@ -5,7 +5,8 @@ import { CLOSE_CODES } from './closeCodes.ts';
 import { type FrameHandler, handleFrame } from './frames.ts';
 import { type Connection, sendFrame } from './socketHub.ts';
 
-/** Clients send `ping` every 20 seconds. */
+/** Android stops the app's timers in the background, but still answers a protocol ping. */
+const PING_INTERVAL_MS = 30_000;
 const IDLE_TIMEOUT_MS = 70_000;
 const RATE_WINDOW_MS = 60_000;
 const MAX_PENDING_FRAMES = 200;
@@ -53,6 +54,7 @@ export function serveSocket(
 ): void {
   const connection = createConnection(socket, session);
   const idleTimer = setTimeout(() => socket.terminate(), IDLE_TIMEOUT_MS);
+  const pingTimer = setInterval(() => socket.ping(), PING_INTERVAL_MS);
   const admitFrame = createFrameLimiter(context);
   let frameQueue = Promise.resolve();
   let pendingFrameCount = 0;
@@ -82,8 +84,11 @@ export function serveSocket(
     frameQueue = frameQueue.then(() => processFrame(data.toString()));
   });
 
+  socket.on('pong', () => idleTimer.refresh());
+
   socket.on('close', () => {
     clearTimeout(idleTimer);
+    clearInterval(pingTimer);
     // A frame in progress may still subscribe the connection to a topic.
     void frameQueue.then(() => context.sockets.unsubscribeAll(connection));
   });

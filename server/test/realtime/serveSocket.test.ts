@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import { once } from 'node:events';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { CLOSE_CODES } from '../../src/realtime/closeCodes.ts';
 import { createChat, createMessage, sendOverSocket } from '../support/chats.ts';
 import { connectSocket, openSocket } from '../support/sockets.ts';
@@ -121,4 +122,16 @@ test('the message limit lifts after a minute', async () => {
   expect(await createMessage(server, buyer, thread)).toMatchObject({
     kind: 'user',
   });
+});
+
+test('a silent socket gets a protocol ping after 30 seconds', async () => {
+  const user = await createUser(server);
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  onTestFinished(() => vi.useRealTimers());
+  const { webSocket } = connectSocket(server, user.token);
+  await once(webSocket, 'message');
+
+  vi.advanceTimersByTime(30_000);
+
+  await expect(once(webSocket, 'ping')).resolves.toHaveLength(1);
 });
