@@ -3,7 +3,10 @@ import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyBaseLogger } from 'fastify';
 import type { Context, Dependencies } from './context.ts';
-import { registerErrorHandlers } from './http/errorHandlers.ts';
+import {
+  registerErrorHandlers,
+  sendRoutingError,
+} from './http/errorHandlers.ts';
 import { registerHealthRoutes } from './http/healthRoutes.ts';
 import { registerLifecycleHooks } from './http/lifecycleHooks.ts';
 import { OPENAPI_OPTIONS } from './http/openApiOptions.ts';
@@ -30,6 +33,7 @@ export async function buildApp(
     loggerInstance,
     logController: new RequestLogController(),
     genReqId: () => randomUUID(),
+    frameworkErrors: sendRoutingError,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     // The pool outlives the listener, so a request on an open connection can be served.

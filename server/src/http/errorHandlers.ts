@@ -1,4 +1,4 @@
-import type { FastifyError } from 'fastify';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isUnavailabilityError } from '../database/unavailability.ts';
 import type { App } from '../module.ts';
 import {
@@ -40,17 +40,31 @@ function toApiError(error: FastifyError): ApiError {
   return new ApiError(500, 'internal_error', message);
 }
 
+function sendError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  const { statusCode, code, message, details } = toApiError(error);
+
+  if (statusCode >= 500 && !(error instanceof ApiError)) {
+    request.log.error(error);
+  }
+
+  return reply.code(statusCode).send({ code, message, ...details });
+}
+
+/** For a URL that the router refuses, which reaches no hook. */
+export function sendRoutingError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  sendError(error, request, reply.header('x-request-id', request.id));
+}
+
 export function registerErrorHandlers(app: App): void {
-  app.setErrorHandler<FastifyError>((error, request, reply) => {
-    const { statusCode, code, message, details } = toApiError(error);
-
-    if (statusCode >= 500 && !(error instanceof ApiError)) {
-      request.log.error(error);
-    }
-
-    return reply.code(statusCode).send({ code, message, ...details });
-  });
-
+  app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw createNotFoundError('page');
   });

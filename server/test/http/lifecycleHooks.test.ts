@@ -36,3 +36,14 @@ test('the server closes the connection of a refused WebSocket handshake', async 
 
   expect(await text(socket)).toContain('HTTP/1.1 503');
 });
+
+test('a malformed URL gets an API error and a request id', async () => {
+  const response = await fetch(`${server.url}/%zz`);
+
+  expect([response.headers.has('x-request-id'), await response.json()]).toEqual(
+    [
+      true,
+      { code: 'invalid_request', message: "We couldn't read that request." },
+    ],
+  );
+});
