@@ -10,6 +10,7 @@ import {
   createTestDatabaseUrl,
   dropDatabase,
 } from '../../dev/databaseSetup.ts';
+import packageJson from '../../package.json' with { type: 'json' };
 import {
   PRODUCTION_ENVIRONMENT,
   startProductionServer,
@@ -22,6 +23,10 @@ import {
   sampleFeed,
   timeRequest,
 } from './uploadLoad.ts';
+
+const START_ARGUMENTS = packageJson.scripts.start
+  .replace('exec node ', '')
+  .split(' ');
 
 const RELEASE_PATHS = [
   'dist',
@@ -47,7 +52,7 @@ function runNpm(...args: string[]) {
 }
 
 async function startRelease(settings = {}) {
-  return startProductionServer(['dist/main.js'], {
+  return startProductionServer(START_ARGUMENTS, {
     cwd,
     env: { ...env, SMTP_URL: await startSmtpServer(), ...settings },
   });

@@ -92,5 +92,5 @@ export async function sampleFeed(url: string, token: string, work) {
 /** Linux only. */
 export async function readPeakMemoryMegabytes(processId: number) {
   const status = await readFile(`/proc/${processId}/status`, 'utf8');
-  return Math.round(/VmHWM:\s+(\d+)/.exec(status)[1] / 1024);
+  return Math.round((/VmHWM:\s+(\d+)/.exec(status)[1] * 1024) / 1e6);
 }

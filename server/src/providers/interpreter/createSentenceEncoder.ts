@@ -20,7 +20,11 @@ const RESTART_DELAY_MS = 60_000;
 function createEncoderWorker(): Worker {
   const isCompiled = import.meta.url.endsWith('.js');
   const fileName = isCompiled ? 'encoderWorker.js' : 'encoderWorkerLoader.js';
-  return new Worker(new URL(fileName, import.meta.url), { execArgv: [] });
+  return new Worker(new URL(fileName, import.meta.url), {
+    execArgv: [],
+    // Loading the model would grow the default young generation by about 50 MB, for good.
+    resourceLimits: { maxYoungGenerationSizeMb: 2 },
+  });
 }
 
 /** Runs the Universal Sentence Encoder in a worker thread. */
