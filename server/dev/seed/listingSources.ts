@@ -22,24 +22,29 @@ const SIZES_BY_CATEGORY = {
   accessories: [],
 };
 
-/** The attributes that the Sell screen fills in from the title. */
-function getSuggestedAttributes({
+/** The attributes that a seller would add. The title takes precedence over the description. */
+function deriveDetails({
   title,
+  description = '',
   category,
-}: Pick<ListingBody, 'title' | 'category'>): Partial<ListingBody> {
-  const derived = deriveAttributes(title);
+}: Pick<
+  ListingBody,
+  'title' | 'description' | 'category'
+>): Partial<ListingBody> {
+  const fromTitle = deriveAttributes(title);
+  const fromDescription = deriveAttributes(description);
 
   return {
-    itemType: derived.category === category ? derived.itemType : undefined,
-    colour: derived.colour,
-    material: derived.material,
-    department: derived.department,
+    itemType: fromTitle.category === category ? fromTitle.itemType : undefined,
+    colour: fromTitle.colour ?? fromDescription.colour,
+    material: fromTitle.material ?? fromDescription.material,
+    department: fromTitle.department,
   };
 }
 
 export function getIllustratedSources(): ListingSource[] {
   return DEMO_LISTINGS.map(({ illustration, ...listing }) => ({
-    listing: { ...getSuggestedAttributes(listing), ...listing },
+    listing: { ...deriveDetails(listing), ...listing },
     loadPhotos: () =>
       Promise.all([
         renderIllustration(illustration, 'front'),
@@ -57,7 +62,7 @@ export async function readPhotoSources(
 
   return entries.map(({ file, title, category }, index) => ({
     listing: {
-      ...getSuggestedAttributes({ title, category }),
+      ...deriveDetails({ title, category }),
       title,
       category,
       description: 'Worn a handful of times and well looked after.',

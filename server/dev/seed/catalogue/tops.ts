@@ -170,8 +170,7 @@ export const TOPS: DemoListing[] = [
   },
   {
     title: 'Navy spot blouse',
-    description:
-      'Polka dot crepe with short puff sleeves. Tucks neatly into jeans.',
+    description: 'Polka dot crepe with short puff sleeves. Tucks in neatly.',
     category: 'clothing',
     brand: 'Warehouse',
     size: 'UK 12',
