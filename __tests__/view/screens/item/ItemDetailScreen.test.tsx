@@ -14,7 +14,14 @@ function renderItem(fields = {}) {
   return renderScreen('ItemDetail', { itemId: '10' });
 }
 
-test("the list's copy paints before the server answers", async () => {
+function renderOwnItem() {
+  return renderItem({
+    sellerId: '1',
+    availableActions: ['edit', 'reserve', 'delete'],
+  });
+}
+
+test("the list's item is rendered before the response", async () => {
   mockApi.onGet('/items/10').reply(() => new Promise(() => {}));
 
   await renderScreen('ItemDetail', { itemId: '10', preview: createItem() });
@@ -41,6 +48,16 @@ test('Buy is disabled offline', async () => {
   expect(screen.getByRole('button', { name: 'Buy' })).toBeDisabled();
 });
 
+test('the seller is told why the actions are disabled offline', async () => {
+  await renderOwnItem();
+
+  await setOnline(false);
+
+  expect(
+    screen.getByText("You're offline. Reconnect to change this listing."),
+  ).toBeOnTheScreen();
+});
+
 test('a sold item cannot be bought', async () => {
   await renderItem({ displayStatus: 'sold', availableActions: ['message'] });
 
@@ -48,10 +65,7 @@ test('a sold item cannot be bought', async () => {
 });
 
 test('the seller confirms before deleting', async () => {
-  await renderItem({
-    sellerId: '1',
-    availableActions: ['edit', 'reserve', 'delete'],
-  });
+  await renderOwnItem();
 
   await pressButton('Delete');
   await pressButton('Delete listing');
@@ -69,7 +83,7 @@ test('a photo opens the zoomable gallery', async () => {
   ).toBeOnTheScreen();
 });
 
-test('a removed item says so instead of showing its stale copy', async () => {
+test("a 404 replaces the list's stale item", async () => {
   await renderScreen('ItemDetail', { itemId: '10', preview: createItem() });
 
   expect(screen.getByText('No longer here')).toBeOnTheScreen();

@@ -46,11 +46,6 @@ export function BuyerActions({ item }: { item: ItemDetail }): ReactElement {
           Reserved for you
         </Text>
       )}
-      {!isOnline && (
-        <Text variant="caption" color="warning" align="center">
-          You're offline. Reconnect to buy this item.
-        </Text>
-      )}
       <Row gap="sm">
         {actions.includes('offer') && (
           <Button

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -19,47 +18,22 @@ import {
   SkeletonCards,
   Text,
 } from '../../../design-system';
-import { useAccount } from '../../../hooks/useAccount';
 import type { ScreenProps } from '../../../navigation/routes';
 import { toApiError } from '../../../shared/api/apiError';
-import {
-  type ItemDetail,
-  useGetItemQuery,
-} from '../../../shared/api/generatedApi';
+import { useGetItemQuery } from '../../../shared/api/generatedApi';
 import { ErrorState } from '../../elements/ErrorState';
 import { FitComparison } from '../../elements/fit/FitComparison';
 import { ScrollScreen } from '../../elements/Screen';
-import { BuyerActions } from './BuyerActions';
+import { ItemActions } from './ItemActions';
 import { ItemFacts } from './ItemFacts';
 import { ItemSummary } from './ItemSummary';
 import { ItemToolbar } from './ItemToolbar';
+import { OfflineNote } from './OfflineNote';
 import { PANEL_OVERLAP, PhotoCarousel } from './PhotoCarousel';
 import { PublishedNotice } from './PublishedNotice';
 import { RelatedItems } from './RelatedItems';
-import { SellerActions } from './SellerActions';
 import { SellerCard } from './SellerCard';
 import { ShareButton } from './ShareButton';
-
-function ItemActions({ item }: { item: ItemDetail }): ReactElement {
-  const navigation = useNavigation();
-  const isOwnItem = item.sellerId === useAccount().id;
-  const { orderId } = item;
-
-  if (orderId) {
-    return (
-      <Button
-        label="View order"
-        onPress={() => navigation.navigate('OrderDetail', { orderId })}
-      />
-    );
-  }
-
-  return isOwnItem ? (
-    <SellerActions item={item} />
-  ) : (
-    <BuyerActions item={item} />
-  );
-}
 
 export function ItemDetailScreen({
   route,
@@ -114,7 +88,7 @@ export function ItemDetailScreen({
               {item.description}
             </Text>
           )}
-          <FitComparison item={item} />
+
           {detail && <SellerCard item={detail} />}
           {!detail && !failure && <SkeletonCards heights={[70]} />}
           <Row gap="sm">
@@ -123,6 +97,7 @@ export function ItemDetailScreen({
               The seller is paid only after the order arrives.
             </Text>
           </Row>
+          <FitComparison item={item} />
           <ItemFacts item={item} />
           {detail && <RelatedItems item={detail} />}
         </Column>
@@ -131,6 +106,7 @@ export function ItemDetailScreen({
         {detail && detail.status !== 'removed' && <ShareButton item={detail} />}
       </ItemToolbar>
       <ActionBar>
+        {detail && <OfflineNote item={detail} />}
         {detail ? <ItemActions item={detail} /> : pendingActions}
       </ActionBar>
     </View>

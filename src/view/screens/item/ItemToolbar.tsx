@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement, ReactNode } from 'react';
@@ -15,6 +16,7 @@ import {
   Row,
   SCREEN_MARGIN,
   SPACING,
+  useColors,
 } from '../../../design-system';
 import { useAccount } from '../../../hooks/useAccount';
 import type { Item } from '../../../shared/api/generatedApi';
@@ -35,6 +37,7 @@ export function ItemToolbar({
   children,
 }: ItemToolbarProps): ReactElement {
   const styles = useStyles();
+  const { canvas } = useColors();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const report = useReportSheet();
@@ -54,6 +57,11 @@ export function ItemToolbar({
       justify="space-between"
       style={[styles.toolbar, { paddingTop: top + SPACING.sm }]}
     >
+      {/* Keeps the status bar legible over any photo. */}
+      <LinearGradient
+        colors={[`${canvas}B3`, `${canvas}00`]}
+        style={[styles.statusBarScrim, { height: top }]}
+      />
       <Animated.View
         style={[StyleSheet.absoluteFill, styles.background, backgroundStyle]}
       />
@@ -89,6 +97,7 @@ const useStyles = createStylesHook(colors => ({
     paddingBottom: SPACING.sm,
     pointerEvents: 'box-none',
   },
+  statusBarScrim: { position: 'absolute', top: 0, left: 0, right: 0 },
   background: {
     borderBottomWidth: 1,
     borderColor: colors.border,

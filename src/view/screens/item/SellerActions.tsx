@@ -3,27 +3,29 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import {
   Button,
-  ConfirmSheet,
   IconButton,
   Row,
   showToast,
   Text,
   useSheet,
 } from '../../../design-system';
-import { getErrorMessage, toApiError } from '../../../shared/api/apiError';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { toApiError } from '../../../shared/api/apiError';
 import {
   type ItemDetail,
   useRemoveItemMutation,
   useUnreserveItemMutation,
 } from '../../../shared/api/generatedApi';
+import { ConfirmRequestSheet } from '../../elements/ConfirmRequestSheet';
 import { ReserveSheet } from '../../elements/ReserveSheet';
 
 export function SellerActions({ item }: { item: ItemDetail }): ReactElement {
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const reserveSheet = useSheet();
   const deleteSheet = useSheet();
   const [unreserveItem, unreserveRequest] = useUnreserveItemMutation();
-  const [removeItem, removeRequest] = useRemoveItemMutation();
+  const [removeItem] = useRemoveItemMutation();
   const { id, availableActions } = item;
 
   async function endReservation(): Promise<void> {
@@ -32,11 +34,9 @@ export function SellerActions({ item }: { item: ItemDetail }): ReactElement {
   }
 
   async function deleteItem(): Promise<void> {
-    if (!(await removeItem({ id })).error) {
-      deleteSheet.onClose();
-      showToast('Listing deleted');
-      navigation.goBack();
-    }
+    await removeItem({ id }).unwrap();
+    showToast('Listing deleted');
+    navigation.goBack();
   }
 
   if (!availableActions.includes('edit')) {
@@ -54,6 +54,7 @@ export function SellerActions({ item }: { item: ItemDetail }): ReactElement {
       <IconButton
         icon={Trash}
         accessibilityLabel="Delete"
+        isDisabled={!isOnline}
         onPress={deleteSheet.open}
       />
       {availableActions.includes('unreserve') ? (
@@ -61,6 +62,7 @@ export function SellerActions({ item }: { item: ItemDetail }): ReactElement {
           label="Unreserve"
           variant="secondary"
           isFlexible
+          isDisabled={!isOnline}
           isLoading={unreserveRequest.isLoading}
           onPress={endReservation}
         />
@@ -69,25 +71,25 @@ export function SellerActions({ item }: { item: ItemDetail }): ReactElement {
           label="Mark reserved"
           variant="secondary"
           isFlexible
+          isDisabled={!isOnline}
           onPress={reserveSheet.open}
         />
       )}
       <Button
         label="Edit"
         isFlexible
+        isDisabled={!isOnline}
         onPress={() => navigation.navigate('EditListing', { itemId: id })}
       />
       <ReserveSheet {...reserveSheet} itemId={id} />
-      <ConfirmSheet
+      <ConfirmRequestSheet
         {...deleteSheet}
         title="Delete this listing?"
         message="It will leave search and everyone's favourites, and buyers can no longer message you about it."
         confirmLabel="Delete listing"
         cancelLabel="Keep it"
         isDestructive
-        isLoading={removeRequest.isLoading}
-        error={getErrorMessage(removeRequest.error)}
-        onConfirm={deleteItem}
+        sendRequest={deleteItem}
       />
     </Row>
   );

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import {
   Avatar,
   Button,
-  Card,
   Column,
   createStylesHook,
   Row,
@@ -23,7 +22,7 @@ export function SellerCard({ item }: { item: ItemDetail }): ReactElement {
   const { seller } = item;
 
   return (
-    <Card style={styles.card}>
+    <Column gap="xs" style={styles.card}>
       <Row gap="sm">
         <Touchable
           role="link"
@@ -51,15 +50,16 @@ export function SellerCard({ item }: { item: ItemDetail }): ReactElement {
         )}
       </Row>
       <BadgeChips badges={seller.badges} />
-    </Card>
+    </Column>
   );
 }
 
 const useStyles = createStylesHook(colors => ({
   card: {
-    padding: SPACING.md,
-    gap: SPACING.xs,
-    backgroundColor: colors.canvas,
+    paddingVertical: SPACING.md,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
   },
   link: {
     flex: 1,
