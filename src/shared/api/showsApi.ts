@@ -4,7 +4,7 @@ import { type Cursor, definePagedQuery, type Page } from './pagedQuery';
 /** Invalidates the list alone, so that one show's start refetches no other show. */
 export const SHOW_LIST_TAG = { type: 'Shows', id: 'list' } as const;
 
-export const { useShowListInfiniteQuery } = api.injectEndpoints({
+export const showsApi = api.injectEndpoints({
   endpoints: build => ({
     showList: build.infiniteQuery<Page<ShowPreview>, undefined, Cursor>({
       ...definePagedQuery(() => ({ url: '/shows' })),
@@ -12,3 +12,5 @@ export const { useShowListInfiniteQuery } = api.injectEndpoints({
     }),
   }),
 });
+
+export const { useShowListInfiniteQuery } = showsApi;

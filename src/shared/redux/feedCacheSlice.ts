@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { discoveryApi } from '../api/discoveryApi';
 import type { Item } from '../api/generatedApi';
+import { showsApi } from '../api/showsApi';
 import { signedOut } from './sessionSlice';
 
 export const MAX_CACHED_ITEM_COUNT = 48;
@@ -14,6 +15,8 @@ interface FeedCacheState {
   favouriteCounts: Record<string, number>;
   /** Items tapped since the ids were last requested, whose state the response may predate. */
   tappedItemIds: string[];
+  /** Whether the last list of shows had any, so that Home reserves the banner's height. */
+  hasShows: boolean;
 }
 
 const initialState: FeedCacheState = {
@@ -21,6 +24,7 @@ const initialState: FeedCacheState = {
   favourites: {},
   favouriteCounts: {},
   tappedItemIds: [],
+  hasShows: true,
 };
 
 function getFavouriteCount(state: FeedCacheState, item: Item): number {
@@ -75,6 +79,12 @@ export const feedCacheSlice = createSlice({
               .flatMap(page => page.items)
               .slice(0, MAX_CACHED_ITEM_COUNT);
           }
+        },
+      )
+      .addMatcher(
+        showsApi.endpoints.showList.matchFulfilled,
+        (state, { payload }) => {
+          state.hasShows = payload.pages.some(page => page.items.length > 0);
         },
       )
       .addMatcher(

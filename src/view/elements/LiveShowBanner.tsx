@@ -7,11 +7,13 @@ import {
   Icon,
   RADIUS,
   SCREEN_MARGIN,
+  SkeletonCards,
   SPACING,
   Text,
   Touchable,
 } from '../../design-system';
-import { ShowCard } from './ShowCard';
+import { useAppSelector } from '../../shared/redux/hooks';
+import { SHOW_CARD_MIN_HEIGHT, ShowCard } from './ShowCard';
 import { useShowList } from './useShowList';
 
 const MAX_CARD_COUNT = 5;
@@ -23,7 +25,13 @@ export function LiveShowBanner(): ReactElement | null {
   // The edge of the next card shows that the row scrolls.
   const cardWidth =
     useWindowDimensions().width - 2 * SCREEN_MARGIN - SPACING.md;
-  const shows = useShowList().currentData?.pages[0]?.items ?? [];
+  const { currentData, error } = useShowList();
+  const hadShows = useAppSelector(state => state.feedCache.hasShows);
+  const shows = currentData?.pages[0]?.items ?? [];
+
+  if (!currentData && !error && hadShows) {
+    return <SkeletonCards heights={[SHOW_CARD_MIN_HEIGHT]} />;
+  }
 
   if (shows.length === 0) {
     return null;

@@ -19,6 +19,8 @@ import type { ShowPreview } from '../../shared/api/generatedApi';
 import { formatShowTime } from '../../shared/utils/showLabels';
 import { Thumbnail } from './PhotoView';
 
+export const SHOW_CARD_MIN_HEIGHT = 86;
+
 interface ShowCardProps {
   show: ShowPreview;
   titleLineCount: number;
@@ -84,6 +86,7 @@ export function ShowCard({
 const useStyles = createStylesHook(colors => ({
   surface: {
     flexGrow: 1,
+    minHeight: SHOW_CARD_MIN_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

@@ -1,4 +1,4 @@
-import { expect, test } from '@jest/globals';
+import { describe, expect, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { MAX_CACHED_ITEM_COUNT } from '../../../../src/shared/redux/feedCacheSlice';
@@ -22,12 +22,17 @@ function renderHome(items = [createItem()]) {
   return renderApp();
 }
 
-test('an empty marketplace invites a first listing and hides the tabs', async () => {
+test('an empty marketplace offers a first listing', async () => {
   await renderHome([]);
 
   expect(
     screen.getByRole('button', { name: 'List your first item' }),
   ).toBeOnTheScreen();
+});
+
+test('an empty marketplace hides the feed tabs', async () => {
+  await renderHome([]);
+
   expect(screen.queryByText('Following')).toBeNull();
 });
 
@@ -39,7 +44,7 @@ test('a category chip filters the feed', async () => {
   expect(getLastParameters(FEED_URL)).toMatchObject({ category: 'shoes' });
 });
 
-test('the Following tab explains itself when it is empty', async () => {
+test('an empty Following tab suggests following sellers', async () => {
   mockApi.onGet('/feeds/following').reply(200, createPage());
   await renderHome();
 
@@ -91,4 +96,28 @@ test('the persisted feed is bounded', async () => {
   );
 
   expect(cache.items).toHaveLength(MAX_CACHED_ITEM_COUNT);
+});
+
+describe('the live banner', () => {
+  function renderWithPendingShows() {
+    mockApi.onGet('/shows').reply(() => new Promise(() => {}));
+    return renderHome();
+  }
+
+  test('has a skeleton while the shows load', async () => {
+    await renderWithPendingShows();
+
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  });
+
+  test('has no skeleton after a start without shows', async () => {
+    mockApi.onGet('/shows').reply(200, createPage());
+    await renderHome();
+    await advanceTime();
+    screen.unmount();
+
+    await renderWithPendingShows();
+
+    expect(screen.queryByLabelText('Loading')).toBeNull();
+  });
 });
