@@ -20,6 +20,7 @@ export * from './components/Logo';
 export * from './components/MenuSheet';
 export * from './components/Notice';
 export * from './components/OptionList';
+export * from './components/Section';
 export * from './components/Sheet';
 export * from './components/Skeleton';
 export * from './components/Stack';

@@ -17,7 +17,7 @@ interface AvatarProps {
   size?: number;
 }
 
-/** Decorative: the name always stands beside it. */
+/** Decorative: the name is always shown beside it. */
 export function Avatar({
   name,
   imageUrl,

@@ -12,6 +12,7 @@ interface ChoiceRowProps {
   role: 'radio' | 'checkbox';
   label: string;
   description?: string;
+  error?: string;
   leading?: ReactNode;
   isChecked: boolean;
   onPress(): void;
@@ -21,6 +22,7 @@ export function ChoiceRow({
   role,
   label,
   description,
+  error,
   leading,
   isChecked,
   onPress,
@@ -35,7 +37,12 @@ export function ChoiceRow({
       style={styles.row}
     >
       <View
-        style={[styles.indicator, styles[role], isChecked && styles.checked]}
+        style={[
+          styles.indicator,
+          styles[role],
+          isChecked && styles.checked,
+          error !== undefined && styles.invalid,
+        ]}
       >
         {isChecked && <Icon icon={Check} size={15} color="onPrimary" />}
       </View>
@@ -45,6 +52,11 @@ export function ChoiceRow({
         {description !== undefined && (
           <Text variant="caption" color="textSecondary">
             {description}
+          </Text>
+        )}
+        {error !== undefined && (
+          <Text role="alert" variant="caption" color="danger">
+            {error}
           </Text>
         )}
       </Column>
@@ -70,5 +82,6 @@ const useStyles = createStylesHook(colors => ({
   },
   radio: { borderRadius: RADIUS.pill },
   checkbox: { borderRadius: RADIUS.badge },
+  invalid: { borderColor: colors.danger },
   checked: { backgroundColor: colors.primary, borderColor: colors.primary },
 }));

@@ -8,8 +8,7 @@ import {
 import { StyleSheet } from 'react-native';
 import { Card } from './Card';
 import { Divider } from './Divider';
-import { Column } from './Stack';
-import { Text } from './Text';
+import { Section } from './Section';
 
 interface ListGroupProps {
   title?: string;
@@ -21,12 +20,7 @@ export function ListGroup({ title, children }: ListGroupProps): ReactElement {
   const rows = Children.toArray(children).filter(isValidElement);
 
   return (
-    <Column gap="sm">
-      {title !== undefined && (
-        <Text role="heading" variant="label" color="textSecondary">
-          {title}
-        </Text>
-      )}
+    <Section title={title}>
       <Card style={styles.card}>
         {rows.map((row, index) => (
           <Fragment key={row.key}>
@@ -35,7 +29,7 @@ export function ListGroup({ title, children }: ListGroupProps): ReactElement {
           </Fragment>
         ))}
       </Card>
-    </Column>
+    </Section>
   );
 }
 

@@ -8,7 +8,7 @@ import { createStylesHook } from '../theme';
 import { MIN_TARGET_SIZE, MOTION, RADIUS } from '../tokens';
 import { Touchable } from './Touchable';
 
-const THUMB_TRAVEL = 18;
+const THUMB_OFFSET = 18;
 
 interface SwitchProps {
   accessibilityLabel: string;
@@ -25,7 +25,7 @@ export function Switch({
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
       {
-        translateX: withTiming(isOn ? THUMB_TRAVEL : 0, {
+        translateX: withTiming(isOn ? THUMB_OFFSET : 0, {
           duration: MOTION.transitionMs,
         }),
       },

@@ -6,6 +6,7 @@ import type {
 import { CATEGORY_LABELS, CONDITION_LABELS, toOptions } from './itemLabels';
 import { formatLength, MEASUREMENT_LABELS } from './measurements';
 import { formatShortPrice } from './price';
+import { toggleValue } from './toggleValue';
 
 export type FilterName = keyof SearchFilters;
 
@@ -161,9 +162,7 @@ export function toggleFilterValue(
 ): SearchFilters {
   const currentValue = filters[name];
   const values: string[] = Array.isArray(currentValue) ? currentValue : [];
-  const nextValues = values.includes(value)
-    ? values.filter(member => member !== value)
-    : [...values, value];
+  const nextValues = toggleValue(values, value);
 
   return { ...filters, [name]: nextValues.length > 0 ? nextValues : undefined };
 }

@@ -16,7 +16,7 @@ const VARIANTS = {
 
 interface FollowButtonProps extends Pick<ButtonProps, 'size'> {
   user: Pick<User, 'id' | 'username'>;
-  /** What the button stands on. */
+  /** The background behind the button. */
   surface?: keyof typeof VARIANTS;
 }
 

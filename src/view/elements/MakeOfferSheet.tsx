@@ -31,7 +31,7 @@ import { SubmitButton } from './form/SubmitButton';
 import { Thumbnail } from './PhotoView';
 import { PriceLine } from './PriceLine';
 
-const QUOTE_DELAY_MS = 300;
+const QUOTE_DEBOUNCE_MS = 300;
 const SUGGESTED_DISCOUNTS = [5, 10, 20];
 
 interface OfferFormProps {
@@ -46,9 +46,9 @@ function useQuoteTexts(
   itemId: string,
   amountText: string,
 ): { hint: string; refusal?: string } {
-  const settledText = useDebouncedValue(amountText, QUOTE_DELAY_MS);
-  const { amountMinor } = parsePrice(settledText);
-  const isQuotable = amountMinor !== undefined && settledText === amountText;
+  const debouncedText = useDebouncedValue(amountText, QUOTE_DEBOUNCE_MS);
+  const { amountMinor } = parsePrice(debouncedText);
+  const isQuotable = amountMinor !== undefined && debouncedText === amountText;
   const {
     currentData: quote,
     error,

@@ -47,7 +47,7 @@ export interface PagedListProps<Item> extends Omit<
   ref?: Ref<FlashListRef<Item>>;
 }
 
-// FlashList cannot centre its empty state, so this share of the window stands above it.
+// FlashList cannot centre its empty state, so it is offset by this fraction of the window height.
 const EMPTY_STATE_OFFSET_RATIO = 0.08;
 
 // By default FlashList keeps every cell that it has ever mounted.

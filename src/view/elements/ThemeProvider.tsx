@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { Appearance, StatusBar, useColorScheme } from 'react-native';
 import { ColorSchemeContext } from '../../design-system';
 import { useAppSelector } from '../../shared/redux/hooks';
 
@@ -11,6 +11,13 @@ export function ThemeProvider({
   const preference = useAppSelector(state => state.preferences.theme);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = preference === 'system' ? systemScheme : preference;
+
+  // The keyboard, the pickers and the share sheet follow the native appearance.
+  useEffect(() => {
+    Appearance.setColorScheme(
+      preference === 'system' ? 'unspecified' : preference,
+    );
+  }, [preference]);
 
   return (
     <ColorSchemeContext value={scheme}>

@@ -29,3 +29,11 @@ test("a skirt's length is not compared with a top's", () => {
     compareMeasurement('lengthMm', skirt, REFERENCES, 'cm'),
   ).toBeUndefined();
 });
+
+test("a dress's length is not compared with a top's", () => {
+  const dress = { pitToPitMm: 480, lengthMm: 1020 };
+
+  expect(
+    compareMeasurement('lengthMm', dress, REFERENCES, 'cm'),
+  ).toBeUndefined();
+});

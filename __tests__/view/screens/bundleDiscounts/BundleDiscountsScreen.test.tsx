@@ -31,7 +31,7 @@ test('a discount stops at 50%', async () => {
   ).toBeDisabled();
 });
 
-test('going back with changes asks first', async () => {
+test('going back with changes asks for confirmation', async () => {
   await renderDiscounts([]);
   await pressButton('Raise the discount for 2+ items');
 

@@ -40,10 +40,15 @@ test('a row shows its favourite count', async () => {
   expect(screen.getByLabelText('8 favourites')).toBeOnTheScreen();
 });
 
-test('an empty list has nothing to select', async () => {
+test('an empty list shows its empty state', async () => {
   await renderItems({ items: [] });
 
   expect(screen.getByText('Nothing on sale')).toBeOnTheScreen();
+});
+
+test('an empty list has no Select button', async () => {
+  await renderItems({ items: [] });
+
   expect(screen.queryByRole('button', { name: 'Select' })).toBeNull();
 });
 

@@ -22,7 +22,7 @@ test('opening the list marks it read', async () => {
   ]);
 });
 
-test('an unread dot outlasts a refetch', async () => {
+test('an unread dot remains after a refetch', async () => {
   const { emitFrame } = await renderNotifications([
     createNotification({ id: '8' }),
   ]);

@@ -67,12 +67,17 @@ test('a blocked member cannot be followed', async () => {
   expect(screen.queryByRole('button', { name: 'Follow maya_k' })).toBeNull();
 });
 
-test("the user's own profile offers editing and no menu", async () => {
+test("the user's own profile offers editing", async () => {
   await renderProfile({ id: '1' });
 
   expect(
     screen.getByRole('button', { name: 'Edit profile' }),
   ).toBeOnTheScreen();
+});
+
+test("the user's own profile has no report or block menu", async () => {
+  await renderProfile({ id: '1' });
+
   expect(screen.queryByRole('button', { name: 'More options' })).toBeNull();
 });
 

@@ -6,7 +6,7 @@ import {
 } from '../../../support/discoveryFixtures';
 import { mockApi, renderScreen } from '../../../support/renderApp';
 
-test('it runs the saved search, newest first', async () => {
+test('the saved search runs newest first', async () => {
   const search = createSavedSearch({ filters: { size: ['M'] } });
   mockApi.onPost('/saved-searches/5/seen').reply(200, search);
 
@@ -19,7 +19,7 @@ test('it runs the saved search, newest first', async () => {
   });
 });
 
-test('a removed search says so', async () => {
+test('a removed search shows the 404 message', async () => {
   mockApi
     .onPost('/saved-searches/5/seen')
     .reply(404, { code: 'not_found', message: 'That search is gone.' });

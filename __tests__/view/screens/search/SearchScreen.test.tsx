@@ -56,12 +56,19 @@ describe('keywords', () => {
     expect(getLastParameters('/items')).toMatchObject({ query: 'dress' });
   });
 
-  test('the results name a correction and a capped count', async () => {
+  test('the results name a spelling correction', async () => {
     await renderSearch({ correctedQuery: 'nike' });
 
     await submitText('nkie');
 
     expect(screen.getByText('Showing results for nike')).toBeOnTheScreen();
+  });
+
+  test('a capped count ends in a plus sign', async () => {
+    await renderSearch();
+
+    await submitText('denim');
+
     expect(screen.getByText(/500\+ items/)).toBeOnTheScreen();
   });
 
@@ -74,16 +81,23 @@ describe('keywords', () => {
     expect(screen.getByRole('button', { name: 'denim' })).toBeOnTheScreen();
   });
 
-  test('no results offers to save the search', async () => {
+  test('an empty result offers alerts', async () => {
+    await renderSearch({ items: [] });
+
+    await submitText('denim');
+
+    expect(
+      screen.getByText('Nothing yet — save this search to get alerts'),
+    ).toBeOnTheScreen();
+  });
+
+  test('Save search sends the filters', async () => {
     mockApi.onPost('/saved-searches').reply(201, createSavedSearch());
     await renderSearch({ items: [] });
     await submitText('denim');
 
     await pressButton('Save search');
 
-    expect(
-      screen.getByText('Nothing yet — save this search to get alerts'),
-    ).toBeOnTheScreen();
     expect(getRequestBodies('post', '/saved-searches')).toEqual([
       { filters: { query: 'denim' } },
     ]);
@@ -152,6 +166,12 @@ describe('interpretation', () => {
       sort: 'relevance',
       cursor: null,
     });
+  });
+
+  test('results that suggestions only rank have no count', async () => {
+    await submitDescription();
+
+    expect(screen.queryByText(/500\+ items/)).toBeNull();
   });
 
   test('a suggested type becomes a filter when it is tapped', async () => {

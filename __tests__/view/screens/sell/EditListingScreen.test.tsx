@@ -27,7 +27,7 @@ test('saving keeps the photos and the details', async () => {
   ]);
 });
 
-test('closing with unsaved changes asks first', async () => {
+test('closing with unsaved changes asks for confirmation', async () => {
   await changePrice();
 
   await pressButton('Close');

@@ -20,15 +20,15 @@ const OUTLINES: Record<Garment, { shape: string; seams: string }> = {
   },
 };
 
-/** `labelAt` is the letter's position along the line, from 0 to 1. */
+/** `labelPosition` is the letter's position along the line, from 0 to 1. */
 const GUIDES: Record<
   MeasurementName,
-  { x1: number; y1: number; x2: number; y2: number; labelAt: number }
+  { x1: number; y1: number; x2: number; y2: number; labelPosition: number }
 > = {
-  pitToPitMm: { x1: 30, y1: 49, x2: 90, y2: 49, labelAt: 0.36 },
-  lengthMm: { x1: 75, y1: 15, x2: 75, y2: 129, labelAt: 0.66 },
-  waistMm: { x1: 33, y1: 16, x2: 87, y2: 16, labelAt: 0.5 },
-  insideLegMm: { x1: 60, y1: 58, x2: 71, y2: 134, labelAt: 0.52 },
+  pitToPitMm: { x1: 30, y1: 49, x2: 90, y2: 49, labelPosition: 0.36 },
+  lengthMm: { x1: 75, y1: 15, x2: 75, y2: 129, labelPosition: 0.66 },
+  waistMm: { x1: 33, y1: 16, x2: 87, y2: 16, labelPosition: 0.5 },
+  insideLegMm: { x1: 60, y1: 58, x2: 71, y2: 134, labelPosition: 0.52 },
 };
 
 export const GUIDE_LETTERS: Record<MeasurementName, string> = {
@@ -40,9 +40,9 @@ export const GUIDE_LETTERS: Record<MeasurementName, string> = {
 
 function Guide({ name }: { name: MeasurementName }): ReactElement {
   const { primary, onPrimary } = useColors();
-  const { labelAt, ...line } = GUIDES[name];
-  const x = line.x1 + (line.x2 - line.x1) * labelAt;
-  const y = line.y1 + (line.y2 - line.y1) * labelAt;
+  const { labelPosition, ...line } = GUIDES[name];
+  const x = line.x1 + (line.x2 - line.x1) * labelPosition;
+  const y = line.y1 + (line.y2 - line.y1) * labelPosition;
 
   return (
     <G fill={primary}>

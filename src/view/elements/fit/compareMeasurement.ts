@@ -14,6 +14,9 @@ import {
 /** The search filter's tolerance. */
 const TOLERANCE_MM = 20;
 
+/** A larger difference in length means another kind of garment, such as a dress. */
+const MAX_LENGTH_DIFFERENCE_MM = 250;
+
 const COMPARATIVES: Record<MeasurementName, { more: string; less: string }> = {
   pitToPitMm: { more: 'wider', less: 'narrower' },
   lengthMm: { more: 'longer', less: 'shorter' },
@@ -50,6 +53,11 @@ export function compareMeasurement(
   }
 
   const differenceMm = Math.abs(valueMm - referenceMm);
+
+  if (name === 'lengthMm' && differenceMm > MAX_LENGTH_DIFFERENCE_MM) {
+    return undefined;
+  }
+
   const comparative =
     COMPARATIVES[name][valueMm > referenceMm ? 'more' : 'less'];
 

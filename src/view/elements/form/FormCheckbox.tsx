@@ -4,7 +4,7 @@ import {
   useController,
   type UseControllerProps,
 } from 'react-hook-form';
-import { ChoiceRow, Field } from '../../../design-system';
+import { ChoiceRow } from '../../../design-system';
 
 export function FormCheckbox<Values extends FieldValues>({
   label,
@@ -13,13 +13,12 @@ export function FormCheckbox<Values extends FieldValues>({
   const { field, fieldState } = useController(controllerProps);
 
   return (
-    <Field error={fieldState.error?.message}>
-      <ChoiceRow
-        role="checkbox"
-        label={label}
-        isChecked={field.value}
-        onPress={() => field.onChange(!field.value)}
-      />
-    </Field>
+    <ChoiceRow
+      role="checkbox"
+      label={label}
+      error={fieldState.error?.message}
+      isChecked={field.value}
+      onPress={() => field.onChange(!field.value)}
+    />
   );
 }

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Heart from 'lucide-react-native/icons/heart';
 import Layers from 'lucide-react-native/icons/layers';
 import Package from 'lucide-react-native/icons/package';
@@ -12,85 +11,17 @@ import Shirt from 'lucide-react-native/icons/shirt';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import {
-  Avatar,
-  Column,
   CountBadge,
-  HeroCard,
-  Icon,
   IconButton,
   ListGroup,
   ListRow,
-  Row,
-  Text,
-  Touchable,
 } from '../../../design-system';
 import { useAccount } from '../../../hooks/useAccount';
 import { useOrderActionCount } from '../../../hooks/useOrderActionCount';
-import { useGetWalletQuery } from '../../../shared/api/generatedApi';
-import { formatPrice } from '../../../shared/utils/price';
-import { RatingSummary } from '../../elements/RatingSummary';
 import { ScrollScreen } from '../../elements/Screen';
-import { Username } from '../../elements/Username';
 import { ListingPauseRow } from './ListingPauseRow';
-
-function IdentityLink(): ReactElement {
-  const navigation = useNavigation();
-  const account = useAccount();
-
-  return (
-    <Touchable
-      aria-label="View my profile"
-      onPress={() => navigation.navigate('Profile', { userId: account.id })}
-    >
-      <Row gap="lg">
-        <Avatar
-          name={account.username}
-          imageUrl={account.avatarUrl}
-          size={72}
-        />
-        <Column isFlexible align="flex-start">
-          <Username user={account} variant="heading" />
-          <RatingSummary user={account} />
-          <Text variant="label" color="link">
-            View my profile
-          </Text>
-        </Column>
-        <Icon icon={ChevronRight} color="textTertiary" />
-      </Row>
-    </Touchable>
-  );
-}
-
-function WalletLink(): ReactElement {
-  const navigation = useNavigation();
-  const { data: wallet } = useGetWalletQuery();
-
-  return (
-    <Touchable
-      aria-label="Wallet"
-      onPress={() => navigation.navigate('Wallet')}
-    >
-      <HeroCard>
-        <Row gap="md">
-          <Column isFlexible>
-            <Text variant="detail" color="onHeroSecondary">
-              Wallet
-            </Text>
-            <Text variant="title" color="onHero">
-              {wallet ? formatPrice(wallet.availableMinor) : '£–.––'}
-            </Text>
-          </Column>
-          {wallet && wallet.pendingMinor > 0 && (
-            <Text variant="detail" color="onHeroSecondary">
-              {formatPrice(wallet.pendingMinor)} pending
-            </Text>
-          )}
-          <Icon icon={ChevronRight} color="onHero" />
-        </Row>
-      </HeroCard>
-    </Touchable>
-  );
-}
+import { PublicProfileLink } from './PublicProfileLink';
+import { WalletLink } from './WalletLink';
 
 export function AccountScreen(): ReactElement {
   const { navigate } = useNavigation();
@@ -109,7 +40,7 @@ export function AccountScreen(): ReactElement {
         />
       }
     >
-      <IdentityLink />
+      <PublicProfileLink />
       <WalletLink />
       {account.role === 'moderator' && (
         <ListGroup>

@@ -27,7 +27,7 @@ export function ListingPauseRow(): ReactElement {
         title="Turn on holiday mode?"
         message="Your items leave feeds and search, and nobody can buy them or make an offer. They keep their favourites. Open orders still need sending."
         confirmLabel="Pause my listings"
-        cancelLabel="Not now"
+
         sendRequest={pauseListings}
       />
     </>

@@ -46,13 +46,13 @@ export function WelcomeScreen({
       </View>
       <Column
         gap="md"
-        style={[styles.pitch, { paddingBottom: bottom + SPACING.xl }]}
+        style={[styles.introduction, { paddingBottom: bottom + SPACING.xl }]}
       >
         <Logo isOnHero />
         <Text role="heading" variant="display" color="onHero">
           Good clothes deserve another outing.
         </Text>
-        <Text color="onHeroSecondary" style={styles.promise}>
+        <Text color="onHeroSecondary" style={styles.subtitle}>
           Free to list. Every purchase protected.
         </Text>
         <Button
@@ -74,6 +74,6 @@ const useStyles = createStylesHook(colors => ({
   screen: { backgroundColor: colors.heroDeep },
   content: { flexGrow: 1 },
   collage: { flexGrow: 1, minHeight: 200 },
-  pitch: { marginTop: -SPACING.xl, paddingHorizontal: SPACING.xl },
-  promise: { marginBottom: SPACING.sm },
+  introduction: { marginTop: -SPACING.xl, paddingHorizontal: SPACING.xl },
+  subtitle: { marginBottom: SPACING.sm },
 }));

@@ -21,7 +21,7 @@ import type {
 import { formatPrice } from '../../../shared/utils/price';
 import { formatCount } from '../../../shared/utils/text';
 import { Thumbnail } from '../../elements/PhotoView';
-import { BundleProblem } from './BundleProblem';
+import { QuoteError } from './QuoteError';
 import type { Bundle } from './useBundle';
 
 function SelectedItem({
@@ -75,12 +75,12 @@ export function BundleBar({
   onCheckout,
 }: BundleBarProps): ReactElement {
   const isOnline = useIsOnline();
-  const { itemIds, quote, isPricing, error } = bundle;
+  const { itemIds, quote, isFetchingQuote, error } = bundle;
 
   if (error) {
     return (
       <ActionBar>
-        <BundleProblem error={error} bundle={bundle} />
+        <QuoteError error={error} bundle={bundle} />
       </ActionBar>
     );
   }
@@ -104,14 +104,14 @@ export function BundleBar({
             <BundleTotal quote={quote} />
           ) : (
             <Text color="textSecondary">
-              {isPricing ? 'Adding it up…' : 'Tap items to add them'}
+              {isFetchingQuote ? 'Adding it up…' : 'Tap items to add them'}
             </Text>
           )}
         </Column>
         <Button
           label={itemIds.length > 0 ? `Buy ${itemIds.length}` : 'Buy'}
           accessibilityLabel={`Buy ${formatCount(itemIds.length, 'item')}`}
-          isDisabled={itemIds.length === 0 || isPricing || !isOnline}
+          isDisabled={itemIds.length === 0 || isFetchingQuote || !isOnline}
           onPress={onCheckout}
         />
       </Row>

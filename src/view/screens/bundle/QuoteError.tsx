@@ -5,16 +5,13 @@ import { isTransientError } from '../../../shared/api/apiError';
 import type { PurchaseRefusal } from '../../elements/checkout/purchaseRefusal';
 import type { Bundle } from './useBundle';
 
-interface BundleProblemProps {
+interface QuoteErrorProps {
   error: PurchaseRefusal;
   bundle: Bundle;
 }
 
-/** Why the selection has no price, and the way on. */
-export function BundleProblem({
-  error,
-  bundle,
-}: BundleProblemProps): ReactElement {
+/** The reason why the quote failed, with the action that resolves it. */
+export function QuoteError({ error, bundle }: QuoteErrorProps): ReactElement {
   const { code, message, itemIds: unavailableItemIds } = error;
 
   if (code === 'bundle_too_large') {

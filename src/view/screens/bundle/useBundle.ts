@@ -3,12 +3,13 @@ import { useState } from 'react';
 import { type ApiError, toApiError } from '../../../shared/api/apiError';
 import type { CheckoutQuote } from '../../../shared/api/generatedApi';
 import { useCheckoutQuoteQuery } from '../../../shared/api/ordersApi';
+import { toggleValue } from '../../../shared/utils/toggleValue';
 
 export interface Bundle {
   itemIds: string[];
-  /** The previous selection's while `isPricing`, so that the total does not flicker. */
+  /** The previous selection's while `isFetchingQuote`, so that the total does not flicker. */
   quote: CheckoutQuote | undefined;
-  isPricing: boolean;
+  isFetchingQuote: boolean;
   error: ApiError | undefined;
   toggleItem(itemId: string): void;
   removeItems(itemIds: string[]): void;
@@ -21,18 +22,12 @@ export function useBundle(initialItemId: string | undefined): Bundle {
   const query = useCheckoutQuoteQuery(hasItems ? itemIds : skipToken);
   const error = query.isError ? toApiError(query.error) : undefined;
 
-  function toggleItem(itemId: string): void {
-    setItemIds(ids =>
-      ids.includes(itemId) ? ids.filter(id => id !== itemId) : [...ids, itemId],
-    );
-  }
-
   return {
     itemIds,
     quote: hasItems && !error ? query.data : undefined,
-    isPricing: query.isFetching,
+    isFetchingQuote: query.isFetching,
     error,
-    toggleItem,
+    toggleItem: itemId => setItemIds(ids => toggleValue(ids, itemId)),
     removeItems: removedIds =>
       setItemIds(ids => ids.filter(id => !removedIds.includes(id))),
     retryQuote: query.refetch,

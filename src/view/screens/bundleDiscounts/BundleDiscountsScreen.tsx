@@ -16,7 +16,7 @@ import {
 } from '../../../shared/api/generatedApi';
 import { SubmitButton } from '../../elements/form/SubmitButton';
 import { useDiscardPrompt } from '../../elements/form/useDiscardPrompt';
-import { QueryView } from '../../elements/QueryView';
+import { QueryFallback } from '../../elements/QueryView';
 import { ScrollScreen } from '../../elements/Screen';
 import { DiscountStepper } from './DiscountStepper';
 
@@ -108,12 +108,10 @@ export function BundleDiscountsScreen(): ReactElement {
 
   return (
     <ScrollScreen title={TITLE}>
-      <QueryView
+      <QueryFallback
         query={query}
         skeleton={<SkeletonCards heights={[116, 196]} />}
-      >
-        {() => null}
-      </QueryView>
+      />
     </ScrollScreen>
   );
 }

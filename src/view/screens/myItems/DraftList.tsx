@@ -28,7 +28,7 @@ export function DraftList({ drafts }: { drafts: Draft[] }): ReactElement {
         <EmptyState
           icon={FilePen}
           title="No drafts"
-          message="Start a listing and we'll keep it here until you publish."
+          message="Unfinished listings wait for you here."
           action={{
             label: 'List an item',
             onPress: () => navigation.navigate('Sell'),

@@ -7,6 +7,7 @@ import {
   type InventoryStatus,
   useInventoryInfiniteQuery,
 } from '../../../shared/api/itemsApi';
+import { toggleValue } from '../../../shared/utils/toggleValue';
 import { PagedList } from '../../elements/PagedList';
 import { InventoryHeader } from './InventoryHeader';
 import { InventoryRow, SelectableInventoryRow } from './InventoryRow';
@@ -54,16 +55,11 @@ export function InventoryList({
       return <InventoryRow item={item} onOpenMenu={() => menu.open(item)} />;
     }
 
-    const isSelected = selectedIds.includes(item.id);
-    const otherIds = selectedIds.filter(id => id !== item.id);
-
     return (
       <SelectableInventoryRow
         item={item}
-        isSelected={isSelected}
-        onToggle={() =>
-          onSelectionChange(isSelected ? otherIds : [...otherIds, item.id])
-        }
+        isSelected={selectedIds.includes(item.id)}
+        onToggle={() => onSelectionChange(toggleValue(selectedIds, item.id))}
       />
     );
   }

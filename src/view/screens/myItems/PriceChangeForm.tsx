@@ -65,7 +65,7 @@ export function PriceChangeForm({
         />
       )}
       <Text variant="caption" color="textSecondary">
-        When a price drops, we tell the people who favourited the item.
+        We tell everyone who favourited an item when its price drops.
       </Text>
       <SubmitButton
         label={discountPercent ? `Take ${discountPercent}% off` : 'Save price'}

@@ -74,7 +74,7 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.card,
   },
   picture: {
-    aspectRatio: 3 / 2,
+    aspectRatio: 6 / 5,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.tint,

@@ -4,7 +4,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SCREEN_MARGIN, SPACING } from '../../../design-system';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 
-/** Scrolls what stands under the search field when there are no results to show. */
+/** The scroll view under the search field while no results are shown. */
 export function SearchPanel({
   children,
 }: {
@@ -24,5 +24,9 @@ export function SearchPanel({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.lg, paddingHorizontal: SCREEN_MARGIN },
+  content: {
+    gap: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingHorizontal: SCREEN_MARGIN,
+  },
 });

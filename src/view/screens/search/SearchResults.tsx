@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import type { FlashListRef } from '@shopify/flash-list';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Search from 'lucide-react-native/icons/search';
@@ -22,7 +23,11 @@ import {
 import { hasFilters } from '../../../shared/utils/searchFilters';
 import { ItemGrid } from '../../elements/ItemGrid';
 import { formatResultCount } from './formatResultCount';
-import { getAlertFilters, type SearchState } from './searchState';
+import {
+  getAlertFilters,
+  isRankedBySuggestions,
+  type SearchState,
+} from './searchState';
 import { SortButton } from './SortButton';
 import { useFiltersWithFit } from './useFiltersWithFit';
 import { useSaveSearch } from './useSaveSearch';
@@ -40,13 +45,17 @@ export function SearchResults({
 }: SearchResultsProps): ReactElement {
   const { sort, suggestedItemTypes } = state;
   const filters = useFiltersWithFit(state.filters);
+  // The count would include the items that the suggestions do not match.
+  const isRanked = isRankedBySuggestions(state);
   const listRef = useRef<FlashListRef<Item>>(null);
   const query = useSearchResultsInfiniteQuery({
     ...filters,
     sort,
     suggestedItemType: suggestedItemTypes,
   });
-  const { currentData: resultCount } = useCountSearchResultsQuery(filters);
+  const { currentData: resultCount } = useCountSearchResultsQuery(
+    isRanked ? skipToken : filters,
+  );
   const alertFilters = getAlertFilters({ ...state, filters });
   const { isSaved, button: saveButton } = useSaveSearch(alertFilters);
   const isNarrowScreen = useIsNarrowScreen();
@@ -64,6 +73,11 @@ export function SearchResults({
         <Text role="status" variant="detail" color="textSecondary">
           Showing results for{' '}
           <Text variant="label">{firstPage.correctedQuery}</Text>
+        </Text>
+      )}
+      {isRanked && sort === 'relevance' && (
+        <Text role="status" variant="detail" color="textSecondary">
+          Closest ideas first. Tap a type to narrow it down.
         </Text>
       )}
       {!isSaveable && (

@@ -7,7 +7,7 @@ import { useListSearchSuggestionsQuery } from '../../../shared/api/generatedApi'
 import type { SearchRequest } from '../../../shared/redux/searchSlice';
 import { QueryRow } from './QueryRow';
 
-const SUGGESTION_DELAY_MS = 120;
+const DEBOUNCE_DELAY_MS = 120;
 
 /** From this many words, keywords that must all match are likely to find nothing. */
 const MIN_DESCRIPTION_WORD_COUNT = 3;
@@ -21,7 +21,7 @@ export function Suggestions({
   mode,
   onSelect,
 }: SuggestionsProps): ReactElement {
-  const prefix = useDebouncedValue(text, SUGGESTION_DELAY_MS);
+  const prefix = useDebouncedValue(text, DEBOUNCE_DELAY_MS);
   const { data, isError } = useListSearchSuggestionsQuery(
     { prefix },
     { refetchOnMountOrArgChange: false },

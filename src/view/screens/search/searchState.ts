@@ -68,7 +68,7 @@ export function reduceSearch(
     case 'submitted':
       return submitRequest(state, action.request);
     case 'interpreted':
-      // The user may have moved on while the request was in flight.
+      // `text` may have changed while the request was in flight.
       return state.status === 'interpreting' && state.text === action.text
         ? { ...state, ...action.result, status: 'applied' }
         : state;
@@ -83,12 +83,17 @@ export function isSearchEmpty({ text, filters }: SearchState): boolean {
   return text === '' && !hasFilters(filters);
 }
 
-/** The filters that an alert needs: a vague request is saved as its suggested types. */
-export function getAlertFilters({
+/** True while the suggested types only rank the results, which then include items of every type. */
+export function isRankedBySuggestions({
   filters,
   suggestedItemTypes,
-}: SearchState): SearchFilters {
-  return suggestedItemTypes.length > 0 && !filters.itemType
-    ? { ...filters, itemType: suggestedItemTypes }
-    : filters;
+}: SearchState): boolean {
+  return suggestedItemTypes.length > 0 && !filters.itemType;
+}
+
+/** The filters that an alert needs: a vague request is saved as its suggested types. */
+export function getAlertFilters(state: SearchState): SearchFilters {
+  return isRankedBySuggestions(state)
+    ? { ...state.filters, itemType: state.suggestedItemTypes }
+    : state.filters;
 }

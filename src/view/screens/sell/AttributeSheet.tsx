@@ -8,6 +8,7 @@ import {
 } from '../../../design-system';
 import type { ListingOptions } from '../../../shared/api/generatedApi';
 import type { ListingValues } from '../../../shared/utils/listingValues';
+import { toggleValue } from '../../../shared/utils/toggleValue';
 import {
   getPickerOptions,
   getSelectedValues,
@@ -46,15 +47,10 @@ export function AttributeSheet({
 
   function toggleStyle(style: string): void {
     const { maxStyleCount } = options.limits;
+    const styles = toggleValue(selectedValues, style);
 
-    if (selectedValues.includes(style)) {
-      chooseAttribute(
-        form,
-        name,
-        selectedValues.filter(value => value !== style),
-      );
-    } else if (selectedValues.length < maxStyleCount) {
-      chooseAttribute(form, name, [...selectedValues, style]);
+    if (styles.length <= maxStyleCount) {
+      chooseAttribute(form, name, styles);
     } else {
       showToast(`Choose up to ${maxStyleCount} styles.`);
     }

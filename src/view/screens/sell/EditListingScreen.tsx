@@ -14,7 +14,7 @@ import {
   toListingValues,
 } from '../../../shared/utils/listingValues';
 import { useDiscardPrompt } from '../../elements/form/useDiscardPrompt';
-import { QueryView } from '../../elements/QueryView';
+import { QueryFallback } from '../../elements/QueryView';
 import { ScrollScreen } from '../../elements/Screen';
 import { LISTING_SKELETON, ListingFormScreen } from './ListingFormScreen';
 
@@ -70,9 +70,7 @@ export function EditListingScreen({
 
   return (
     <ScrollScreen variant="modal" title="Edit listing">
-      <QueryView query={query} skeleton={LISTING_SKELETON}>
-        {() => null}
-      </QueryView>
+      <QueryFallback query={query} skeleton={LISTING_SKELETON} />
     </ScrollScreen>
   );
 }

@@ -53,7 +53,7 @@ export function ListingFormScreen({
   const hasPhotoError = errors.photos !== undefined;
 
   const submission = useSubmit(form, values =>
-    uploads.withPhotoUrls(photoUrls =>
+    uploads.sendWithPhotoUrls(photoUrls =>
       onSubmit(toListingBody(values, photoUrls)),
     ),
   );
@@ -72,7 +72,7 @@ export function ListingFormScreen({
       )}
       {firstError && (
         <Text variant="caption" color="danger">
-          Check the fields marked in red.
+          Some details are missing or need a change.
         </Text>
       )}
       <Row gap="xl">

@@ -1,6 +1,5 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import Camera from 'lucide-react-native/icons/camera';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
@@ -8,21 +7,17 @@ import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 import {
   ChipRow,
-  createStylesHook,
   Field,
-  Icon,
   type MenuAction,
   MenuSheet,
-  SPACING,
-  Text,
-  Touchable,
   useSheet,
 } from '../../../design-system';
 import { useServices } from '../../../services/ServicesContext';
 import type { ListingPhoto } from '../../../shared/utils/listingValues';
 import { usePhotoSource } from '../../elements/usePhotoSource';
+import { AddPhotosTile } from './AddPhotosTile';
 import type { ListingForm } from './listingForm';
-import { PhotoTile, TILE_SIZE } from './PhotoTile';
+import { PhotoTile } from './PhotoTile';
 import type { PhotoUploads } from './usePhotoUploads';
 
 interface PhotosFieldProps {
@@ -36,7 +31,6 @@ export function PhotosField({
   uploads,
   maxCount,
 }: PhotosFieldProps): ReactElement {
-  const styles = useStyles();
   const { photoStorage } = useServices();
   const menu = useSheet();
   const [menuIndex, setMenuIndex] = useState(0);
@@ -109,47 +103,38 @@ export function PhotosField({
     ].filter(action => action !== false);
   }
 
+  const addButton = (
+    <AddPhotosTile
+      photoCount={photos.length}
+      maxCount={maxCount}
+      onPress={photoSource.open}
+    />
+  );
+
   return (
     <Field
       error={fieldState.error?.message ?? uploadError}
       hint={photos.length > 1 ? 'Tap a photo to move or remove it.' : undefined}
     >
-      <ChipRow>
-        {photos.map((photo, index) => (
-          <PhotoTile
-            key={photo.id}
-            photo={photo}
-            index={index}
-            upload={uploads.statesById[photo.id]}
-            onPress={() => {
-              setMenuIndex(index);
-              menu.open();
-            }}
-          />
-        ))}
-        {photos.length < maxCount && (
-          <Touchable
-            aria-label="Add photos"
-            onPress={photoSource.open}
-            style={styles.addTile}
-          >
-            <Icon icon={Camera} size={24} color="link" />
-            <Text
-              variant="caption"
-              weight="semibold"
-              color="link"
-              align="center"
-            >
-              Add photos
-            </Text>
-            <Text variant="footnote" color="textSecondary">
-              {photos.length === 0
-                ? `Up to ${maxCount}`
-                : `${photos.length} of ${maxCount}`}
-            </Text>
-          </Touchable>
-        )}
-      </ChipRow>
+      {photos.length === 0 ? (
+        addButton
+      ) : (
+        <ChipRow>
+          {photos.map((photo, index) => (
+            <PhotoTile
+              key={photo.id}
+              photo={photo}
+              index={index}
+              upload={uploads.statesById[photo.id]}
+              onPress={() => {
+                setMenuIndex(index);
+                menu.open();
+              }}
+            />
+          ))}
+          {photos.length < maxCount && addButton}
+        </ChipRow>
+      )}
       {photoSource.sheet}
       <MenuSheet
         {...menu}
@@ -159,15 +144,3 @@ export function PhotosField({
     </Field>
   );
 }
-
-const useStyles = createStylesHook(colors => ({
-  addTile: {
-    ...TILE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.xs,
-    borderWidth: 1.5,
-    borderStyle: 'dashed',
-    borderColor: colors.borderStrong,
-  },
-}));

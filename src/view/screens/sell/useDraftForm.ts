@@ -20,7 +20,7 @@ export function useDraftForm(requestedId: string | undefined): {
   form: ListingForm;
   draftId: string;
   isSaved: boolean;
-  /** Deletes the draft for good: an upload that ends later cannot save it again. */
+  /** Deletes the draft and stops saving, so that a later upload cannot restore it. */
   closeDraft(): void;
 } {
   const dispatch = useAppDispatch();

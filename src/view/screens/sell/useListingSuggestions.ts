@@ -7,7 +7,7 @@ import {
 } from '../../../shared/api/generatedApi';
 import { type ListingForm, setListingValue } from './listingForm';
 
-const TYPING_PAUSE_MS = 300;
+const DEBOUNCE_DELAY_MS = 300;
 
 export const SUGGESTED_ATTRIBUTES = [
   'category',
@@ -44,7 +44,7 @@ function applySuggestion(
 export function useListingSuggestions(form: ListingForm): void {
   const title = useDebouncedValue(
     useWatch({ control: form.control, name: 'title' }),
-    TYPING_PAUSE_MS,
+    DEBOUNCE_DELAY_MS,
   );
   // `data` is the latest request's. A failure leaves the form for the seller to fill in.
   const [suggestDetails, { data }] = useSuggestListingDetailsMutation();

@@ -16,7 +16,7 @@ export interface PhotoUploads {
   statesById: Record<string, UploadState | undefined>;
   retryUpload(photo: ListingPhoto): void;
   /** Calls `send` with every photo's URL, and once more with fresh uploads if one has expired. */
-  withPhotoUrls<Result>(
+  sendWithPhotoUrls<Result>(
     send: (photoUrls: string[]) => Promise<Result>,
   ): Promise<Result>;
 }
@@ -99,7 +99,7 @@ export function usePhotoUploads(form: ListingForm): PhotoUploads {
     statesById,
     retryUpload: startUpload,
 
-    async withPhotoUrls(send) {
+    async sendWithPhotoUrls(send) {
       const currentPhotos = form.getValues('photos');
 
       try {

@@ -41,8 +41,8 @@ export function ReferenceGarments({
           <GarmentDiagram garment="trousers" />
         </Row>
         <Text variant="caption" color="textSecondary" align="center">
-          In Search, Fits like mine finds items within 2 cm of your pit to pit
-          (A), or of your waist (C) and inside leg (D).
+          In Search, Fits like mine finds tops within 2 cm of A, and trousers
+          within 2 cm of C and D.
         </Text>
       </Card>
     </>

@@ -1,14 +1,10 @@
 import type { ReactElement } from 'react';
-import {
-  Chip,
-  ChipRow,
-  Column,
-  SkeletonRows,
-  Text,
-} from '../../../design-system';
+import { SkeletonRows, Text } from '../../../design-system';
 import { useListingOptions } from '../../../hooks/useListingOptions';
 import type { FitProfile } from '../../../shared/api/generatedApi';
 import { SIZE_GROUPS } from '../../../shared/utils/searchFilters';
+import { toggleValue } from '../../../shared/utils/toggleValue';
+import { SizeChips } from '../../elements/fit/SizeChips';
 import { QueryView } from '../../elements/QueryView';
 
 type SizePreferences = FitProfile['sizePreferences'];
@@ -22,43 +18,25 @@ export function SizePicker({ value, onChange }: SizePickerProps): ReactElement {
   const optionsQuery = useListingOptions();
 
   function toggleSize(category: keyof SizePreferences, size: string): void {
-    const sizes = value[category];
-
-    onChange({
-      ...value,
-      [category]: sizes.includes(size)
-        ? sizes.filter(member => member !== size)
-        : [...sizes, size],
-    });
+    onChange({ ...value, [category]: toggleValue(value[category], size) });
   }
 
   return (
     <>
       <Text variant="detail" color="textSecondary">
-        Choose every size you wear, then tap My sizes to filter Home, Search and
-        live shows. Only you can see your sizes.
+        Choose the sizes you wear, then tap My sizes in Home, Search or a show.
+        They stay private.
       </Text>
       <QueryView query={optionsQuery} skeleton={<SkeletonRows />}>
         {({ sizes }) =>
-          SIZE_GROUPS.map(({ category, title }) => (
-            <Column key={category} gap="xs">
-              <Text role="heading" variant="label" color="textSecondary">
-                {title}
-              </Text>
-              <ChipRow isWrapping>
-                {sizes
-                  .filter(size => size.category === category)
-                  .map(({ label }) => (
-                    <Chip
-                      key={label}
-                      label={label}
-                      accessibilityLabel={`${label}, ${category}`}
-                      isSelected={value[category].includes(label)}
-                      onPress={() => toggleSize(category, label)}
-                    />
-                  ))}
-              </ChipRow>
-            </Column>
+          SIZE_GROUPS.map(group => (
+            <SizeChips
+              key={group.category}
+              group={group}
+              sizes={sizes}
+              selectedLabels={value[group.category]}
+              onToggle={label => toggleSize(group.category, label)}
+            />
           ))
         }
       </QueryView>

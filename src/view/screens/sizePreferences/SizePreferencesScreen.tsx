@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { SkeletonCards } from '../../../design-system';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useGetFitProfileQuery } from '../../../shared/api/generatedApi';
-import { QueryView } from '../../elements/QueryView';
+import { QueryFallback } from '../../elements/QueryView';
 import { ScrollScreen } from '../../elements/Screen';
 import { FitProfileForm } from './FitProfileForm';
 
@@ -18,12 +18,10 @@ export function SizePreferencesScreen({
     />
   ) : (
     <ScrollScreen title="My sizes">
-      <QueryView
+      <QueryFallback
         query={query}
         skeleton={<SkeletonCards heights={[40, 56, 300, 160]} />}
-      >
-        {() => null}
-      </QueryView>
+      />
     </ScrollScreen>
   );
 }

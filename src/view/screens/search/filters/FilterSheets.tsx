@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import {
   Button,
+  ListGroup,
   ListRow,
   Row,
   Sheet,
@@ -79,7 +79,7 @@ export function AllFiltersSheet({
 }: AllFiltersSheetProps): ReactElement {
   const { currentData: options } = useListingOptions();
 
-  function describeSection(section: FilterSection): string {
+  function formatSectionValue(section: FilterSection): string {
     const applied = listAppliedFilters(pickSection(filters, section), options);
     return applied.map(filter => filter.label).join(', ') || 'Any';
   }
@@ -98,16 +98,16 @@ export function AllFiltersSheet({
         />
       }
     >
-      <View>
+      <ListGroup>
         {toOptions(SECTION_LABELS).map(({ value, label }) => (
           <ListRow
             key={value}
             title={label}
-            value={describeSection(value)}
+            value={formatSectionValue(value)}
             onPress={() => onOpenSection(value)}
           />
         ))}
-      </View>
+      </ListGroup>
     </Sheet>
   );
 }

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import {
+  Column,
+  HeroCard,
+  Icon,
+  Row,
+  Text,
+  Touchable,
+} from '../../../design-system';
+import { useGetWalletQuery } from '../../../shared/api/generatedApi';
+import { formatPrice } from '../../../shared/utils/price';
+
+export function WalletLink(): ReactElement {
+  const navigation = useNavigation();
+  const { data: wallet } = useGetWalletQuery();
+
+  return (
+    <Touchable
+      aria-label="Wallet"
+      onPress={() => navigation.navigate('Wallet')}
+    >
+      <HeroCard>
+        <Row gap="md">
+          <Column isFlexible>
+            <Text variant="detail" color="onHeroSecondary">
+              Wallet
+            </Text>
+            <Text variant="title" color="onHero">
+              {wallet ? formatPrice(wallet.availableMinor) : '£–.––'}
+            </Text>
+          </Column>
+          {wallet && wallet.pendingMinor > 0 && (
+            <Text variant="detail" color="onHeroSecondary">
+              {formatPrice(wallet.pendingMinor)} pending
+            </Text>
+          )}
+          <Icon icon={ChevronRight} color="onHero" />
+        </Row>
+      </HeroCard>
+    </Touchable>
+  );
+}
