@@ -1,23 +1,15 @@
 import {
   fillField,
+  getHostedPage,
   getVisibleText,
   openTab,
   pressButton,
 } from './support/actions';
+import { waitForCode } from './support/emails';
 import { expect, test } from './support/fixtures';
 import { createOrder } from './support/orders';
 
 const WELCOME_TEXT = 'Good clothes deserve another outing.';
-
-async function waitForCode(api) {
-  const findCode = async () =>
-    /\b(\d{6}) is your Rehang code/.exec(
-      JSON.stringify(await api.get('/dev/emails')),
-    )?.[1];
-
-  await expect.poll(findCode).toBeDefined();
-  return findCode();
-}
 
 test('a forgotten password is reset by code, which signs out the other device', async ({
   api,
@@ -61,7 +53,7 @@ test('a failed identity check can be repeated and passed', async ({
 }) => {
   const member = await createMember('maya_k');
   const page = await openApp(member, '/settings/identity');
-  const hostedPage = page.getByTitle('Secure page').contentFrame();
+  const hostedPage = getHostedPage(page);
 
   await pressButton(page, 'Start the check');
   await pressButton(hostedPage, 'Fail the check');
@@ -88,11 +80,10 @@ test('signing out revokes the session', async ({ createMember, openApp }) => {
 });
 
 test('an account is deleted once its open order is finished', async ({
-  createMember,
+  seller,
+  buyer,
   openApp,
 }) => {
-  const seller = await createMember('maya_k');
-  const buyer = await createMember('jo_22');
   const order = await createOrder(seller, buyer, 'delivered');
   const page = await openApp(buyer, '/settings/delete-account');
   await expect(getVisibleText(page, 'Finish your orders first')).toBeVisible();

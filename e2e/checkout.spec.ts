@@ -1,4 +1,9 @@
-import { fillField, getVisibleText, pressButton } from './support/actions';
+import {
+  fillField,
+  getHostedPage,
+  getVisibleText,
+  pressButton,
+} from './support/actions';
 import { createItem } from './support/api';
 import { test as baseTest, expect } from './support/fixtures';
 import { addPaymentDetails, getStatusCard, TEST_CARDS } from './support/orders';
@@ -6,8 +11,6 @@ import { addPaymentDetails, getStatusCard, TEST_CARDS } from './support/orders';
 const PAY_LABEL = 'Pay £16.29';
 
 const test = baseTest.extend({
-  seller: ({ createMember }, provide) => createMember('maya_k').then(provide),
-  buyer: ({ createMember }, provide) => createMember('jo_22').then(provide),
   item: ({ seller }, provide) => createItem(seller).then(provide),
 
   /** Saves `cardNumber` and an address for `member`, unless it is null, and taps Buy on the item. */
@@ -24,10 +27,6 @@ const test = baseTest.extend({
       return page;
     }),
 });
-
-function pressHostedButton(page, name) {
-  return pressButton(page.frameLocator('iframe[title="Secure page"]'), name);
-}
 
 async function closeChallenge(page) {
   const browserSheet = page.getByRole('dialog', { name: 'In-app browser' });
@@ -85,8 +84,8 @@ test('a first-time buyer adds an address and a card without leaving Checkout', a
   await pressButton(page, 'Save address');
   await pressButton(page, /Pay with/);
   await pressButton(page, 'Add a card');
-  await pressHostedButton(page, /Always pays/);
-  await pressHostedButton(page, 'Save card');
+  await pressButton(getHostedPage(page), /Always pays/);
+  await pressButton(getHostedPage(page), 'Save card');
 
   await pressButton(page, PAY_LABEL);
 
@@ -137,7 +136,7 @@ test('Pay resumes a challenge that the buyer closed', async ({
   await closeChallenge(page);
 
   await pressButton(page, PAY_LABEL);
-  await pressHostedButton(page, 'Approve payment');
+  await pressButton(getHostedPage(page), 'Approve payment');
 
   await expect(getStatusCard(page)).toContainText('Paid');
   expect(await getCapturedAmounts(api)).toEqual([1629]);
@@ -155,7 +154,7 @@ test('an open checkout can be resumed after a restart', async ({
 
   await pressButton(page, 'Finish paying');
   await pressButton(page, PAY_LABEL);
-  await pressHostedButton(page, 'Approve payment');
+  await pressButton(getHostedPage(page), 'Approve payment');
 
   await expect(getStatusCard(page)).toContainText('Paid');
 });

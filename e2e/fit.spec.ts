@@ -1,28 +1,25 @@
 import type { Page } from '@playwright/test';
 import {
   fillField,
+  getItemCards,
   getVisibleText,
   openTab,
   pressButton,
+  submitSearch,
 } from './support/actions';
 import { createItem } from './support/api';
 import { expect, test } from './support/fixtures';
 import { addPaymentDetails } from './support/orders';
-
-function getCards(page: Page) {
-  return page.getByRole('link', { name: /delivered/ });
-}
 
 function pressCheckbox(page: Page, name: string | RegExp) {
   return page.getByRole('checkbox', { name, exact: true }).click();
 }
 
 test('three £5 tops are bought as one bundle for £20.44', async ({
-  createMember,
+  seller,
+  buyer,
   openApp,
 }) => {
-  const seller = await createMember('maya_k');
-  const buyer = await createMember('jo_22');
   const titles = ['Red top', 'Blue top', 'Green top'];
   for (const title of titles) {
     await createItem(seller, { title, priceMinor: 500 });
@@ -46,10 +43,10 @@ test('three £5 tops are bought as one bundle for £20.44', async ({
 });
 
 test('saved sizes filter Home and Search', async ({
+  seller,
   createMember,
   openApp,
 }) => {
-  const seller = await createMember('maya_k');
   await createItem(seller, { title: 'Red dress', size: 'UK 12' });
   await createItem(seller, { title: 'Blue dress', size: 'UK 6' });
   await createItem(seller, { title: 'Boots', category: 'shoes', size: '6' });
@@ -59,19 +56,18 @@ test('saved sizes filter Home and Search', async ({
   await pressCheckbox(page, '12, clothing');
   await pressCheckbox(page, '6, shoes');
   await pressButton(page, 'Save');
-  await expect(getCards(page)).toHaveText([/Boots/, /Red dress/]);
+  await expect(getItemCards(page)).toHaveText([/Boots/, /Red dress/]);
 
   await openTab(page, 'Search');
-  await fillField(page, 'Search', 'dress');
-  await page.keyboard.press('Enter');
-  await expect(getCards(page)).toHaveText([/Red dress/]);
+  await submitSearch(page, 'dress');
+  await expect(getItemCards(page)).toHaveText([/Red dress/]);
 });
 
 test('a reference top filters Search and is compared on the item page', async ({
+  seller,
   createMember,
   openApp,
 }) => {
-  const seller = await createMember('maya_k');
   await createItem(seller, {
     title: 'Close shirt',
     measurements: { pitToPitMm: 500 },
@@ -88,8 +84,8 @@ test('a reference top filters Search and is compared on the item page', async ({
   await fillField(page, 'Pit to pit', '48cm');
   await pressButton(page, 'Done');
   await pressButton(page, 'Save');
-  await expect(getCards(page)).toHaveText([/Close shirt/]);
+  await expect(getItemCards(page)).toHaveText([/Close shirt/]);
 
-  await getCards(page).click();
+  await getItemCards(page).click();
   await expect(getVisibleText(page, '2 cm wider than your top')).toBeVisible();
 });

@@ -43,7 +43,7 @@ test('a draft with its photo can be published after a restart', async ({
   const page = await openApp(await createMember('maya_k'));
   await startListing(page);
   await page.waitForFunction(() =>
-    localStorage['rehang.state.drafts'].includes('"dress"'),
+    localStorage.getItem('rehang.state.drafts')?.includes('"dress"'),
   );
 
   await page.reload();
@@ -55,8 +55,7 @@ test('a draft with its photo can be published after a restart', async ({
   ).toBeVisible();
 });
 
-test('an edited price shows on the item', async ({ createMember, openApp }) => {
-  const seller = await createMember('maya_k');
+test('an edited price shows on the item', async ({ seller, openApp }) => {
   const page = await openApp(seller, `/items/${(await createItem(seller)).id}`);
 
   await pressButton(page, 'Edit');
@@ -68,11 +67,7 @@ test('an edited price shows on the item', async ({ createMember, openApp }) => {
   ).toBeVisible();
 });
 
-test('a reserved item offers to be unreserved', async ({
-  createMember,
-  openApp,
-}) => {
-  const seller = await createMember('maya_k');
+test('a reserved item offers to be unreserved', async ({ seller, openApp }) => {
   const page = await openApp(seller, `/items/${(await createItem(seller)).id}`);
 
   await pressButton(page, 'Mark reserved');
@@ -81,8 +76,7 @@ test('a reserved item offers to be unreserved', async ({
   await expect(page.getByRole('button', { name: 'Unreserve' })).toBeVisible();
 });
 
-test('a deleted item leaves Home', async ({ createMember, openApp }) => {
-  const seller = await createMember('maya_k');
+test('a deleted item leaves Home', async ({ seller, openApp }) => {
   await createItem(seller);
   const page = await openApp(seller);
 

@@ -11,9 +11,6 @@ import { readPdfText } from './support/readPdfText';
 const DAY_SECONDS = 24 * 60 * 60;
 
 const test = baseTest.extend({
-  seller: ({ createMember }, provide) => createMember('maya_k').then(provide),
-  buyer: ({ createMember }, provide) => createMember('jo_22').then(provide),
-
   /** Creates an order in `status`, and opens it on `member`'s phone. */
   openOrder: ({ openApp, seller, buyer }, provide) =>
     provide(async (member, status) => {
@@ -168,15 +165,13 @@ test('withdrawing a claim pays the seller', async ({ buyer, openOrder }) => {
 
 test("the buyer sees a moderator's refund and its reason", async ({
   buyer,
-  createMember,
+  moderator,
   openApp,
   openOrder,
 }) => {
   const reason = 'The tear was not in the listing.';
   const { order, page } = await openOrder(buyer, 'disputed');
   await pressButton(page, 'View claim');
-  const moderator = await createMember('sam_mod');
-  await moderator.post('/dev/moderators');
   const moderatorPage = await openApp(moderator, `/orders/${order.id}/claim`);
 
   await pressButton(moderatorPage, 'Refund');

@@ -1,4 +1,9 @@
-import { fillField, getVisibleText, pressButton } from './support/actions';
+import {
+  fillField,
+  getVisibleText,
+  pressButton,
+  signIn,
+} from './support/actions';
 import { createItem } from './support/api';
 import { expect, test } from './support/fixtures';
 import { addPaymentDetails } from './support/orders';
@@ -95,10 +100,7 @@ test('a shared link opens its show after signing in', async ({
   const viewer = await createMember('jo_22');
   const page = await openApp(undefined, `/share/${show.shareSlug}`);
 
-  await pressButton(page, 'Sign in');
-  await fillField(page, 'Email or username', viewer.username);
-  await fillField(page, 'Password', viewer.password);
-  await pressButton(page, 'Sign in');
+  await signIn(page, viewer);
 
   await expectPlaybackToAdvance(page);
 });

@@ -1,11 +1,12 @@
-import type { Page } from '@playwright/test';
-import { fillField, getVisibleText, pressButton } from './support/actions';
+import {
+  fillField,
+  getHostedPage,
+  getVisibleText,
+  pressButton,
+} from './support/actions';
+import { waitForCode } from './support/emails';
 import { expect, test } from './support/fixtures';
 import { createOrder } from './support/orders';
-
-function getHostedPage(page: Page) {
-  return page.getByTitle('Secure page').contentFrame().locator('body');
-}
 
 async function createPaidSeller(createMember) {
   const seller = await createMember('maya_k');
@@ -16,13 +17,7 @@ async function createPaidSeller(createMember) {
 
 async function verifyEmail(member, api) {
   await member.post('/me/email/codes');
-  const findCode = async () =>
-    (await api.get('/dev/emails'))
-      .map(({ text }) => /\b\d{6}\b/.exec(text)?.[0])
-      .findLast(Boolean);
-
-  await expect.poll(findCode).toBeDefined();
-  await member.post('/me/email/verification', { code: await findCode() });
+  await member.post('/me/email/verification', { code: await waitForCode(api) });
 }
 
 test('a seller adds a bank account and withdraws a sale', async ({

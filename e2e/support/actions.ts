@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { PHOTO_PATH } from './api';
+import { type Member, PHOTO_PATH } from './api';
 
 export function pressButton(scope: Page | Locator, name: string | RegExp) {
   return scope.getByRole('button', { name, exact: true }).click();
@@ -26,4 +26,32 @@ export async function choosePhotos(page: Page, paths = [PHOTO_PATH]) {
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, 'Choose from gallery');
   await (await fileChooser).setFiles(paths);
+}
+
+/** Starts on Welcome. */
+export async function signIn(page: Page, { username, password }: Member) {
+  await pressButton(page, 'Sign in');
+  await fillField(page, 'Email or username', username);
+  await fillField(page, 'Password', password);
+  await pressButton(page, 'Sign in');
+}
+
+export async function submitSearch(page: Page, text: string) {
+  await fillField(page, 'Search', text);
+  await page.keyboard.press('Enter');
+}
+
+export function getItemCards(page: Page) {
+  return page.getByRole('link', { name: /delivered/ });
+}
+
+/** The provider's page in the preview's in-app browser. */
+export function getHostedPage(page: Page) {
+  return page.getByTitle('Secure page').contentFrame().locator('body');
+}
+
+/** Resolves once the app has noticed, and so has closed its socket. */
+export async function goOffline(page: Page) {
+  await page.context().setOffline(true);
+  await getVisibleText(page, "You're offline").waitFor();
 }

@@ -11,6 +11,9 @@ interface TestFixtures {
   /** A signed-out client, also for the `/dev` routes. */
   api: ReturnType<typeof createApiClient>;
   createMember(username: string): Promise<Member>;
+  seller: Member;
+  buyer: Member;
+  moderator: Member;
   /** Opens the app on a phone of its own, signed in as `member`, at the in-app `path`. */
   openApp(member?: Member, path?: string): Promise<Page>;
 }
@@ -37,6 +40,16 @@ export const test = baseTest.extend<TestFixtures, { apiUrl: string }>({
 
   createMember: ({ apiUrl }, provide) =>
     provide(username => signUpMember(apiUrl, username)),
+
+  seller: ({ createMember }, provide) => createMember('maya_k').then(provide),
+
+  buyer: ({ createMember }, provide) => createMember('jo_22').then(provide),
+
+  moderator: async ({ createMember }, provide) => {
+    const moderator = await createMember('sam_mod');
+    await moderator.post('/dev/moderators');
+    await provide(moderator);
+  },
 
   openApp: async ({ browser, baseURL, apiUrl }, provide) => {
     const contexts: BrowserContext[] = [];
