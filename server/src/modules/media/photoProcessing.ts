@@ -2,7 +2,7 @@ import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import { encode } from 'blurhash';
 import pLimit from 'p-limit';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type OutputInfo, type Sharp } from 'sharp';
 import { ApiError } from '../../http/errors.ts';
 
 const MAX_MEGAPIXELS = 64;
@@ -42,6 +42,11 @@ sharp.cache(false);
 // With one thread a photo, uploads occupy two cores at most.
 sharp.concurrency(1);
 
+interface DecodedPhoto {
+  data: Buffer;
+  info: OutputInfo;
+}
+
 export interface ProcessedPhoto {
   blurhash: string;
   files: { fileName: string; content: Buffer }[];
@@ -79,8 +84,8 @@ async function assertAcceptablePhoto(path: string): Promise<void> {
 }
 
 /** Returns upright sRGB pixels, no larger than the largest variant and without metadata. */
-async function decodePhoto(path: string): Promise<Sharp> {
-  const { data, info } = await sharp(path, { failOn: 'truncated' })
+function decodePhoto(path: string): Promise<DecodedPhoto> {
+  return sharp(path, { failOn: 'truncated' })
     .autoOrient()
     .resize(2000, 2000, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
@@ -88,14 +93,16 @@ async function decodePhoto(path: string): Promise<Sharp> {
     .raw()
     .toBuffer({ resolveWithObject: true })
     .catch(throwUnreadablePhoto);
+}
 
+/** Shares the pixels between pipelines, where sharp's `clone` would copy them. */
+function createPipeline({ data, info }: DecodedPhoto): Sharp {
   return sharp(data, { raw: info });
 }
 
-async function createBlurhash(image: Sharp): Promise<string> {
+async function createBlurhash(image: DecodedPhoto): Promise<string> {
   const [width, height] = [18, 24];
-  const pixels = await image
-    .clone()
+  const pixels = await createPipeline(image)
     .resize(width, height, { fit: 'fill' })
     .ensureAlpha()
     .raw()
@@ -105,10 +112,12 @@ async function createBlurhash(image: Sharp): Promise<string> {
 }
 
 /** A busy pattern that exceeds `maxBytes` is encoded again at a lower quality. */
-async function encodeVariant(image: Sharp, variant: Variant): Promise<Buffer> {
+async function encodeVariant(
+  image: DecodedPhoto,
+  variant: Variant,
+): Promise<Buffer> {
   const { width, height, quality, maxBytes = Infinity } = variant;
-  const content = await image
-    .clone()
+  const content = await createPipeline(image)
     .resize(width, height, { fit: 'inside', withoutEnlargement: true })
     .webp({ quality, effort: 2 })
     .toBuffer();
