@@ -1,14 +1,14 @@
 import { test as baseTest, expect } from '@playwright/test';
+import { type AppDriver, createAppDriver } from './appDriver';
 import { collectConsoleProblems } from './checks';
 import { loadDemoData } from './demoData';
-import { createPhone, type Phone } from './phone';
 
 export const test = baseTest.extend<
-  { phone: Phone },
-  { sharedPhone: Phone; consoleProblems: string[] }
+  { driver: AppDriver },
+  { sharedDriver: AppDriver; consoleProblems: string[] }
 >({
   // One page serves a worker's tests, since a new context has to compile the app again.
-  sharedPhone: [
+  sharedDriver: [
     async ({ browser }, provide, { project }) => {
       const { baseURL, viewport, locale, timezoneId, actionTimeout } =
         project.use;
@@ -21,23 +21,25 @@ export const test = baseTest.extend<
       });
       context.setDefaultTimeout(actionTimeout);
 
-      await provide(createPhone(await context.newPage(), await loadDemoData()));
+      await provide(
+        createAppDriver(await context.newPage(), await loadDemoData()),
+      );
       await context.close();
     },
     { scope: 'worker' },
   ],
 
   consoleProblems: [
-    ({ sharedPhone }, provide) =>
-      provide(collectConsoleProblems(sharedPhone.page)),
+    ({ sharedDriver }, provide) =>
+      provide(collectConsoleProblems(sharedDriver.page)),
     { scope: 'worker' },
   ],
 
-  phone: async ({ sharedPhone, consoleProblems }, provide) => {
-    await provide(sharedPhone);
+  driver: async ({ sharedDriver, consoleProblems }, provide) => {
+    await provide(sharedDriver);
 
-    await sharedPhone.page.unrouteAll({ behavior: 'ignoreErrors' });
-    await sharedPhone.page.context().setOffline(false);
+    await sharedDriver.page.unrouteAll({ behavior: 'ignoreErrors' });
+    await sharedDriver.page.context().setOffline(false);
     expect(consoleProblems.splice(0)).toEqual([]);
   },
 });

@@ -1,8 +1,8 @@
 import { join } from 'node:path';
 import { expect, type Route } from '@playwright/test';
+import type { AppDriver } from './appDriver';
 import { findSeriousViolations } from './checks';
 import { test } from './fixtures';
-import type { Phone } from './phone';
 import {
   interceptRequests,
   sendEmptyResponse,
@@ -16,36 +16,36 @@ const COLOR_SCHEMES = ['dark', 'light'] as const;
 
 /** `handleRoute` answers the requests of the last step alone, so that the earlier steps work. */
 async function openScreen(
-  phone: Phone,
+  driver: AppDriver,
   [, , user, path, ...steps]: ScreenRow,
   handleRoute?: (route: Route) => unknown,
 ) {
   const actions = [
-    () => phone.launchApp(user, path),
-    ...steps.map(step => () => phone.runStep(step)),
+    () => driver.launchApp(user, path),
+    ...steps.map(step => () => driver.runStep(step)),
   ];
 
   for (const runAction of actions.slice(0, -1)) {
     await runAction();
-    await phone.waitUntilLoaded();
+    await driver.waitUntilLoaded();
   }
 
   if (handleRoute) {
-    await interceptRequests(phone.page, handleRoute);
+    await interceptRequests(driver.page, handleRoute);
   }
 
   await actions.at(-1)();
 }
 
 /** The app follows the system's theme, so one launch serves both. */
-async function captureState(phone: Phone, name: string, state: string) {
-  const { page } = phone;
+async function captureState(driver: AppDriver, name: string, state: string) {
+  const { page } = driver;
 
   for (const colorScheme of COLOR_SCHEMES) {
     const variant = `${colorScheme}-${test.info().project.name}`;
 
     await page.emulateMedia({ colorScheme });
-    await phone.waitUntilRendered();
+    await driver.waitUntilRendered();
     await page.screenshot({
       path: join(OUTPUT_DIRECTORY, variant, state, `${name}.png`),
     });
@@ -60,21 +60,21 @@ async function captureState(phone: Phone, name: string, state: string) {
 function defineTests(row: ScreenRow) {
   const [name, contentKind] = row;
 
-  test(name, { tag: ['@loaded', '@offline'] }, async ({ phone }) => {
-    await openScreen(phone, row);
-    await phone.waitUntilLoaded();
+  test(name, { tag: ['@loaded', '@offline'] }, async ({ driver }) => {
+    await openScreen(driver, row);
+    await driver.waitUntilLoaded();
     await expect(
-      phone.page.getByRole('progressbar', { name: 'Loading', exact: true }),
+      driver.page.getByRole('progressbar', { name: 'Loading', exact: true }),
     ).toHaveCount(0);
-    await captureState(phone, name, 'loaded');
+    await captureState(driver, name, 'loaded');
 
-    await phone.page.context().setOffline(true);
-    await captureState(phone, name, 'offline');
-    await phone.page.context().setOffline(false);
+    await driver.page.context().setOffline(true);
+    await captureState(driver, name, 'offline');
+    await driver.page.context().setOffline(false);
 
-    if (await phone.scrollToEnd()) {
-      await phone.waitUntilLoaded();
-      await captureState(phone, name, 'scrolled');
+    if (await driver.scrollToEnd()) {
+      await driver.waitUntilLoaded();
+      await captureState(driver, name, 'scrolled');
     }
   });
 
@@ -82,29 +82,29 @@ function defineTests(row: ScreenRow) {
     test(
       `${name} without a response`,
       { tag: ['@loading', '@error'] },
-      async ({ phone }) => {
+      async ({ driver }) => {
         let releaseRequests: () => void;
         const release = new Promise<void>(
           resolve => (releaseRequests = resolve),
         );
 
-        await openScreen(phone, row, route =>
+        await openScreen(driver, row, route =>
           release.then(() => sendServerError(route)),
         );
-        await captureState(phone, name, 'loading');
+        await captureState(driver, name, 'loading');
 
         releaseRequests();
-        await phone.waitUntilLoaded();
-        await captureState(phone, name, 'error');
+        await driver.waitUntilLoaded();
+        await captureState(driver, name, 'error');
       },
     );
   }
 
   if (contentKind === 'list') {
-    test(`${name} without records`, { tag: '@empty' }, async ({ phone }) => {
-      await openScreen(phone, row, sendEmptyResponse);
-      await phone.waitUntilLoaded();
-      await captureState(phone, name, 'empty');
+    test(`${name} without records`, { tag: '@empty' }, async ({ driver }) => {
+      await openScreen(driver, row, sendEmptyResponse);
+      await driver.waitUntilLoaded();
+      await captureState(driver, name, 'empty');
     });
   }
 }

@@ -21,7 +21,7 @@ function waitUntilDocumentIdle(page: Page) {
   );
 }
 
-export function createPhone(page: Page, demoData: DemoData) {
+export function createAppDriver(page: Page, demoData: DemoData) {
   const pendingRequests = new Set<Request>();
 
   page.on('request', request => pendingRequests.add(request));
@@ -98,4 +98,4 @@ export function createPhone(page: Page, demoData: DemoData) {
   };
 }
 
-export type Phone = ReturnType<typeof createPhone>;
+export type AppDriver = ReturnType<typeof createAppDriver>;
