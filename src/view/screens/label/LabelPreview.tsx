@@ -56,6 +56,8 @@ export function LabelPreview({ url }: { url: string }): ReactElement {
 
 const useStyles = createStylesHook(colors => ({
   page: {
+    // The native viewer would take the drags that scroll the screen.
+    pointerEvents: 'none',
     aspectRatio: LABEL_ASPECT_RATIO,
     justifyContent: 'center',
     overflow: 'hidden',

@@ -34,8 +34,8 @@ export function Stage({
 }: StageProps): ReactElement {
   const styles = useStyles();
   const { scrim, mediaCanvas } = useColors();
-  const faint = `${mediaCanvas}2E`;
-  const clear = `${mediaCanvas}00`;
+  const translucent = `${mediaCanvas}2E`;
+  const transparent = `${mediaCanvas}00`;
   const insets = useSafeAreaInsets();
 
   return (
@@ -43,25 +43,23 @@ export function Stage({
       <LightStatusBar />
       {video}
       <View style={[styles.overlay, isOverlayHidden && styles.hidden]}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={Keyboard.dismiss}
+          style={StyleSheet.absoluteFill}
+        />
         <LinearGradient
-          colors={[scrim, scrim, faint, clear]}
+          colors={[scrim, scrim, translucent, transparent]}
           locations={[0, 0.4, 0.75, 1]}
           style={[styles.header, { paddingTop: insets.top + SPACING.sm }]}
         >
           <ColorSchemeContext value="dark">{header}</ColorSchemeContext>
         </LinearGradient>
-        <View style={styles.middle}>
-          <Pressable
-            accessible={false}
-            tabIndex={-1}
-            onPress={Keyboard.dismiss}
-            style={StyleSheet.absoluteFill}
-          />
-          {notice}
-        </View>
+        <View style={styles.middle}>{notice}</View>
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <LinearGradient
-            colors={[clear, faint, scrim, mediaCanvas]}
+            colors={[transparent, translucent, scrim, mediaCanvas]}
             locations={[0, 0.06, 0.18, 0.75]}
             style={[
               styles.footer,
@@ -81,6 +79,7 @@ const useStyles = createStylesHook(colors => ({
   overlay: { flex: 1 },
   hidden: { display: 'none' },
   header: {
+    pointerEvents: 'box-none',
     gap: SPACING.sm,
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: FADE_HEIGHT,
@@ -88,6 +87,8 @@ const useStyles = createStylesHook(colors => ({
   middle: {
     flex: 1,
     zIndex: 1,
+    // The keyboard lifts the footer under this view.
+    pointerEvents: 'none',
     // The fades may overlap on a small phone, so they take no room from the notice.
     marginVertical: -FADE_HEIGHT,
     alignItems: 'center',
