@@ -1,6 +1,8 @@
+import { jest } from '@jest/globals';
 import { act } from '@testing-library/react-native';
+import { useImperativeHandle } from 'react';
 import { createItem, createPage, createPhoto, createUser } from './fixtures';
-import { mockApi } from './renderApp';
+import { mockApi, renderScreen } from './renderApp';
 
 export function createShow(fields = {}) {
   return {
@@ -49,4 +51,21 @@ export function getLastProps(component) {
 /** Calls a callback prop of a fake component, as its device would. */
 export function fireProp(component, propName, ...args) {
   return act(async () => getLastProps(component)[propName](...args));
+}
+
+export async function renderPlayingShow() {
+  const reload = jest.fn();
+  const VideoPlayer = jest.fn(({ ref }) => {
+    useImperativeHandle(ref, () => ({ reload }));
+    return null;
+  });
+  mockShow();
+  const app = await renderScreen(
+    'Show',
+    { showId: '7' },
+    { services: { VideoPlayer } },
+  );
+  await fireProp(VideoPlayer, 'onProgress');
+
+  return { ...app, VideoPlayer, reload };
 }

@@ -57,17 +57,19 @@ test('an empty form names each missing answer', async () => {
 
   await pressButton('Set up camera');
 
-  expect(screen.getByText('Give your show a title.')).toBeTruthy();
-  expect(screen.getByText('Choose at least one item.')).toBeTruthy();
+  expect(screen.getByText('Give your show a title.')).toBeOnTheScreen();
+  expect(screen.getByText('Choose at least one item.')).toBeOnTheScreen();
   expect(
     screen.getByText('You must be 18 or over to host a show.'),
-  ).toBeTruthy();
+  ).toBeOnTheScreen();
 });
 
 test('a seller with nothing on sale is offered to list an item', async () => {
   await renderForm([createItem({ status: 'sold' })]);
 
-  expect(screen.getByRole('button', { name: 'List an item' })).toBeTruthy();
+  expect(
+    screen.getByRole('button', { name: 'List an item' }),
+  ).toBeOnTheScreen();
 });
 
 test('going live is disabled offline', async () => {

@@ -19,11 +19,11 @@ import {
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
-const target = { url: 'https://whip.test/ingest/7/whip', streamKey: 'key' };
+const TARGET = { url: 'https://whip.test/ingest/7/whip', streamKey: 'key' };
 
 function renderOwnShow(fields = {}, options = {}) {
   mockShow({ hostId: '1', ...fields }, [createShowMessage()]);
-  mockApi.onGet('/shows/7/ingest').reply(200, target);
+  mockApi.onGet('/shows/7/ingest').reply(200, TARGET);
   return renderScreen('Show', { showId: '7' }, options);
 }
 
@@ -49,7 +49,7 @@ test('going live gives the broadcaster its target', async () => {
   await pressButton('Go live now');
   await advanceTime();
 
-  expect(getLastProps(services.Broadcaster).target).toEqual(target);
+  expect(getLastProps(services.Broadcaster).target).toEqual(TARGET);
 });
 
 test('the screen stays awake', async () => {
@@ -68,8 +68,12 @@ test.each(['camera', 'microphone'])(
 
     await renderOwnShow({}, { services: { permissions } });
 
-    expect(screen.getByText(`Rehang needs your ${deniedName}`)).toBeTruthy();
-    expect(screen.getByRole('button', { name: 'Open Settings' })).toBeTruthy();
+    expect(
+      screen.getByText(`Rehang needs your ${deniedName}`),
+    ).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Open Settings' }),
+    ).toBeOnTheScreen();
   },
 );
 
@@ -92,7 +96,7 @@ test('a failed flip returns to the open camera and keeps broadcasting', async ()
 
   expect(getLastProps(Broadcaster)).toMatchObject({
     facingMode: 'user',
-    target,
+    target: TARGET,
   });
 });
 
@@ -106,7 +110,7 @@ test('a scheduled show can be cancelled without the camera', async () => {
 
   await pressButton('Cancel this show');
 
-  expect(screen.getByText('Cancel this show?')).toBeTruthy();
+  expect(screen.getByText('Cancel this show?')).toBeOnTheScreen();
 });
 
 test('a lost connection shows Reconnecting…', async () => {
@@ -114,7 +118,7 @@ test('a lost connection shows Reconnecting…', async () => {
 
   await fireProp(Broadcaster, 'onConnectionChange', false);
 
-  expect(screen.getByText('Reconnecting…')).toBeTruthy();
+  expect(screen.getByText('Reconnecting…')).toBeOnTheScreen();
 });
 
 test('going back during a broadcast asks before ending it', async () => {
@@ -122,7 +126,7 @@ test('going back during a broadcast asks before ending it', async () => {
 
   await act(async () => navigationRef.goBack());
 
-  expect(screen.getByText('End your show?')).toBeTruthy();
+  expect(screen.getByText('End your show?')).toBeOnTheScreen();
 });
 
 test('ending stops the video even when the request fails', async () => {
@@ -145,6 +149,23 @@ test("the host removes a message's sender", async () => {
   expect(mockApi.history.delete).toMatchObject([{ url: '/shows/7/viewers/3' }]);
 });
 
+test.each([
+  ['Pin', 'put', []],
+  ['Unpin', 'delete', ['10']],
+])(
+  '%s sends a %s request for the item',
+  async (label, method, pinnedItemIds) => {
+    await renderOwnShow({ pinnedItemIds });
+
+    await pressButton('Pin items');
+    await pressButton(`${label} Leaf print sundress`);
+
+    expect(mockApi.history[method]).toMatchObject([
+      { url: '/shows/7/pins/10' },
+    ]);
+  },
+);
+
 test('an ended show has a summary of its sales', async () => {
   mockApi.onGet('/shows/7/summary').reply(200, {
     durationSeconds: 1800,
@@ -158,5 +179,5 @@ test('an ended show has a summary of its sales', async () => {
   await renderOwnShow({ status: 'ended', endReason: 'host' });
   await advanceTime();
 
-  expect(screen.getByText('£30.00')).toBeTruthy();
+  expect(screen.getByText('£30.00')).toBeOnTheScreen();
 });

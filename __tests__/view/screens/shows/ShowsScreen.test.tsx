@@ -15,7 +15,7 @@ test('an empty list offers to host a show', async () => {
 
   await renderScreen('Shows');
 
-  expect(screen.getByRole('button', { name: 'Host a show' })).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Host a show' })).toBeOnTheScreen();
 });
 
 test('a live show opens from the list', async () => {
@@ -25,7 +25,7 @@ test('a live show opens from the list', async () => {
 
   await pressButton(/Sunday wardrobe/);
 
-  expect(screen.getByRole('button', { name: 'Leave show' })).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Leave show' })).toBeOnTheScreen();
 });
 
 test("Home's banner appears when a show starts", async () => {
@@ -35,5 +35,5 @@ test("Home's banner appears when a show starts", async () => {
   await emitFrame('show.started', { showId: '7' });
   await advanceTime();
 
-  expect(screen.getByText('128 watching')).toBeTruthy();
+  expect(screen.getByText('128 watching')).toBeOnTheScreen();
 });

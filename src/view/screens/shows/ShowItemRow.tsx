@@ -6,6 +6,7 @@ import {
   formatSize,
   ITEM_STATUS_LABELS,
 } from '../../../shared/utils/itemLabels';
+import { joinDetails } from '../../../shared/utils/text';
 import { Thumbnail } from '../../elements/PhotoView';
 import { PriceLine } from '../../elements/PriceLine';
 
@@ -21,7 +22,7 @@ export function ShowItemRow({
   caption,
   action,
 }: ShowItemRowProps): ReactElement {
-  const details = [caption, formatSize(item.size)].filter(Boolean).join(' · ');
+  const details = joinDetails([caption, formatSize(item.size)]);
 
   return (
     <Row gap="md">

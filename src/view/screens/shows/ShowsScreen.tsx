@@ -1,17 +1,18 @@
 import Radio from 'lucide-react-native/icons/radio';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Button,
   EmptyState,
-  SkeletonCards,
+  SCREEN_MARGIN,
   SPACING,
 } from '../../../design-system';
 import type { ScreenProps } from '../../../navigation/routes';
+import { ItemGridSkeleton } from '../../elements/ItemGrid';
 import { PagedList } from '../../elements/PagedList';
 import { Screen } from '../../elements/Screen';
-import { ShowCard } from '../../elements/ShowCard';
 import { useShowList } from '../../elements/useShowList';
+import { ShowPoster } from './ShowPoster';
 
 export function ShowsScreen({
   navigation,
@@ -36,10 +37,18 @@ export function ShowsScreen({
     >
       <PagedList
         query={query}
+        numColumns={2}
         renderItem={({ item }) => (
-          <ShowCard show={item} titleLineCount={2} style={styles.card} />
+          <View style={styles.cell}>
+            <ShowPoster show={item} />
+          </View>
         )}
-        skeleton={<SkeletonCards heights={[84, 84, 84]} />}
+        skeleton={
+          <View style={styles.cell}>
+            <ItemGridSkeleton />
+          </View>
+        }
+        contentContainerStyle={styles.content}
         emptyState={
           <EmptyState
             icon={Radio}
@@ -53,4 +62,13 @@ export function ShowsScreen({
   );
 }
 
-const styles = StyleSheet.create({ card: { marginBottom: SPACING.md } });
+const CELL_PADDING = SPACING.md / 2;
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SCREEN_MARGIN - CELL_PADDING },
+  cell: {
+    flexGrow: 1,
+    paddingHorizontal: CELL_PADDING,
+    paddingBottom: SPACING.md,
+  },
+});

@@ -6,14 +6,14 @@ import {
 } from '../../../../shared/api/generatedApi';
 import { ConfirmRequestSheet } from '../../../elements/ConfirmRequestSheet';
 
-const END_WORDING = {
+const END_TEXTS = {
   title: 'End your show?',
   message: "The video stops for everyone, and you can't restart it.",
   confirmLabel: 'End show',
   cancelLabel: 'Stay live',
 };
 
-const CANCEL_WORDING = {
+const CANCEL_TEXTS = {
   title: 'Cancel this show?',
   message: 'It leaves the list of shows. Your items stay on sale.',
   confirmLabel: 'Cancel show',
@@ -36,7 +36,7 @@ export function EndShowSheet({
   return (
     <ConfirmRequestSheet
       {...sheet}
-      {...(show.status === 'live' ? END_WORDING : CANCEL_WORDING)}
+      {...(show.status === 'live' ? END_TEXTS : CANCEL_TEXTS)}
       isDestructive
       sendRequest={() => {
         onConfirm();

@@ -1,38 +1,24 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { usePreventRemove } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
-import Mic from 'lucide-react-native/icons/mic';
-import MicOff from 'lucide-react-native/icons/mic-off';
-import Pin from 'lucide-react-native/icons/pin';
-import Share from 'lucide-react-native/icons/share';
-import SwitchCamera from 'lucide-react-native/icons/switch-camera';
-import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  Button,
-  Column,
-  IconButton,
-  Row,
-  showToast,
-  Tag,
-  Text,
-  useSheet,
-} from '../../../../design-system';
+import { Row, showToast, useSheet } from '../../../../design-system';
 import type { FacingMode } from '../../../../services/Broadcaster';
 import { useServices } from '../../../../services/ServicesContext';
 import type { LiveShow } from '../../../../shared/api/generatedApi';
 import { ShowShareSheet } from '../ShowShareSheet';
 import { ChatComposer } from '../stage/ChatComposer';
-import { LiveBadge } from '../stage/LiveBadge';
 import { PinnedItems } from '../stage/PinnedItems';
 import { Stage } from '../stage/Stage';
 import { StageNotice } from '../stage/StageNotice';
+import { BroadcastHeader } from './BroadcastHeader';
 import { CaptureFailureCard } from './CaptureFailureCard';
 import { EndShowButton } from './EndShowButton';
 import { EndShowSheet } from './EndShowSheet';
+import { HostControls } from './HostControls';
 import { ModeratedChat } from './ModeratedChat';
 import { PinSheet } from './PinSheet';
-import { SalesTag } from './SalesTag';
+import { PreviewHeader } from './PreviewHeader';
 import { ShowHeading } from './ShowHeading';
 import { StartControls } from './StartControls';
 import { useBroadcast } from './useBroadcast';
@@ -52,7 +38,6 @@ const CONNECTION_NOTICES = {
 
 export function HostStage({ show }: { show: LiveShow }): ReactElement {
   const { Broadcaster } = useServices();
-  const navigation = useNavigation();
   const access = useCaptureAccess();
   const broadcast = useBroadcast(show);
   const shareSheet = useSheet();
@@ -71,65 +56,22 @@ export function HostStage({ show }: { show: LiveShow }): ReactElement {
     showToast("We couldn't switch cameras.");
   }
 
-  const header = (
-    <Row gap="sm" justify="space-between">
-      {isBroadcasting ? (
-        <>
-          <Row isFlexible isWrapping gap="sm">
-            <LiveBadge viewerCount={show.viewerCount} />
-            <SalesTag showId={show.id} />
-            {isMuted && <Tag label="Muted" tone="warning" />}
-          </Row>
-          <Button
-            label="End"
-            variant="hero"
-            size="small"
-            onPress={endSheet.open}
-          />
-        </>
-      ) : (
-        <>
-          <Text variant="label">Only you can see this preview</Text>
-          <IconButton
-            icon={X}
-            variant="scrim"
-            accessibilityLabel="Close"
-            onPress={navigation.goBack}
-          />
-        </>
-      )}
-    </Row>
+  const header = isBroadcasting ? (
+    <BroadcastHeader show={show} isMuted={isMuted} onEnd={endSheet.open} />
+  ) : (
+    <PreviewHeader />
   );
 
   const controls = (
-    <Column gap="sm">
-      <IconButton
-        icon={SwitchCamera}
-        variant="scrim"
-        accessibilityLabel="Flip camera"
-        onPress={() =>
-          setFacingMode(facingMode === 'user' ? 'environment' : 'user')
-        }
-      />
-      <IconButton
-        icon={isMuted ? MicOff : Mic}
-        variant={isMuted ? 'photo' : 'scrim'}
-        accessibilityLabel={isMuted ? 'Unmute' : 'Mute'}
-        onPress={() => setIsMuted(!isMuted)}
-      />
-      <IconButton
-        icon={Pin}
-        variant="scrim"
-        accessibilityLabel="Pin items"
-        onPress={pinSheet.open}
-      />
-      <IconButton
-        icon={Share}
-        variant="scrim"
-        accessibilityLabel="Share"
-        onPress={shareSheet.open}
-      />
-    </Column>
+    <HostControls
+      isMuted={isMuted}
+      onFlipCamera={() =>
+        setFacingMode(facingMode === 'user' ? 'environment' : 'user')
+      }
+      onToggleMute={() => setIsMuted(!isMuted)}
+      onOpenPins={pinSheet.open}
+      onShare={shareSheet.open}
+    />
   );
 
   function renderFooter(): ReactElement {

@@ -1,4 +1,4 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import UserX from 'lucide-react-native/icons/user-x';
 import { type ReactElement, useState } from 'react';
 import {
@@ -38,7 +38,7 @@ export function ModeratedChat({ show }: { show: LiveShow }): ReactElement {
     const deleteAction = {
       title: 'Delete message',
       subtitle: text,
-      icon: Trash2,
+      icon: Trash,
       onPress: () =>
         deleteMessage({ id: show.id, messageId })
           .unwrap()

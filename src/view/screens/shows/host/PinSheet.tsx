@@ -1,7 +1,8 @@
+import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
+import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import type { ReactElement } from 'react';
 import {
-  Button,
   Column,
   IconButton,
   Notice,
@@ -23,13 +24,13 @@ export function PinSheet({
   show,
   ...sheet
 }: SheetState & { show: LiveShow }): ReactElement {
-  const [pinItem, pinning] = usePinShowItemMutation();
-  const [unpinItem, unpinning] = useUnpinShowItemMutation();
-  const errorMessage = getErrorMessage(pinning.error ?? unpinning.error);
+  const [pinItem, pinRequest] = usePinShowItemMutation();
+  const [unpinItem, unpinRequest] = useUnpinShowItemMutation();
+  const errorMessage = getErrorMessage(pinRequest.error ?? unpinRequest.error);
 
   function renderRow(item: Item): ReactElement {
     const position = show.pinnedItemIds.indexOf(item.id) + 1;
-    const label = position === 0 ? 'Pin' : 'Feature';
+    const isPinned = position > 0;
 
     return (
       <Row key={item.id} gap="xs">
@@ -37,24 +38,22 @@ export function PinSheet({
           <ShowItemRow
             item={item}
             caption={
-              position === 0
-                ? 'Not pinned'
-                : `Pinned · ${position} of ${show.pinnedItemIds.length}`
+              isPinned
+                ? `Pinned · ${position} of ${show.pinnedItemIds.length}`
+                : 'Not pinned'
             }
             action={
               position !== 1 && (
-                <Button
-                  label={label}
-                  accessibilityLabel={`${label} ${item.title}`}
-                  variant="secondary"
-                  size="small"
+                <IconButton
+                  icon={isPinned ? ArrowUpToLine : Pin}
+                  accessibilityLabel={`${isPinned ? 'Feature' : 'Pin'} ${item.title}`}
                   onPress={() => pinItem({ id: show.id, itemId: item.id })}
                 />
               )
             }
           />
         </Column>
-        {position !== 0 && (
+        {isPinned && (
           <IconButton
             icon={PinOff}
             variant="plain"
@@ -69,8 +68,8 @@ export function PinSheet({
   return (
     <Sheet {...sheet} title="Your items">
       <Text variant="detail" color="textSecondary">
-        Viewers swipe through your pinned items. Feature one to put it in front
-        of them.
+        Viewers swipe through your pinned items. Move one to the top to put it
+        in front of them.
       </Text>
       {errorMessage !== undefined && (
         <Notice tone="danger" message={errorMessage} />

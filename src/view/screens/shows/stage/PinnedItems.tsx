@@ -26,6 +26,9 @@ export function PinnedItems({
     <FlatList
       // The list returns to its start when the host puts another item first.
       key={items[0]?.id}
+      role="group"
+      aria-label="Pinned items"
+      tabIndex={0}
       horizontal
       pagingEnabled
       showsHorizontalScrollIndicator={false}
