@@ -1,4 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../tokens';
 import { Column } from './Stack';
 import { Text } from './Text';
 
@@ -7,12 +9,17 @@ interface SectionProps {
   children: ReactNode;
 }
 
-/** Content under a small heading. */
+/** A small heading over a card or a group of controls. */
 export function Section({ title, children }: SectionProps): ReactElement {
   return (
     <Column gap="sm">
       {title !== undefined && (
-        <Text role="heading" variant="label" color="textSecondary">
+        <Text
+          role="heading"
+          variant="label"
+          color="textSecondary"
+          style={styles.title}
+        >
           {title}
         </Text>
       )}
@@ -20,3 +27,5 @@ export function Section({ title, children }: SectionProps): ReactElement {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ title: { marginTop: SPACING.sm } });

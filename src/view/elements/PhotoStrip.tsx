@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { Row, Touchable } from '../../../design-system';
-import type { Photo } from '../../../shared/api/generatedApi';
-import { PhotoGallery } from '../../elements/PhotoGallery';
-import { Thumbnail } from '../../elements/PhotoView';
+import { Row, Touchable } from '../../design-system';
+import type { Photo } from '../../shared/api/generatedApi';
+import { PhotoGallery } from './PhotoGallery';
+import { Thumbnail } from './PhotoView';
 
 interface PhotoStripProps {
   photos: Photo[];
@@ -29,7 +29,7 @@ export function PhotoStrip({
           aria-label={`${label} ${index + 1}`}
           onPress={() => setOpenIndex(index)}
         >
-          <Thumbnail photo={photo} size={75} />
+          <Thumbnail photo={photo} size={photos.length > 2 ? 75 : 112} />
         </Touchable>
       ))}
       <PhotoGallery

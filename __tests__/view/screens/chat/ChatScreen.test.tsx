@@ -107,14 +107,23 @@ test('a read-only thread shows the reason instead of the composer', async () => 
   expect(screen.queryByLabelText('Message')).toBeNull();
 });
 
-test('a received offer can be accepted', async () => {
-  await renderChat({
+function renderOffer() {
+  return renderChat({
     messages: [createMessage(1, { kind: 'offer', offerId: '30' })],
     offers: [createOffer()],
   });
+}
+
+test('an offer shows its delivered total and time limit', async () => {
+  await renderOffer();
+
   expect(
     screen.getByText('£14.19 delivered · 23 hours left'),
   ).toBeOnTheScreen();
+});
+
+test('a received offer can be accepted', async () => {
+  await renderOffer();
 
   await pressButton('Accept');
 

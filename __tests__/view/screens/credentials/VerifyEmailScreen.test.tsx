@@ -26,10 +26,15 @@ test('a correct code returns to the previous screen', async () => {
   expect(navigationRef.getCurrentRoute().name).toBe('Home');
 });
 
-test('a new code can be sent after 30 seconds', async () => {
+test('a new code is not offered at once', async () => {
   mockApi.onPost('/me/email/codes').reply(204, '');
   await renderScreen('VerifyEmail');
   expect(screen.queryByText('Send a new code')).toBeNull();
+});
+
+test('a new code can be sent after 30 seconds', async () => {
+  mockApi.onPost('/me/email/codes').reply(204, '');
+  await renderScreen('VerifyEmail');
 
   await advanceTime(30_000);
   await pressButton('Send a new code');

@@ -31,10 +31,15 @@ async function confirmDeletion() {
   await pressButton('Delete for good');
 }
 
-test('an open order is linked instead of the delete button', async () => {
+test('an open order hides the delete button', async () => {
   mockPreview({ blockers: [OPEN_ORDER] });
   await renderScreen('DeleteAccount');
   expect(screen.queryByText('Delete my account')).toBeNull();
+});
+
+test('an open order is linked', async () => {
+  mockPreview({ blockers: [OPEN_ORDER] });
+  await renderScreen('DeleteAccount');
 
   await pressButton(/Leaf print sundress/);
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { Platform } from 'react-native';
 import { Column, Row, Sheet, type SheetState } from '../../../design-system';
 import { useSubmit } from '../../../hooks/useSubmit';
 import {
@@ -86,7 +87,9 @@ export function AddressFormSheet({
             {...lineProps}
             name="city"
             label="Town or city"
-            autoComplete="postal-address-locality"
+            autoComplete={Platform.select({
+              android: 'postal-address-locality',
+            })}
             textContentType="addressCity"
             rules={{ required: 'Enter the town or city.' }}
             onSubmitEditing={() => form.setFocus('postcode')}

@@ -1,5 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import {
   Card,
@@ -39,7 +39,7 @@ export function AddressCard({ address }: { address: Address }): ReactElement {
             onPress={editSheet.open}
           />
           <IconButton
-            icon={Trash2}
+            icon={Trash}
             variant="plain"
             accessibilityLabel={`Remove ${address.line1}`}
             onPress={removeSheet.open}

@@ -25,7 +25,7 @@ import { usePhotoSource } from '../../elements/usePhotoSource';
 
 /** The server's limit. It closes the socket on a far longer frame, so the app checks first. */
 const MAX_MESSAGE_LENGTH = 2000;
-const MAX_PHOTOS_AT_ONCE = 5;
+const MAX_PHOTO_COUNT = 5;
 
 interface ComposerProps {
   threadId: string;
@@ -45,7 +45,7 @@ export function Composer({
   const excessCount = characterCount - MAX_MESSAGE_LENGTH;
 
   const photoSource = usePhotoSource({
-    maxCount: MAX_PHOTOS_AT_ONCE,
+    maxCount: MAX_PHOTO_COUNT,
     onPhotosSaved: fileNames =>
       fileNames.forEach(photoFileName =>
         dispatch(messageQueued({ threadId, photoFileName })),

@@ -19,6 +19,7 @@ import { Screen } from '../../elements/Screen';
 import { useReportSheet } from '../../elements/useReportSheet';
 import { ChatHeader } from './ChatHeader';
 import { Composer } from './Composer';
+import { isOfferOpen } from './isOfferOpen';
 import { MessageList } from './MessageList';
 import { PinnedItem } from './PinnedItem';
 import { useMarkRead } from './useMarkRead';
@@ -59,9 +60,7 @@ export function Conversation({
   const onMakeOffer = thread.availableActions.includes('offer')
     ? () => openOfferSheet()
     : undefined;
-  const hasOpenOffer = offers.some(
-    ({ status }) => status === 'pending' || status === 'accepted',
-  );
+  const hasOpenOffer = offers.some(isOfferOpen);
 
   return (
     <Screen

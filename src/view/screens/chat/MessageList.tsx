@@ -68,7 +68,7 @@ export function MessageList({
     () => createChatRows(thread, messages, outboxEntries),
     [thread, messages, outboxEntries],
   );
-  const { hasEarlier, hasFailed, loadEarlier } = useEarlierMessages(
+  const { hasPreviousPage, hasFailed, loadPreviousPage } = useEarlierMessages(
     messages[0],
   );
   const lastRow = rows.at(-1);
@@ -127,12 +127,12 @@ export function MessageList({
     );
   }
 
-  const earlierStatus = hasFailed ? (
+  const previousPageStatus = hasFailed ? (
     <Button
       label="Couldn't load earlier messages. Retry"
       variant="plain"
       size="small"
-      onPress={loadEarlier}
+      onPress={loadPreviousPage}
     />
   ) : (
     <ActivityIndicator
@@ -153,9 +153,9 @@ export function MessageList({
       renderItem={renderRow}
       renderScrollComponent={ChatScrollView}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
-      onStartReached={loadEarlier}
+      onStartReached={loadPreviousPage}
       onStartReachedThreshold={1}
-      ListHeaderComponent={hasEarlier ? earlierStatus : null}
+      ListHeaderComponent={hasPreviousPage ? previousPageStatus : null}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -7,21 +7,16 @@ import {
   Card,
   Column,
   Row,
-  showToast,
   SPACING,
   Tag,
   Text,
   type Tone,
 } from '../../../design-system';
-import { toApiError } from '../../../shared/api/apiError';
-import {
-  type Offer,
-  type OfferStatus,
-  useAcceptOfferMutation,
-  useDeclineOfferMutation,
-} from '../../../shared/api/generatedApi';
+import type { Offer, OfferStatus } from '../../../shared/api/generatedApi';
 import { formatPrice } from '../../../shared/utils/price';
 import { formatCount, joinDetails } from '../../../shared/utils/text';
+import { isOfferOpen } from './isOfferOpen';
+import { OfferAnswerButtons } from './OfferAnswerButtons';
 
 const STATUS_TAGS: Record<OfferStatus, { label: string; tone: Tone }> = {
   pending: { label: 'Pending', tone: 'warning' },
@@ -47,52 +42,6 @@ function formatTimeLeft(expiresAt: string): string {
     : `${formatCount(Math.floor(minuteCount / 60), 'hour')} left`;
 }
 
-function AnswerButtons({
-  offer,
-  onCounter,
-}: Omit<OfferCardProps, 'isOwn'>): ReactElement {
-  const [acceptOffer, acceptRequest] = useAcceptOfferMutation();
-  const [declineOffer, declineRequest] = useDeclineOfferMutation();
-
-  function sendAnswer(
-    answerOffer: typeof acceptOffer | typeof declineOffer,
-  ): void {
-    answerOffer({ id: offer.id })
-      .unwrap()
-      .catch((error: unknown) => showToast(toApiError(error).message));
-  }
-
-  return (
-    <Column gap="sm">
-      <Button
-        label="Accept"
-        size="small"
-        isLoading={acceptRequest.isLoading}
-        isDisabled={declineRequest.isLoading}
-        onPress={() => sendAnswer(acceptOffer)}
-      />
-      <Row gap="sm" isWrapping>
-        <Button
-          label="Decline"
-          variant="secondary"
-          size="small"
-          isLoading={declineRequest.isLoading}
-          isDisabled={acceptRequest.isLoading}
-          onPress={() => sendAnswer(declineOffer)}
-          style={styles.answer}
-        />
-        <Button
-          label="Counter"
-          variant="secondary"
-          size="small"
-          onPress={onCounter}
-          style={styles.answer}
-        />
-      </Row>
-    </Column>
-  );
-}
-
 export function OfferCard({
   offer,
   isOwn,
@@ -101,7 +50,7 @@ export function OfferCard({
   const navigation = useNavigation();
   const amount = formatPrice(offer.amountMinor);
   const listPrice = formatPrice(offer.listPriceMinor);
-  const isOpen = offer.status === 'pending' || offer.status === 'accepted';
+  const isOpen = isOfferOpen(offer);
 
   return (
     <Card role="group" aria-label={`Offer of ${amount}`} style={styles.card}>
@@ -136,7 +85,7 @@ export function OfferCard({
         </Text>
       </Column>
       {offer.availableActions.includes('accept') && (
-        <AnswerButtons offer={offer} onCounter={onCounter} />
+        <OfferAnswerButtons offer={offer} onCounter={onCounter} />
       )}
       {offer.availableActions.includes('buy') && (
         <Button
@@ -154,5 +103,4 @@ const styles = StyleSheet.create({
   card: { width: 260, maxWidth: '90%', padding: 14 },
   prices: { columnGap: SPACING.sm },
   listPrice: { textDecorationLine: 'line-through' },
-  answer: { flexGrow: 1 },
 });

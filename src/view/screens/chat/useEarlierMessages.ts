@@ -4,9 +4,9 @@ import { addToHistory } from '../../../shared/api/messageHistoryApi';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 
 interface EarlierMessages {
-  hasEarlier: boolean;
+  hasPreviousPage: boolean;
   hasFailed: boolean;
-  loadEarlier(): Promise<void>;
+  loadPreviousPage(): Promise<void>;
 }
 
 /** Extends a thread's history backwards, one page at a time. */
@@ -16,7 +16,7 @@ export function useEarlierMessages(
   const dispatch = useAppDispatch();
   const [hasFailed, setHasFailed] = useState(false);
 
-  async function loadEarlier(): Promise<void> {
+  async function loadPreviousPage(): Promise<void> {
     if (!firstMessage?.previousId) {
       return;
     }
@@ -38,8 +38,8 @@ export function useEarlierMessages(
   }
 
   return {
-    hasEarlier: Boolean(firstMessage?.previousId),
+    hasPreviousPage: Boolean(firstMessage?.previousId),
     hasFailed,
-    loadEarlier,
+    loadPreviousPage,
   };
 }

@@ -1,12 +1,11 @@
 import Scale from 'lucide-react-native/icons/scale';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
 import {
   Card,
   Column,
   Notice,
   Row,
-  SPACING,
+  Section,
   Text,
 } from '../../../design-system';
 import type { Claim, OrderLine } from '../../../shared/api/generatedApi';
@@ -16,25 +15,9 @@ import { formatPrice } from '../../../shared/utils/price';
 import { joinDetails } from '../../../shared/utils/text';
 import { StatusCard } from '../../elements/orders/StatusCard';
 import { TrackingHistory } from '../../elements/orders/TrackingHistory';
+import { PhotoStrip } from '../../elements/PhotoStrip';
 import { describeClaim } from './describeClaim';
-import { PhotoStrip } from './PhotoStrip';
 import { ReportCard, StatementCard } from './StatementCard';
-
-interface SectionProps {
-  title: string;
-  children: ReactNode;
-}
-
-function Section({ title, children }: SectionProps): ReactElement {
-  return (
-    <Column gap="sm" style={styles.section}>
-      <Text role="heading" variant="heading">
-        {title}
-      </Text>
-      {children}
-    </Column>
-  );
-}
 
 function ListingSnapshot({ line }: { line: OrderLine }): ReactElement {
   const { title, brand, size, condition, description } = line;
@@ -115,5 +98,3 @@ export function ClaimDetails({ claim }: { claim: Claim }): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ section: { marginTop: SPACING.sm } });

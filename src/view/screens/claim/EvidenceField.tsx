@@ -30,9 +30,9 @@ export function EvidenceField({
 }: EvidenceFieldProps): ReactElement {
   const styles = useStyles();
   const { photoStorage } = useServices();
-  const freeCount = MAX_EVIDENCE_COUNT - fileNames.length;
+  const remainingCount = MAX_EVIDENCE_COUNT - fileNames.length;
   const photoSource = usePhotoSource({
-    maxCount: freeCount,
+    maxCount: remainingCount,
     onPhotosSaved: addPhotos,
   });
 
@@ -60,7 +60,7 @@ export function EvidenceField({
             </View>
           </View>
         ))}
-        {freeCount > 0 && (
+        {remainingCount > 0 && (
           <Touchable
             onPress={photoSource.open}
             style={[styles.tile, styles.addTile]}

@@ -4,8 +4,8 @@ import type { Claim, Photo, User } from '../../../shared/api/generatedApi';
 import { formatDayAndTime } from '../../../shared/utils/dates';
 import { CLAIM_REASON_LABELS } from '../../../shared/utils/orderLabels';
 import { joinDetails } from '../../../shared/utils/text';
+import { PhotoStrip } from '../../elements/PhotoStrip';
 import { Username } from '../../elements/Username';
-import { PhotoStrip } from './PhotoStrip';
 
 interface StatementCardProps {
   author: User;

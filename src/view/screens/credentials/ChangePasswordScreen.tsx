@@ -8,8 +8,8 @@ import { useChangePasswordMutation } from '../../../shared/api/generatedApi';
 import { FormPasswordField } from '../../elements/form/FormPasswordField';
 import { SubmitButton } from '../../elements/form/SubmitButton';
 import { ScrollScreen } from '../../elements/Screen';
-import { NewPasswordField } from './fields';
 import { FormIntro } from './FormIntro';
+import { NewPasswordField } from './NewPasswordField';
 
 export function ChangePasswordScreen({
   navigation,

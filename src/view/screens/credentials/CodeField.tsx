@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { FONTS } from '../../../design-system';
-import { FormPasswordField } from '../../elements/form/FormPasswordField';
 import {
   FormTextField,
   type FormTextFieldProps,
@@ -20,21 +19,6 @@ export function CodeField<Values extends FieldValues>(
       inputMode="numeric"
       autoComplete="one-time-code"
       style={styles.code}
-      {...props}
-    />
-  );
-}
-
-export function NewPasswordField<Values extends FieldValues>(
-  props: FormTextFieldProps<Values>,
-): ReactElement {
-  return (
-    <FormPasswordField
-      label="New password"
-      rules={{ required: 'Choose a new password.' }}
-      hint="At least 8 characters."
-      autoComplete="new-password"
-      returnKeyType="go"
       {...props}
     />
   );

@@ -13,8 +13,9 @@ import { signedIn } from '../../../shared/redux/sessionSlice';
 import { SubmitButton } from '../../elements/form/SubmitButton';
 import { ScrollScreen } from '../../elements/Screen';
 import { getDeviceName } from '../auth/getDeviceName';
-import { CodeField, NewPasswordField } from './fields';
+import { CodeField } from './CodeField';
 import { FormIntro } from './FormIntro';
+import { NewPasswordField } from './NewPasswordField';
 import { ResendCodeButton } from './ResendCodeButton';
 
 export function NewPasswordScreen({

@@ -7,6 +7,7 @@ import {
   Text,
 } from '../../../design-system';
 import { toApiError } from '../../../shared/api/apiError';
+import { formatCount } from '../../../shared/utils/text';
 
 const COOLDOWN_SECONDS = 30;
 
@@ -49,7 +50,7 @@ export function ResendCodeButton({
   return isCoolingDown ? (
     <Column justify="center" style={{ minHeight: MIN_TARGET_SIZE }}>
       <Text variant="detail" color="textSecondary" align="center">
-        You can ask for a new code in {remainingSeconds} s
+        You can ask for a new code in {formatCount(remainingSeconds, 'second')}
       </Text>
     </Column>
   ) : (

@@ -12,7 +12,7 @@ import {
 } from '../../../shared/api/generatedApi';
 import { SubmitButton } from '../../elements/form/SubmitButton';
 import { ScrollScreen } from '../../elements/Screen';
-import { CodeField } from './fields';
+import { CodeField } from './CodeField';
 import { FormIntro } from './FormIntro';
 import { ResendCodeButton } from './ResendCodeButton';
 

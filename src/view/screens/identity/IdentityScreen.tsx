@@ -7,7 +7,6 @@ import Lock from 'lucide-react-native/icons/lock';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import type { ReactElement } from 'react';
 import {
-  Button,
   HeroCard,
   IconTile,
   ListGroup,
@@ -22,6 +21,7 @@ import {
   useGetIdentityStateQuery,
 } from '../../../shared/api/generatedApi';
 import { useFrame } from '../../../shared/realtime/RealtimeProvider';
+import { SubmitButton } from '../../elements/form/SubmitButton';
 import { QueryView } from '../../elements/QueryView';
 import { ScrollScreen } from '../../elements/Screen';
 import { useIdentityCheck } from './useIdentityCheck';
@@ -109,7 +109,7 @@ function IdentityDetails({ state }: { state: IdentityState }): ReactElement {
 
 export function IdentityScreen(): ReactElement {
   const query = useGetIdentityStateQuery();
-  const { openCheck, isOpening, error } = useIdentityCheck();
+  const submission = useIdentityCheck();
   const actionLabel =
     query.currentData &&
     CONTENT_BY_STATUS[query.currentData.status].actionLabel;
@@ -124,14 +124,7 @@ export function IdentityScreen(): ReactElement {
       onRefresh={query.refetch}
       footer={
         actionLabel && (
-          <>
-            {error !== undefined && <Notice tone="danger" message={error} />}
-            <Button
-              label={actionLabel}
-              isLoading={isOpening}
-              onPress={openCheck}
-            />
-          </>
+          <SubmitButton label={actionLabel} submission={submission} />
         )
       }
     >

@@ -1,17 +1,13 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { EmptyState, SkeletonCards, SPACING } from '../../../design-system';
+import { EmptyState, SkeletonCards } from '../../../design-system';
 import { PagedList, type PagedQuery } from '../../elements/PagedList';
+import { CardSeparator } from './CardSeparator';
 import { type QueueName, QUEUES } from './queues';
 
 interface QueueListProps<Item> {
   queue: QueueName;
   query: PagedQuery<Item>;
   renderCard(item: Item): ReactElement;
-}
-
-export function CardSeparator(): ReactElement {
-  return <View style={{ height: SPACING.md }} />;
 }
 
 export function QueueList<Item extends { id: string }>({

@@ -16,8 +16,8 @@ import { useSuspensionsInfiniteQuery } from '../../../shared/api/moderationApi';
 import { formatDayAndTime } from '../../../shared/utils/dates';
 import { PagedList } from '../../elements/PagedList';
 import { Screen } from '../../elements/Screen';
+import { CardSeparator } from './CardSeparator';
 import { MemberLink } from './MemberLink';
-import { CardSeparator } from './QueueList';
 import { useReasonSheet } from './useReasonSheet';
 
 export function SuspensionsScreen(): ReactElement {

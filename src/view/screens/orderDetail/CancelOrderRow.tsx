@@ -9,20 +9,20 @@ import { formatPrice } from '../../../shared/utils/price';
 import { ConfirmRequestSheet } from '../../elements/ConfirmRequestSheet';
 
 function describeCancellation(order: Order): string {
-  const relisting =
+  const relistingText =
     order.items.length === 1
       ? 'the item goes back on sale'
       : 'the items go back on sale';
 
   if (order.role === 'buyer') {
-    return `We'll refund the whole ${formatPrice(order.totalMinor)} to your card, and ${relisting}.`;
+    return `We'll refund the whole ${formatPrice(order.totalMinor)} to your card, and ${relistingText}.`;
   }
 
-  const consequence = `We'll refund ${order.otherParty.username} in full, and ${relisting}.`;
+  const refundText = `We'll refund ${order.otherParty.username} in full, and ${relistingText}.`;
 
   return order.trackingNo === null
-    ? consequence
-    : `${consequence} Your postage label will stop working.`;
+    ? refundText
+    : `${refundText} Your postage label will stop working.`;
 }
 
 export function CancelOrderRow({ order }: { order: Order }): ReactElement {

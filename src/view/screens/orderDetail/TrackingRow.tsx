@@ -3,6 +3,8 @@ import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
 import {
   Button,
+  Card,
+  Divider,
   Sheet,
   showToast,
   Text,
@@ -39,10 +41,13 @@ export function TrackingRow({
         action={{ label: 'Track', onPress: sheet.open }}
       />
       <Sheet {...sheet} title="Tracking">
-        <Text variant="title" selectable>
-          {trackingNo}
-        </Text>
-        <TrackingHistory events={events} />
+        <Card>
+          <Text weight="bold" selectable>
+            {trackingNo}
+          </Text>
+          <Divider />
+          <TrackingHistory events={events} />
+        </Card>
         <Button
           label="Copy tracking number"
           icon={Copy}

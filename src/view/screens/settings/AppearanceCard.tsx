@@ -4,10 +4,10 @@ import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactElement } from 'react';
 import {
   Card,
-  Column,
   createStylesHook,
   Icon,
   RADIUS,
+  Section,
   SPACING,
   Text,
   Touchable,
@@ -27,10 +27,7 @@ export function AppearanceCard(): ReactElement {
   const selectedTheme = useAppSelector(state => state.preferences.theme);
 
   return (
-    <Column gap="sm">
-      <Text role="heading" variant="label" color="textSecondary">
-        Appearance
-      </Text>
+    <Section title="Appearance">
       <Card role="radiogroup" aria-label="Appearance" style={styles.card}>
         {THEME_OPTIONS.map(({ theme, label, icon }) => {
           const isSelected = theme === selectedTheme;
@@ -52,7 +49,7 @@ export function AppearanceCard(): ReactElement {
           );
         })}
       </Card>
-    </Column>
+    </Section>
   );
 }
 

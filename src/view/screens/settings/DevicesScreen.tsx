@@ -36,8 +36,8 @@ function DeviceRow({ device }: { device: Device }): ReactElement {
       title={name}
       subtitle={
         device.isCurrent
-          ? `Signed in: ${formatDay(device.signedInAt)}`
-          : `Last used: ${formatDay(device.lastUsedAt)}`
+          ? `Signed in · ${formatDay(device.signedInAt)}`
+          : `Last used · ${formatDay(device.lastUsedAt)}`
       }
       trailing={
         !device.isCurrent && (

@@ -3,7 +3,6 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
-  Column,
   Icon,
   ListGroup,
   SPACING,
@@ -44,15 +43,13 @@ function HelpRow({ question, answer }: HelpEntry): ReactElement {
 export function HelpScreen(): ReactElement {
   return (
     <ScrollScreen title="Help">
-      <Column gap="xl">
-        {HELP_TOPICS.map(({ title, entries }) => (
-          <ListGroup key={title} title={title}>
-            {entries.map(entry => (
-              <HelpRow key={entry.question} {...entry} />
-            ))}
-          </ListGroup>
-        ))}
-      </Column>
+      {HELP_TOPICS.map(({ title, entries }) => (
+        <ListGroup key={title} title={title}>
+          {entries.map(entry => (
+            <HelpRow key={entry.question} {...entry} />
+          ))}
+        </ListGroup>
+      ))}
     </ScrollScreen>
   );
 }

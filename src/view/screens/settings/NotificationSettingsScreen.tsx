@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import {
-  Column,
   ListGroup,
   ListRow,
   showToast,
@@ -124,13 +123,13 @@ export function NotificationSettingsScreen(): ReactElement {
         skeleton={<SkeletonCards heights={[220, 160]} />}
       >
         {preferences => (
-          <Column gap="xl">
+          <>
             <ChannelGroup channel="push" preferences={preferences} />
             <ChannelGroup channel="email" preferences={preferences} />
             <Text variant="caption" color="textTertiary">
               We always tell you about orders, money and your account's safety.
             </Text>
-          </Column>
+          </>
         )}
       </QueryView>
     </ScrollScreen>

@@ -12,7 +12,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
-import { Column, ListGroup, ListRow } from '../../../design-system';
+import { ListGroup, ListRow } from '../../../design-system';
 import { useAccount } from '../../../hooks/useAccount';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useCreateDataExportMutation } from '../../../shared/api/generatedApi';
@@ -30,86 +30,84 @@ export function SettingsScreen({
 
   return (
     <ScrollScreen title="Settings">
-      <Column gap="xl">
-        <AccountCard />
-        <AppearanceCard />
-        <ListGroup title="Buying and selling">
-          <ListRow
-            icon={Bell}
-            title="Notifications"
-            onPress={() => navigate('NotificationSettings')}
-          />
-          <ListRow
-            icon={MapPin}
-            title="Addresses"
-            onPress={() => navigate('Addresses')}
-          />
-          <ListRow
-            icon={CreditCard}
-            title="Cards"
-            onPress={() => navigate('Cards')}
-          />
-          <ListRow
-            icon={BadgeCheck}
-            title={verified ? 'Identity verified' : 'Verify identity'}
-            onPress={() => navigate('Identity')}
-          />
-        </ListGroup>
-        <ListGroup title="Security">
-          <ListRow
-            icon={Mail}
-            title="Change email"
-            onPress={() => navigate('ChangeEmail')}
-          />
-          <ListRow
-            icon={KeyRound}
-            title="Change password"
-            onPress={() => navigate('ChangePassword')}
-          />
-          <ListRow
-            icon={Smartphone}
-            title="Signed-in devices"
-            onPress={() => navigate('Devices')}
-          />
-          <ListRow
-            icon={UserX}
-            title="Blocked members"
-            onPress={() => navigate('BlockedMembers')}
-          />
-        </ListGroup>
-        <ListGroup title="About Rehang">
-          <ListRow
-            icon={LifeBuoy}
-            title="Help"
-            onPress={() => navigate('Help')}
-          />
-          <ListRow
-            icon={ScrollText}
-            title="Terms of use"
-            onPress={() => navigate('Legal', { document: 'terms' })}
-          />
-          <ListRow
-            icon={Lock}
-            title="Privacy notice"
-            onPress={() => navigate('Legal', { document: 'privacy' })}
-          />
-          <ListRow
-            icon={Ban}
-            title="Prohibited items"
-            onPress={() => navigate('Legal', { document: 'prohibitedItems' })}
-          />
-        </ListGroup>
-        <ListGroup title="Your data">
-          <ExportRow createExport={() => createExport().unwrap()} />
-          <ListRow
-            icon={Trash}
-            title="Delete account"
-            isDestructive
-            onPress={() => navigate('DeleteAccount')}
-          />
-        </ListGroup>
-        <SignOutButton />
-      </Column>
+      <AccountCard />
+      <AppearanceCard />
+      <ListGroup title="Buying and selling">
+        <ListRow
+          icon={Bell}
+          title="Notifications"
+          onPress={() => navigate('NotificationSettings')}
+        />
+        <ListRow
+          icon={MapPin}
+          title="Addresses"
+          onPress={() => navigate('Addresses')}
+        />
+        <ListRow
+          icon={CreditCard}
+          title="Cards"
+          onPress={() => navigate('Cards')}
+        />
+        <ListRow
+          icon={BadgeCheck}
+          title={verified ? 'Identity verified' : 'Verify identity'}
+          onPress={() => navigate('Identity')}
+        />
+      </ListGroup>
+      <ListGroup title="Security">
+        <ListRow
+          icon={Mail}
+          title="Change email"
+          onPress={() => navigate('ChangeEmail')}
+        />
+        <ListRow
+          icon={KeyRound}
+          title="Change password"
+          onPress={() => navigate('ChangePassword')}
+        />
+        <ListRow
+          icon={Smartphone}
+          title="Signed-in devices"
+          onPress={() => navigate('Devices')}
+        />
+        <ListRow
+          icon={UserX}
+          title="Blocked members"
+          onPress={() => navigate('BlockedMembers')}
+        />
+      </ListGroup>
+      <ListGroup title="About Rehang">
+        <ListRow
+          icon={LifeBuoy}
+          title="Help"
+          onPress={() => navigate('Help')}
+        />
+        <ListRow
+          icon={ScrollText}
+          title="Terms of use"
+          onPress={() => navigate('Legal', { document: 'terms' })}
+        />
+        <ListRow
+          icon={Lock}
+          title="Privacy notice"
+          onPress={() => navigate('Legal', { document: 'privacy' })}
+        />
+        <ListRow
+          icon={Ban}
+          title="Prohibited items"
+          onPress={() => navigate('Legal', { document: 'prohibitedItems' })}
+        />
+      </ListGroup>
+      <ListGroup title="Your data">
+        <ExportRow createExport={() => createExport().unwrap()} />
+        <ListRow
+          icon={Trash}
+          title="Delete account"
+          isDestructive
+          onPress={() => navigate('DeleteAccount')}
+        />
+      </ListGroup>
+      <SignOutButton />
     </ScrollScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import {
   Column,
   createStylesHook,
@@ -6,36 +6,11 @@ import {
   Row,
   SPACING,
   Text,
-  Touchable,
 } from '../../../../design-system';
-import type { Evidence, Photo } from '../../../../shared/api/generatedApi';
+import type { Evidence } from '../../../../shared/api/generatedApi';
 import { formatPrice } from '../../../../shared/utils/price';
-import { PhotoGallery } from '../../../elements/PhotoGallery';
-import { Thumbnail } from '../../../elements/PhotoView';
+import { PhotoStrip } from '../../../elements/PhotoStrip';
 import { StarRating } from '../../../elements/StarRating';
-
-function EvidencePhotos({ photos }: { photos: Photo[] }): ReactElement {
-  const [openIndex, setOpenIndex] = useState<number>();
-
-  return (
-    <Row isWrapping gap="sm">
-      {photos.map((photo, index) => (
-        <Touchable
-          key={photo.id}
-          aria-label={`Open photo ${index + 1} of ${photos.length}`}
-          onPress={() => setOpenIndex(index)}
-        >
-          <Thumbnail photo={photo} size={photos.length > 2 ? 78 : 120} />
-        </Touchable>
-      ))}
-      <PhotoGallery
-        photos={photos}
-        openIndex={openIndex}
-        onClose={() => setOpenIndex(undefined)}
-      />
-    </Row>
-  );
-}
 
 interface EvidenceViewProps {
   evidence: Evidence;
@@ -63,7 +38,7 @@ export function EvidenceView({
           </Text>
         </Column>
       ))}
-      {photos.length > 0 && <EvidencePhotos photos={photos} />}
+      <PhotoStrip photos={photos} label="Reported photo" />
       {title !== undefined && (
         <Row align="flex-start" justify="space-between" gap="md">
           <Column isFlexible>

@@ -40,7 +40,7 @@ export function getDecisionPrompts(
   const isShow = targetType === 'show';
   const verb = isShow ? 'End' : 'Remove';
   const hasContent = targetType !== 'user' && !isShow;
-  const sanction = {
+  const sanctionOptions = {
     isDestructive: true,
     isShownToMember: true,
     templates: getRuleTemplates(reportCase.reports.map(({ reason }) => reason)),
@@ -58,14 +58,14 @@ export function getDecisionPrompts(
       },
     },
     remove: {
-      ...sanction,
+      ...sanctionOptions,
       title: `${verb} this ${noun}?`,
       message: `It ${isShow ? 'ends' : 'disappears'} for everyone straight away, and this can't be undone. We'll tell ${author.username} why.`,
       confirmLabel: `${verb} ${noun}`,
       successMessage: isShow ? 'Show ended' : `The ${noun} is removed`,
     },
     suspend: {
-      ...sanction,
+      ...sanctionOptions,
       title: 'Suspend this member?',
       message: `${author.username} is signed out everywhere, their listings go off sale and their shows end. Open orders still settle.${hasContent ? ` The ${noun} is removed for good.` : ''}`,
       confirmLabel: 'Suspend member',

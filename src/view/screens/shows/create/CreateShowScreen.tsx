@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { showToast, Text } from '../../../../design-system';
+import { Section, showToast, Text } from '../../../../design-system';
 import { useAccount } from '../../../../hooks/useAccount';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { useSubmit } from '../../../../hooks/useSubmit';
@@ -83,7 +83,14 @@ export function CreateShowScreen({
       }
     >
       {nextShow ? (
-        <ShowCard show={nextShow} titleLineCount={1} />
+        <>
+          <Section title="Your next show">
+            <ShowCard show={nextShow} titleLineCount={1} />
+          </Section>
+          <Text role="heading" variant="heading">
+            Start another
+          </Text>
+        </>
       ) : (
         <Text color="textSecondary">
           Show your items on camera, answer questions and sell as you go.

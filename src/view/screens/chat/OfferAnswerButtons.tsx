@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, Column, Row, showToast } from '../../../design-system';
+import { toApiError } from '../../../shared/api/apiError';
+import {
+  type Offer,
+  useAcceptOfferMutation,
+  useDeclineOfferMutation,
+} from '../../../shared/api/generatedApi';
+
+interface OfferAnswerButtonsProps {
+  offer: Offer;
+  onCounter(): void;
+}
+
+export function OfferAnswerButtons({
+  offer,
+  onCounter,
+}: OfferAnswerButtonsProps): ReactElement {
+  const [acceptOffer, acceptRequest] = useAcceptOfferMutation();
+  const [declineOffer, declineRequest] = useDeclineOfferMutation();
+
+  function sendAnswer(
+    answerOffer: typeof acceptOffer | typeof declineOffer,
+  ): void {
+    answerOffer({ id: offer.id })
+      .unwrap()
+      .catch((error: unknown) => showToast(toApiError(error).message));
+  }
+
+  return (
+    <Column gap="sm">
+      <Button
+        label="Accept"
+        size="small"
+        isLoading={acceptRequest.isLoading}
+        isDisabled={declineRequest.isLoading}
+        onPress={() => sendAnswer(acceptOffer)}
+      />
+      <Row gap="sm" isWrapping>
+        <Button
+          label="Decline"
+          variant="secondary"
+          size="small"
+          isLoading={declineRequest.isLoading}
+          isDisabled={acceptRequest.isLoading}
+          onPress={() => sendAnswer(declineOffer)}
+          style={styles.answer}
+        />
+        <Button
+          label="Counter"
+          variant="secondary"
+          size="small"
+          onPress={onCounter}
+          style={styles.answer}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ answer: { flexGrow: 1 } });
