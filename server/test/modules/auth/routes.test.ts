@@ -145,13 +145,19 @@ describe('sessions', () => {
     expect(await connectSocket(server, 'unknown').closeCode).toBe(4401);
   });
 
-  test('a session expires after 90 idle days', async () => {
-    const user = await createUser(server);
+  test.each([
+    [{ days: 89, hours: 23 }, 200],
+    [{ days: 90 }, 401],
+  ])(
+    'a session that was idle for %j gets status %i',
+    async (idleDuration, status) => {
+      const user = await createUser(server);
 
-    await server.advanceClock({ days: 91 });
+      await server.advanceClock(idleDuration);
 
-    expect((await user.get('/me')).status).toBe(401);
-  });
+      expect((await user.get('/me')).status).toBe(status);
+    },
+  );
 
   test('use extends a session', async () => {
     const user = await createUser(server);

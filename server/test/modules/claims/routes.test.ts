@@ -61,6 +61,30 @@ describe('opening a claim', () => {
     expect([early.body.code, timely.status]).toEqual(['claim_too_early', 201]);
   });
 
+  test('the 7 days count from shipping, not from payment', async () => {
+    const { order, buyer, seller } = await createOrder(server, {
+      status: 'label_created',
+    });
+    await server.advanceClock({ days: 4 });
+    await seller.post(`/orders/${order.id}/ship`);
+    await server.advanceClock({ days: 6 });
+
+    const { body } = await buyer.post(`/orders/${order.id}/claims`, {
+      ...CLAIM,
+      reason: 'not_arrived',
+    });
+
+    expect(body.code).toBe('claim_too_early');
+  });
+
+  test('no claim opens just before day 21', async () => {
+    const { order, buyer } = await createOrder(server, { status: 'shipped' });
+
+    await server.advanceClock({ days: 20, hours: 23 });
+
+    expect((await getOrder(buyer, order)).status).toBe('shipped');
+  });
+
   test('a claim opens by itself 21 days after shipping', async () => {
     const { order, buyer } = await createOrder(server, { status: 'shipped' });
 
@@ -118,6 +142,24 @@ describe('the claim page', () => {
       text: 'It worked when I sent it.',
       evidencePhotos: [{}],
     });
+  });
+
+  test("the buyer cannot write the seller's response", async () => {
+    const { order, buyer } = await createDisputedOrder();
+
+    const { body } = await buyer.post(`/orders/${order.id}/claim/response`, {
+      text: 'My fault.',
+    });
+
+    expect(body.code).toBe('wrong_order_role');
+  });
+
+  test("the seller cannot withdraw the buyer's claim", async () => {
+    const { order, seller } = await createDisputedOrder();
+
+    const { body } = await seller.post(`/orders/${order.id}/claim/withdraw`);
+
+    expect(body.code).toBe('wrong_order_role');
   });
 
   test('withdrawing the claim completes the order', async () => {
@@ -195,14 +237,17 @@ describe('moderation', () => {
     expect(status).toBe(400);
   });
 
-  test('a moderator cannot decide their own case', async () => {
-    const moderator = await createModerator(server);
-    const { order } = await createDisputedOrder({ buyer: moderator });
+  test.each(['buyer', 'seller'])(
+    'a moderator who is the %s cannot decide',
+    async role => {
+      const moderator = await createModerator(server);
+      const { order } = await createDisputedOrder({ [role]: moderator });
 
-    const { body } = await postDecision(moderator, order, 'refund');
+      const { body } = await postDecision(moderator, order, 'refund');
 
-    expect(body.code).toBe('own_case');
-  });
+      expect(body.code).toBe('own_case');
+    },
+  );
 
   test('a member cannot decide', async () => {
     const { order, buyer } = await createDisputedOrder();

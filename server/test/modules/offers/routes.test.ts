@@ -29,6 +29,7 @@ test('an offer is a card in the chat', async () => {
 
 test.each([
   [1001, 600, 'The lowest offer for this item is £6.01.'],
+  [1002, 601, 'The lowest offer for this item is £6.02.'],
   [150, 99, 'The lowest offer for this item is £1.00.'],
   [1200, 1200, 'Offer less than the price of £12.00.'],
   [100, 100, 'This item is already at the lowest price.'],

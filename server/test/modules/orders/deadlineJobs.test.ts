@@ -1,5 +1,6 @@
 import { milliseconds } from 'date-fns';
 import { describe, expect, test } from 'vitest';
+import { unwrapResponse } from '../../../dev/apiClient.ts';
 import { getItemStatus, listCharges } from '../../support/checkouts.ts';
 import {
   addTrackingEvent,
@@ -7,6 +8,7 @@ import {
   createOrder,
   getOrder,
   listNotificationTypes,
+  postLabel,
 } from '../../support/orders.ts';
 import { startSecondServer, useTestServer } from '../../support/testServer.ts';
 import { getWallet } from '../../support/wallets.ts';
@@ -59,6 +61,16 @@ describe('the shipping deadline', () => {
       expect(await getItemStatus(fixture.seller, fixture.item)).toBe('active');
     },
   );
+
+  test('a late label does not extend the deadline', async () => {
+    const fixture = await createOrder(server);
+    await server.advanceClock({ days: 4 });
+    await unwrapResponse(postLabel(fixture.seller, fixture.order));
+
+    await server.advanceClock({ days: 1 });
+
+    expect(await getStatus(fixture)).toBe('cancelled');
+  });
 
   test('a scan whose webhook was lost prevents the cancellation', async () => {
     const fixture = await createOrder(server, { status: 'label_created' });

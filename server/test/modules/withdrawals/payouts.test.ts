@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
+import { handlePayoutWebhook } from '../../../src/modules/withdrawals/payouts.ts';
 import { listModeratorFlags } from '../../support/orders.ts';
 import { useTestServer } from '../../support/testServer.ts';
 import {
@@ -84,6 +85,21 @@ test('duplicated and reordered webhooks restore a returned payout once', async (
   await deliverWebhooks({ isDuplicated: true, isReversed: true });
 
   expect((await getWallet(seller)).availableMinor).toBe(1200);
+});
+
+test('a stale read of a returned payout does not mark it paid', async () => {
+  const { id, seller } = await createWithdrawal();
+  await postPayoutEvent(id, 'returned');
+  vi.spyOn(server.context.providers.payouts, 'getPayout').mockResolvedValueOnce(
+    { status: 'paid', amountMinor: 1200 },
+  );
+
+  await handlePayoutWebhook(server.context, {
+    subject: 'payout',
+    reference: id,
+  });
+
+  expect(await getLatestStatus(seller)).toBe('withdrawal_failed');
 });
 
 test('polling restores a returned payout when no webhook comes', async () => {

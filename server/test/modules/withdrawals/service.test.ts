@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { withTransaction } from '../../../src/database/transaction.ts';
 import { withdrawRemainingBalance } from '../../../src/modules/withdrawals/service.ts';
+import { overlapRequests } from '../../support/locks.ts';
 import { createOrder } from '../../support/orders.ts';
 import { useTestServer } from '../../support/testServer.ts';
 import {
@@ -34,9 +35,9 @@ describe('POST /withdrawals', () => {
   test('accepts one of two concurrent £12 withdrawals from £12', async () => {
     const seller = await createFundedSeller(server);
 
-    const responses = await Promise.all([
-      postWithdrawal(seller),
-      postWithdrawal(seller),
+    const responses = await overlapRequests(server, 'wallets', [
+      () => postWithdrawal(seller),
+      () => postWithdrawal(seller),
     ]);
 
     expect(responses.map(({ status }) => status).sort()).toEqual([201, 409]);
@@ -47,9 +48,9 @@ describe('POST /withdrawals', () => {
     const seller = await createFundedSeller(server);
     const fields = { idempotencyKey: 'key' };
 
-    const [first, second] = await Promise.all([
-      postWithdrawal(seller, fields),
-      postWithdrawal(seller, fields),
+    const [first, second] = await overlapRequests(server, 'wallets', [
+      () => postWithdrawal(seller, fields),
+      () => postWithdrawal(seller, fields),
     ]);
 
     expect(second).toMatchObject({ status: 201, body: { id: first.body.id } });
