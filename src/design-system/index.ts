@@ -35,4 +35,5 @@ export * from './components/useSheet';
 export * from './showToast';
 export * from './theme';
 export * from './tokens';
+export * from './useIsLargeText';
 export * from './useIsNarrowScreen';

@@ -111,6 +111,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.thumbnail,
   },
   disabled: { opacity: 0.45 },
-  flexible: { flex: 1 },
+  flexible: { flex: 1, alignSelf: 'stretch' },
   compact: { paddingHorizontal: SPACING.xs },
 });

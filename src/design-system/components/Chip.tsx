@@ -66,6 +66,7 @@ const useStyles = createStylesHook(colors => ({
   target: {
     minHeight: MIN_TARGET_SIZE,
     maxWidth: '100%',
+    paddingVertical: SPACING.xs,
     justifyContent: 'center',
   },
   pill: {

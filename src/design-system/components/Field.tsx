@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { SPACING } from '../tokens';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
@@ -25,7 +26,7 @@ export function Field({
   return (
     <Column style={styles.field}>
       {label !== undefined && (
-        <Row justify="space-between" gap="sm">
+        <Row justify="space-between" isWrapping style={styles.labels}>
           <Text variant="label" color="textSecondary">
             {label}
           </Text>
@@ -48,4 +49,7 @@ export function Field({
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: 6 } });
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  labels: { columnGap: SPACING.sm },
+});

@@ -64,7 +64,7 @@ function SheetContent({
           ]}
         >
           <Row justify="space-between" gap="sm">
-            <Text role="heading" variant="heading">
+            <Text role="heading" variant="heading" numberOfLines={3}>
               {title}
             </Text>
             <IconButton

@@ -13,6 +13,13 @@ export interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
 }
 
+/** As in the platforms' own type scales, the largest styles grow the least. */
+const MAX_FONT_SCALES: Partial<Record<keyof typeof TYPOGRAPHY, number>> = {
+  display: 1.3,
+  title: 1.5,
+  heading: 1.8,
+};
+
 export function Text({
   variant = 'body',
   weight,
@@ -25,7 +32,7 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       {...props}
       style={[
         TYPOGRAPHY[variant],

@@ -49,7 +49,12 @@ export function FavouriteButton({ item }: { item: Item }): ReactElement {
           isFilled={isFavourite}
         />
         {count > 0 && (
-          <Text variant="footnote" weight="bold" color="onPhotoControl">
+          <Text
+            variant="footnote"
+            weight="bold"
+            color="onPhotoControl"
+            maxFontSizeMultiplier={1.4}
+          >
             {count}
           </Text>
         )}

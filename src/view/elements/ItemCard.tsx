@@ -9,6 +9,7 @@ import {
   Text,
   Touchable,
   type TouchableProps,
+  useIsLargeText,
 } from '../../design-system';
 import { useAccount } from '../../hooks/useAccount';
 import type { Item } from '../../shared/api/generatedApi';
@@ -34,15 +35,20 @@ export function ItemCardFrame({
   ...touchableProps
 }: ItemCardFrameProps): ReactElement {
   const styles = useStyles();
+  const lineCount = useIsLargeText() ? 2 : 1;
 
   return (
     <Touchable {...touchableProps} style={[styles.card, style]}>
       <PhotoView photo={item.photos[0]} size="card" style={styles.photo} />
       <View style={styles.texts}>
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={lineCount}>
           {item.title}
         </Text>
-        <Text variant="footnote" color="textSecondary" numberOfLines={1}>
+        <Text
+          variant="footnote"
+          color="textSecondary"
+          numberOfLines={lineCount}
+        >
           {formatItemDetails(item)}
         </Text>
         <PriceLine item={item} />
@@ -71,11 +77,9 @@ export const ItemCard = memo(function ItemCard({
     <View style={styles.container}>
       <ItemCardFrame item={item} role="link" onPress={openItem}>
         {(isOwnItem || item.displayStatus !== 'active') && (
-          <Tag
-            label={ITEM_STATUS_LABELS[item.displayStatus]}
-            tone="photo"
-            style={styles.status}
-          />
+          <View style={styles.photoOverlay}>
+            <Tag label={ITEM_STATUS_LABELS[item.displayStatus]} tone="photo" />
+          </View>
         )}
       </ItemCardFrame>
       <View style={styles.favourite}>
@@ -100,6 +104,13 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.skeleton,
   },
   texts: { gap: 2, padding: SPACING.md - 2, paddingTop: SPACING.sm },
-  status: { position: 'absolute', top: SPACING.md, left: SPACING.sm },
+  photoOverlay: {
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+    aspectRatio: CARD_PHOTO_ASPECT_RATIO,
+    justifyContent: 'flex-end',
+    padding: SPACING.sm,
+  },
   favourite: { position: 'absolute', top: 2, right: SPACING.sm },
 }));

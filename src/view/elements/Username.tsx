@@ -1,7 +1,13 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon, Row, Text, type TextProps } from '../../design-system';
+import {
+  Icon,
+  Row,
+  Text,
+  type TextProps,
+  useIsLargeText,
+} from '../../design-system';
 import type { User } from '../../shared/api/generatedApi';
 
 interface UsernameProps extends Pick<TextProps, 'variant' | 'color' | 'role'> {
@@ -9,9 +15,11 @@ interface UsernameProps extends Pick<TextProps, 'variant' | 'color' | 'role'> {
 }
 
 export function Username({ user, ...textProps }: UsernameProps): ReactElement {
+  const lineCount = useIsLargeText() ? 2 : 1;
+
   return (
     <Row gap="xs" style={{ flexShrink: 1 }}>
-      <Text weight="bold" numberOfLines={1} {...textProps}>
+      <Text weight="bold" numberOfLines={lineCount} {...textProps}>
         {user.username}
       </Text>
       {user.verified && (

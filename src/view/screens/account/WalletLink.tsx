@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   Column,
   HeroCard,
   Icon,
   Row,
+  SPACING,
   Text,
   Touchable,
 } from '../../../design-system';
@@ -23,22 +25,31 @@ export function WalletLink(): ReactElement {
     >
       <HeroCard>
         <Row gap="md">
-          <Column isFlexible>
-            <Text variant="detail" color="onHeroSecondary">
-              Wallet
-            </Text>
-            <Text variant="title" color="onHero">
-              {wallet ? formatPrice(wallet.availableMinor) : '£–.––'}
-            </Text>
-          </Column>
-          {wallet && wallet.pendingMinor > 0 && (
-            <Text variant="detail" color="onHeroSecondary">
-              {formatPrice(wallet.pendingMinor)} pending
-            </Text>
-          )}
+          <Row
+            isFlexible
+            isWrapping
+            justify="space-between"
+            style={styles.balances}
+          >
+            <Column>
+              <Text variant="detail" color="onHeroSecondary">
+                Wallet
+              </Text>
+              <Text variant="title" color="onHero">
+                {wallet ? formatPrice(wallet.availableMinor) : '£–.––'}
+              </Text>
+            </Column>
+            {wallet && wallet.pendingMinor > 0 && (
+              <Text variant="detail" color="onHeroSecondary">
+                {formatPrice(wallet.pendingMinor)} pending
+              </Text>
+            )}
+          </Row>
           <Icon icon={ChevronRight} color="onHero" />
         </Row>
       </HeroCard>
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ balances: { columnGap: SPACING.md } });

@@ -46,7 +46,7 @@ export function BundleOffer({
             </Text>
           </Column>
           {discounts.length > 0 && (
-            <Row gap="sm" align="stretch">
+            <Row gap="sm" isWrapping>
               {discounts.map(({ minItemCount, percent }) => {
                 const isEarned =
                   minItemCount <= itemCount && percent === earnedPercent;
@@ -83,9 +83,9 @@ export function BundleOffer({
 const useStyles = createStylesHook(colors => ({
   container: { paddingBottom: SPACING.md },
   tier: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
-    paddingVertical: SPACING.sm,
+    padding: SPACING.sm,
     borderRadius: RADIUS.thumbnail,
     backgroundColor: colors.heroFill,
   },

@@ -2,7 +2,13 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { IconButton, ListRow, Row, Text } from '../../../design-system';
+import {
+  IconButton,
+  ListRow,
+  Row,
+  SPACING,
+  Text,
+} from '../../../design-system';
 
 const STEP_PERCENT = 5;
 const MAX_PERCENT = 50;
@@ -53,4 +59,6 @@ export function DiscountStepper({
   );
 }
 
-const styles = StyleSheet.create({ value: { minWidth: 56 } });
+const styles = StyleSheet.create({
+  value: { minWidth: 56, paddingHorizontal: SPACING.xs },
+});

@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
   section: { marginTop: SPACING.sm },
   carousel: { marginHorizontal: -SCREEN_MARGIN },
   cards: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN },
-  card: { width: 158 },
+  card: { width: 168 },
 });

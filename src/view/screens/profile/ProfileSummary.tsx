@@ -21,6 +21,9 @@ import { Username } from '../../elements/Username';
 
 export const AVATAR_SIZE = 76;
 
+/** A longer username does not fit beside the avatar in the title style. */
+const MAX_TITLE_LENGTH = 12;
+
 interface ProfileSummaryProps {
   user: User;
   isBlocked: boolean;
@@ -51,15 +54,15 @@ function ProfileAction({
       message="You've blocked this member. You can unblock them from the menu."
     />
   ) : (
-    <Row gap="sm" align="stretch">
-      <Column isFlexible>
+    <Row gap="sm" isWrapping>
+      <Column style={styles.action}>
         <FollowButton user={user} />
       </Column>
       {canBundle && (
         <Button
           label="Shop a bundle"
           variant="secondary"
-          style={styles.bundleButton}
+          style={styles.action}
           onPress={() => navigation.navigate('Bundle', { sellerId: user.id })}
         />
       )}
@@ -81,11 +84,17 @@ export function ProfileSummary({
           size={AVATAR_SIZE}
         />
         <Column isFlexible>
-          <Username user={user} role="heading" variant="title" />
-          <Row isWrapping gap="xs">
+          <Username
+            user={user}
+            role="heading"
+            variant={
+              user.username.length > MAX_TITLE_LENGTH ? 'heading' : 'title'
+            }
+          />
+          <Row isWrapping style={styles.statistics}>
             <RatingSummary user={user} />
             <Text variant="detail" color="textSecondary">
-              · {formatCount(user.followerCount, 'follower')}
+              {formatCount(user.followerCount, 'follower')}
             </Text>
           </Row>
         </Column>
@@ -98,5 +107,6 @@ export function ProfileSummary({
 }
 
 const styles = StyleSheet.create({
-  bundleButton: { flexBasis: '50%', paddingHorizontal: SPACING.sm },
+  action: { flexGrow: 1, minWidth: '45%' },
+  statistics: { columnGap: SPACING.md },
 });

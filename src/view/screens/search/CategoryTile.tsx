@@ -56,7 +56,7 @@ export function CategoryTile({
           />
         )}
       </View>
-      <Text variant="label" style={styles.label}>
+      <Text variant="label" maxFontSizeMultiplier={1.4} style={styles.label}>
         {CATEGORY_LABELS[category]}
       </Text>
     </Touchable>

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import {
   Button,
@@ -7,6 +8,7 @@ import {
   Notice,
   Row,
   SkeletonCards,
+  SPACING,
   Text,
 } from '../../../design-system';
 import { useIsOnline } from '../../../hooks/useIsOnline';
@@ -75,7 +77,7 @@ export function ListingFormScreen({
           Some details are missing or need a change.
         </Text>
       )}
-      <Row gap="xl">
+      <Row isWrapping style={styles.actions}>
         <Column>
           <Text variant="footnote" color="textSecondary">
             No fees. You get
@@ -88,6 +90,7 @@ export function ListingFormScreen({
           isDisabled={!isOnline}
           isLoading={submission.isSubmitting}
           onPress={submission.submit}
+          style={styles.submitButton}
         />
       </Row>
     </>
@@ -108,3 +111,8 @@ export function ListingFormScreen({
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { columnGap: SPACING.xl, rowGap: SPACING.xs },
+  submitButton: { minWidth: 140 },
+});

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import {
+  Column,
   createStylesHook,
   Field,
   RADIUS,
@@ -8,6 +9,7 @@ import {
   SPACING,
   Text,
   Touchable,
+  useIsLargeText,
 } from '../../../design-system';
 import type {
   ListingOptions,
@@ -32,6 +34,8 @@ export function ParcelSizeField({
   parcelSizes,
 }: ParcelSizeFieldProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const Stack = isLargeText ? Column : Row;
   const { field, fieldState } = useController({
     control: form.control,
     name: 'parcelSize',
@@ -44,14 +48,23 @@ export function ParcelSizeField({
       note="The buyer pays the postage"
       error={fieldState.error?.message}
     >
-      <Row role="radiogroup" aria-label="Parcel size" align="stretch" gap="sm">
+      <Stack
+        role="radiogroup"
+        aria-label="Parcel size"
+        align="stretch"
+        gap="sm"
+      >
         {parcelSizes.map(({ value, shippingMinor }) => (
           <Touchable
             key={value}
             role="radio"
             aria-checked={value === field.value}
             onPress={() => chooseAttribute(form, 'parcelSize', value)}
-            style={[styles.option, value === field.value && styles.selected]}
+            style={[
+              styles.option,
+              !isLargeText && styles.flexible,
+              value === field.value && styles.selected,
+            ]}
           >
             <Text variant="label" weight="bold">
               {PARCEL_TEXTS[value].label}
@@ -68,14 +81,14 @@ export function ParcelSizeField({
             </Text>
           </Touchable>
         ))}
-      </Row>
+      </Stack>
     </Field>
   );
 }
 
 const useStyles = createStylesHook(colors => ({
+  flexible: { flex: 1 },
   option: {
-    flex: 1,
     gap: 2,
     padding: SPACING.md - 2,
     borderRadius: RADIUS.control,

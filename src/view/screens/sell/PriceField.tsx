@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { Text } from '../../../design-system';
+import { Text, useIsLargeText } from '../../../design-system';
 import {
   type ListingOptions,
   useGetPriceGuidanceQuery,
@@ -40,6 +40,11 @@ export function PriceField({
     itemType ? { itemType, brand: brand ?? undefined } : skipToken,
   ).currentData?.range;
 
+  const guidance = range
+    ? `Similar items sold for ${formatRange(range)}`
+    : undefined;
+  const isLargeText = useIsLargeText();
+
   return (
     <FormTextField
       control={control}
@@ -49,15 +54,17 @@ export function PriceField({
       placeholder="0.00"
       inputMode="decimal"
       leading={<Text weight="bold">£</Text>}
+      hint={isLargeText ? guidance : undefined}
       trailing={
-        range && (
+        guidance !== undefined &&
+        !isLargeText && (
           <Text
             variant="caption"
             color="textSecondary"
             align="right"
             style={styles.guidance}
           >
-            Similar items sold for {formatRange(range)}
+            {guidance}
           </Text>
         )
       }
