@@ -3,7 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { createAccount } from '../../../support/fixtures';
 import {
   advanceTime,
+  getRequestBodies,
   mockApi,
+  pressButton,
   renderApp,
   user,
 } from '../../../support/renderApp';
@@ -33,4 +35,15 @@ test.each([
   expect(
     screen.queryAllByRole('button', { name: 'Moderator console' }),
   ).toHaveLength(expected);
+});
+
+test('holiday mode pauses the listings after a confirmation', async () => {
+  await openProfileTab();
+  await user.press(screen.getByRole('switch', { name: 'Holiday mode' }));
+
+  await pressButton('Pause my listings');
+
+  expect(getRequestBodies('patch', '/me/inventory')).toEqual([
+    { listingsPaused: true },
+  ]);
 });

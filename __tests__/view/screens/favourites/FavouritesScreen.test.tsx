@@ -2,7 +2,12 @@ import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { pressControl } from '../../../support/discoveryFixtures';
 import { createItem, createPage } from '../../../support/fixtures';
-import { mockApi, renderScreen } from '../../../support/renderApp';
+import {
+  mockApi,
+  navigationRef,
+  pressButton,
+  renderScreen,
+} from '../../../support/renderApp';
 
 test('a sold favourite is marked', async () => {
   const items = [createItem({ displayStatus: 'sold' })];
@@ -23,4 +28,13 @@ test('removing the last favourite shows the empty state', async () => {
   await pressControl('checkbox', 'Favourite Leaf print sundress');
 
   expect(screen.getByText('No favourites yet')).toBeOnTheScreen();
+});
+
+test('Browse items opens Home', async () => {
+  mockApi.onGet('/favourites').reply(200, createPage());
+  await renderScreen('Favourites');
+
+  await pressButton('Browse items');
+
+  expect(navigationRef.getCurrentRoute().name).toBe('Home');
 });

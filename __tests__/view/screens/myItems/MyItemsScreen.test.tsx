@@ -135,3 +135,24 @@ test('paused listings can be resumed', async () => {
     { listingsPaused: false },
   ]);
 });
+
+test('an item is relisted after a confirmation', async () => {
+  await renderItems();
+  await pressButton('Options for Wool coat');
+  await pressButton(/^Relist/);
+
+  await pressButton('Relist item');
+
+  expect(mockApi.history.post).toMatchObject([{ url: '/items/11/relist' }]);
+});
+
+test('the Drafts tab lists an unpublished listing', async () => {
+  await renderItems();
+  await pressButton('Options for Wool coat');
+  await pressButton(/Duplicate/);
+  await pressButton('Close');
+
+  await user.press(screen.getByRole('checkbox', { name: 'Drafts 1' }));
+
+  expect(screen.getByText('Saved on this phone')).toBeOnTheScreen();
+});

@@ -1,14 +1,11 @@
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactElement } from 'react';
-import { EmptyState } from '../../../design-system';
-import type { ScreenProps } from '../../../navigation/routes';
 import { useFavouriteItemsInfiniteQuery } from '../../../shared/api/discoveryApi';
+import { BrowseEmptyState } from '../../elements/BrowseEmptyState';
 import { ItemGrid } from '../../elements/ItemGrid';
 import { Screen } from '../../elements/Screen';
 
-export function FavouritesScreen({
-  navigation,
-}: ScreenProps<'Favourites'>): ReactElement {
+export function FavouritesScreen(): ReactElement {
   const query = useFavouriteItemsInfiniteQuery(undefined);
 
   return (
@@ -16,14 +13,10 @@ export function FavouritesScreen({
       <ItemGrid
         query={query}
         emptyState={
-          <EmptyState
+          <BrowseEmptyState
             icon={Heart}
             title="No favourites yet"
             message="Tap the heart on anything you love to keep it here."
-            action={{
-              label: 'Browse items',
-              onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
-            }}
           />
         }
       />

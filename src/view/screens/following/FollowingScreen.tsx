@@ -1,8 +1,9 @@
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
-import { Divider, EmptyState } from '../../../design-system';
+import { Divider } from '../../../design-system';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useFollowedUsersInfiniteQuery } from '../../../shared/api/discoveryApi';
+import { BrowseEmptyState } from '../../elements/BrowseEmptyState';
 import { PagedList } from '../../elements/PagedList';
 import { Screen } from '../../elements/Screen';
 import { FollowedUserRow } from './FollowedUserRow';
@@ -24,14 +25,10 @@ export function FollowingScreen({
         )}
         ItemSeparatorComponent={Divider}
         emptyState={
-          <EmptyState
+          <BrowseEmptyState
             icon={Users}
             title="You're not following anyone"
             message="Follow a seller to see their new items and hear when they go live."
-            action={{
-              label: 'Browse items',
-              onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
-            }}
           />
         }
       />

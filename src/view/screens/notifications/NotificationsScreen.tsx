@@ -1,18 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import { type ReactElement, useEffect } from 'react';
-import { Divider, EmptyState } from '../../../design-system';
-import type { ScreenProps } from '../../../navigation/routes';
+import { Divider } from '../../../design-system';
 import { useMarkNotificationsReadMutation } from '../../../shared/api/generatedApi';
 import { useNotificationsInfiniteQuery } from '../../../shared/api/notificationsApi';
+import { BrowseEmptyState } from '../../elements/BrowseEmptyState';
 import { PagedList } from '../../elements/PagedList';
 import { Screen } from '../../elements/Screen';
 import { NotificationRow } from './NotificationRow';
 import { useUnreadIds } from './useUnreadIds';
 
-export function NotificationsScreen({
-  navigation,
-}: ScreenProps<'Notifications'>): ReactElement {
+export function NotificationsScreen(): ReactElement {
   const query = useNotificationsInfiniteQuery(undefined);
   const [markRead] = useMarkNotificationsReadMutation();
   const isFocused = useIsFocused();
@@ -41,14 +39,10 @@ export function NotificationsScreen({
         )}
         ItemSeparatorComponent={Divider}
         emptyState={
-          <EmptyState
+          <BrowseEmptyState
             icon={Bell}
             title="You're all caught up"
             message="Sales, deliveries and search alerts will appear here."
-            action={{
-              label: 'Browse items',
-              onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
-            }}
           />
         }
       />

@@ -2,12 +2,13 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
-import { EmptyState, Row, SPACING, Tag } from '../../../design-system';
+import { Row, SPACING, Tag } from '../../../design-system';
 import { useListingOptions } from '../../../hooks/useListingOptions';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useSearchResultsInfiniteQuery } from '../../../shared/api/discoveryApi';
 import { useMarkSavedSearchSeenMutation } from '../../../shared/api/generatedApi';
 import { listAppliedFilters } from '../../../shared/utils/searchFilters';
+import { BrowseEmptyState } from '../../elements/BrowseEmptyState';
 import { ErrorState } from '../../elements/ErrorState';
 import { ItemGrid } from '../../elements/ItemGrid';
 import { Screen } from '../../elements/Screen';
@@ -15,7 +16,6 @@ import { Screen } from '../../elements/Screen';
 /** A saved search's results, newest first. Opening it resets its "new" count. */
 export function SavedSearchScreen({
   route,
-  navigation,
 }: ScreenProps<'SavedSearch'>): ReactElement {
   const id = route.params.savedSearchId;
   const [markSeen, { data: search, error }] = useMarkSavedSearchSeenMutation();
@@ -47,14 +47,10 @@ export function SavedSearchScreen({
             </Row>
           }
           emptyState={
-            <EmptyState
+            <BrowseEmptyState
               icon={BellRing}
               title="No matches yet"
               message="We'll tell you as soon as one is listed."
-              action={{
-                label: 'Browse items',
-                onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
-              }}
             />
           }
         />
