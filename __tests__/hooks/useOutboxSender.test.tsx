@@ -108,13 +108,19 @@ test('an unsent message is sent after a restart, with the chat closed', async ()
   );
 });
 
-test('a refused message shows the reason and can be retried', async () => {
+test('a refused message shows the reason', async () => {
   const app = await renderChat();
   await sendText('Hello');
   await refuseFirstSend(app);
   expect(screen.getByRole('alert')).toHaveTextContent(
     'Not sent. Try again shortly.',
   );
+});
+
+test('a refused message can be sent again', async () => {
+  const app = await renderChat();
+  await sendText('Hello');
+  await refuseFirstSend(app);
 
   await pressButton('Retry');
 

@@ -9,6 +9,7 @@ import { publishPushMessage } from '../shared/realtime/pushSource';
 import { useFrame } from '../shared/realtime/RealtimeProvider';
 import { useAppDispatch } from '../shared/redux/hooks';
 import { useAccount } from './useAccount';
+import { useOutboxPhotoCleanup } from './useOutboxPhotoCleanup';
 import { useOutboxSender } from './useOutboxSender';
 
 const { invalidateTags } = api.util;
@@ -19,6 +20,7 @@ export function useChatSync(): void {
   const account = useAccount();
 
   useOutboxSender();
+  useOutboxPhotoCleanup();
 
   useFrame('ready', () =>
     dispatch(invalidateTags(['Threads', 'Messages', 'Offers'])),

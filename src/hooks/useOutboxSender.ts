@@ -1,6 +1,4 @@
 import { useEffect } from 'react';
-import { useStore } from 'react-redux';
-import { useServices } from '../services/ServicesContext';
 import { toApiError } from '../shared/api/apiError';
 import { uploadPhoto } from '../shared/api/uploadPhoto';
 import { useFrame, useRealtime } from '../shared/realtime/RealtimeProvider';
@@ -12,7 +10,7 @@ import {
   type OutboxEntry,
   selectNextEntry,
 } from '../shared/redux/outboxSlice';
-import type { AppThunk, RootState } from '../shared/redux/store';
+import type { AppThunk } from '../shared/redux/store';
 import { useIsOnline } from './useIsOnline';
 
 /** The server stores a `clientMessageId` once, so a resend is always safe. */
@@ -42,39 +40,12 @@ function uploadEntryPhoto(
   };
 }
 
-/** Deletes an entry's photo once it leaves the outbox: sent, deleted or signed out. */
-function useOutboxPhotoCleanup(): void {
-  const store = useStore<RootState>();
-  const { photoStorage } = useServices();
-
-  useEffect(() => {
-    const getFileNames = (): string[] =>
-      store
-        .getState()
-        .outbox.entries.flatMap(entry => entry.photoFileName ?? []);
-    let previousFileNames = getFileNames();
-
-    // An effect on the entries would miss the sign-out, which unmounts this hook.
-    return store.subscribe(() => {
-      const fileNames = getFileNames();
-      previousFileNames
-        .filter(fileName => !fileNames.includes(fileName))
-        .forEach(fileName =>
-          photoStorage.deletePhoto(fileName).catch(console.error),
-        );
-      previousFileNames = fileNames;
-    });
-  }, [store, photoStorage]);
-}
-
 /** Sends the outbox one entry at a time, each after the previous one's acknowledgement. */
 export function useOutboxSender(): void {
   const dispatch = useAppDispatch();
   const client = useRealtime();
   const isOnline = useIsOnline();
   const nextEntry = useAppSelector(selectNextEntry);
-
-  useOutboxPhotoCleanup();
 
   useEffect(() => {
     if (!nextEntry || !isOnline) {

@@ -1,18 +1,17 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
-import { type ReactElement, useContext, useEffect, useState } from 'react';
+import { type ReactElement, useContext, useEffect } from 'react';
 import { useChatSync } from '../hooks/useChatSync';
 import { useDiscoverySync } from '../hooks/useDiscoverySync';
 import { useListingOptions } from '../hooks/useListingOptions';
 import { useNotificationSync } from '../hooks/useNotificationSync';
 import { useOrderSync } from '../hooks/useOrderSync';
-import type { PushMessage } from '../services/PushService';
 import { useServices } from '../services/ServicesContext';
 import { pushSource } from '../shared/realtime/pushSource';
 import { PushBanner } from '../view/elements/PushBanner';
-import { isLinkShowing } from './links';
 import { OpenPathContext } from './OpenPathContext';
 import type { StackParamList } from './routes';
 import type { PendingLink } from './usePendingLink';
+import { usePushBanner } from './usePushBanner';
 
 interface SignedInOverlayProps {
   navigation: NavigationContainerRef<StackParamList>;
@@ -26,7 +25,7 @@ export function SignedInOverlay({
 }: SignedInOverlayProps): ReactElement | null {
   const { push } = useServices();
   const openPath = useContext(OpenPathContext);
-  const [message, setMessage] = useState<PushMessage>();
+  const { message, hideBanner } = usePushBanner(navigation);
 
   useListingOptions();
   useNotificationSync();
@@ -35,27 +34,7 @@ export function SignedInOverlay({
   useDiscoverySync();
 
   useEffect(() => push.register(pushSource), [push]);
-  useEffect(
-    () =>
-      push.onMessage(newMessage => {
-        if (!isLinkShowing(navigation, newMessage.path)) {
-          setMessage(newMessage);
-        }
-      }),
-    [push, navigation],
-  );
   useEffect(() => push.onOpen(({ path }) => openPath(path)), [push, openPath]);
-
-  // A payment's notification arrives just before its order opens, and would cover the header.
-  useEffect(
-    () =>
-      navigation.addListener('state', () => {
-        if (message && isLinkShowing(navigation, message.path)) {
-          setMessage(undefined);
-        }
-      }),
-    [navigation, message],
-  );
 
   useEffect(() => {
     if (pendingLink.url) {
@@ -73,7 +52,7 @@ export function SignedInOverlay({
       key={message.id}
       message={message}
       onPress={() => openPath(message.path)}
-      onHide={() => setMessage(undefined)}
+      onHide={hideBanner}
     />
   );
 }

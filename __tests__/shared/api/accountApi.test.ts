@@ -1,22 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { beforeEach, expect, jest, test } from '@jest/globals';
-import axios from 'axios';
-import AxiosMockAdapter from 'axios-mock-adapter';
+import { expect, test } from '@jest/globals';
 import { deleteAccount } from '../../../src/shared/api/accountApi';
 import { draftSaved } from '../../../src/shared/redux/draftsSlice';
-import { signedIn, signedOut } from '../../../src/shared/redux/sessionSlice';
-import { createStore } from '../../../src/shared/redux/store';
+import { signedOut } from '../../../src/shared/redux/sessionSlice';
 import { EMPTY_LISTING_VALUES } from '../../../src/shared/utils/listingValues';
-import { createFakeServices } from '../../support/fakeServices';
-import { createAccount } from '../../support/fixtures';
-
-const mockApi = new AxiosMockAdapter(axios);
-
-jest.useFakeTimers();
-beforeEach(async () => {
-  mockApi.reset();
-  await AsyncStorage.clear();
-});
+import { mockApi } from '../../support/renderApp';
+import { createSignedInStore, switchUser } from '../../support/signedInStore';
 
 function createDraft(userId) {
   const photos = [{ id: 'photo', fileName: `user-${userId}.jpg` }];
@@ -29,10 +17,7 @@ function createDraft(userId) {
 
 /** User 1 is signed in, and users 1 and 7 each have a draft. */
 async function createStoreWithDrafts() {
-  const services = createFakeServices(null);
-  const store = createStore({ services, apiUrl: 'https://api.test' });
-  await jest.advanceTimersByTimeAsync(200);
-  store.dispatch(signedIn({ token: 'first-token', user: createAccount() }));
+  const { store, services } = await createSignedInStore();
   store.dispatch(draftSaved(createDraft('7')));
   store.dispatch(draftSaved(createDraft('1')));
 
@@ -89,10 +74,7 @@ test('a network error keeps the user signed in', async () => {
 test('a late response does not sign the next user out', async () => {
   const { store } = await createStoreWithDrafts();
   mockApi.onDelete('/me').reply(() => {
-    store.dispatch(signedOut());
-    store.dispatch(
-      signedIn({ token: 'second-token', user: createAccount({ id: '7' }) }),
-    );
+    switchUser(store);
     return [202];
   });
 

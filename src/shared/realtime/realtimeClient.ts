@@ -10,7 +10,6 @@ export interface RealtimeClient {
   /** Connects at once, or checks that the open connection is still alive. */
   ensureConnected(): void;
   disconnect(): void;
-  isReady(): boolean;
   /** Returns false, having sent nothing, unless the connection is ready. */
   sendFrame(type: string, data: object): boolean;
   subscribe<Type extends FrameType>(
@@ -107,7 +106,6 @@ export function createRealtimeClient(options: RealtimeOptions): RealtimeClient {
   return {
     disconnect,
     sendFrame,
-    isReady: () => isReady,
 
     ensureConnected() {
       if (isReady) {

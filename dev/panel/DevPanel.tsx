@@ -4,15 +4,15 @@ import { DeviceSection } from './DeviceSection';
 import { LoginSection } from './LoginSection';
 import { MailSection } from './MailSection';
 import { CourierSection, PayoutSection } from './ProviderSections';
-import './Workbench.css';
+import './DevPanel.css';
 
-/** The app in a phone-sized frame, beside the dev panel. */
-export function Workbench(): ReactElement {
+/** The dev controls, beside the app in a phone-sized frame. */
+export function DevPanel(): ReactElement {
   const frameRef = useRef<HTMLIFrameElement>(null);
 
   return (
-    <main className="workbench">
-      <div className="bezel">
+    <main className="dev-panel">
+      <div className="phone-frame">
         <iframe
           ref={frameRef}
           title="Rehang"

@@ -1,4 +1,4 @@
-.workbench {
+.dev-panel {
   display: flex;
   justify-content: center;
   align-items: center;
@@ -10,17 +10,17 @@
     13px/18px DMSans-Regular,
     sans-serif;
 }
-.workbench > * {
+.dev-panel > * {
   height: min(844px, 100vh - 48px);
 }
-.workbench .bezel {
+.dev-panel .phone-frame {
   flex: none;
   padding: 10px;
   border-radius: 36px;
   background: #0f172a;
   box-shadow: 0 24px 60px rgb(15 23 42 / 25%);
 }
-.workbench iframe {
+.dev-panel iframe {
   display: block;
   width: 390px;
   height: 100%;
@@ -28,36 +28,36 @@
   border-radius: 26px;
   background: #132559;
 }
-.workbench aside {
+.dev-panel aside {
   width: 340px;
   overflow-y: auto;
 }
-.workbench section {
+.dev-panel section {
   margin-bottom: 10px;
   padding: 14px 16px;
   border-radius: 16px;
   background: #fff;
 }
-.workbench h2 {
+.dev-panel h2 {
   margin: 0 0 8px;
   font: 14px DMSans-Bold;
 }
-.workbench p,
-.workbench small {
+.dev-panel p,
+.dev-panel small {
   margin: 6px 0 0;
   color: #475569;
 }
-.workbench ul {
+.dev-panel ul {
   max-height: 180px;
   margin: 0;
   padding: 0;
   overflow-y: auto;
   list-style: none;
 }
-.workbench li {
+.dev-panel li {
   padding: 3px 0;
 }
-.workbench button {
+.dev-panel button {
   padding: 6px 10px;
   border: 0;
   border-radius: 8px;
@@ -66,22 +66,22 @@
   font: 13px DMSans-SemiBold;
   cursor: pointer;
 }
-.workbench button:disabled {
+.dev-panel button:disabled {
   opacity: 0.4;
   cursor: default;
 }
-.workbench .buttons,
-.workbench .row {
+.dev-panel .buttons,
+.dev-panel .row {
   display: flex;
   align-items: center;
   gap: 6px;
 }
-.workbench .buttons {
+.dev-panel .buttons {
   flex-wrap: wrap;
 }
-.workbench .row span {
+.dev-panel .row span {
   flex: 1;
 }
-.workbench .email {
+.dev-panel .email {
   white-space: pre-wrap;
 }
