@@ -13,6 +13,7 @@ import {
   mockApi,
   pressButton,
   renderScreen,
+  setOnline,
   user,
 } from '../../../support/renderApp';
 
@@ -128,6 +129,14 @@ test('a received offer can be accepted', async () => {
   await pressButton('Accept');
 
   expect(getRequestUrls('post')).toContain('/offers/30/accept');
+});
+
+test('offline, an offer cannot be accepted', async () => {
+  await renderOffer();
+
+  await setOnline(false);
+
+  expect(screen.getByRole('button', { name: 'Accept' })).toBeDisabled();
 });
 
 test('the seller can reserve the item for this buyer', async () => {

@@ -6,6 +6,7 @@ import {
   mockApi,
   pressButton,
   renderScreen,
+  setOnline,
 } from '../../../support/renderApp';
 
 const FIRST_URL = 'https://api.test/label.pdf?signature=1';
@@ -61,4 +62,12 @@ test('a voided label cannot be printed', async () => {
   await renderLabel(null);
 
   expect(screen.queryByRole('button', { name: 'Print' })).toBeNull();
+});
+
+test('offline, Print is disabled', async () => {
+  await renderLabel();
+
+  await setOnline(false);
+
+  expect(screen.getByRole('button', { name: 'Print' })).toBeDisabled();
 });

@@ -1,8 +1,9 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { Button, Notice, Text } from '../../../design-system';
+import { Button, Notice } from '../../../design-system';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { formatPrice } from '../../../shared/utils/price';
+import { OfflineCaption } from '../OfflineCaption';
 import type { CheckoutModel } from './useCheckout';
 
 interface PaymentActionsProps {
@@ -25,11 +26,7 @@ export function PaymentActions({
       {failureMessage !== undefined && (
         <Notice tone="danger" message={failureMessage} />
       )}
-      {!isOnline && (
-        <Text variant="caption" color="textSecondary" align="center">
-          You need to be online to pay.
-        </Text>
-      )}
+      <OfflineCaption text="You need to be online to pay." />
       <Button
         label={`Pay ${formatPrice(openCheckout?.totalMinor ?? totalMinor)}`}
         icon={Lock}

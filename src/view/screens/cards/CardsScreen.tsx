@@ -35,7 +35,7 @@ function CardList({ cards, onRemove }: CardListProps): ReactElement {
       <EmptyState
         icon={CreditCard}
         title="No saved cards"
-        message="Add one now, and checkout takes a single tap."
+        message="Add one to check out in a single tap."
       />
     );
   }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../../navigation/routes';
-import { QueryView } from '../../elements/QueryView';
+import { QueryFallback } from '../../elements/QueryView';
 import { Screen } from '../../elements/Screen';
 import { ChatSkeleton } from './ChatSkeleton';
 import { Conversation } from './Conversation';
@@ -22,9 +22,7 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
 
   return (
     <Screen>
-      <QueryView query={query} skeleton={<ChatSkeleton />}>
-        {() => null}
-      </QueryView>
+      <QueryFallback query={query} skeleton={<ChatSkeleton />} />
     </Screen>
   );
 }

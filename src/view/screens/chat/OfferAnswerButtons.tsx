@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Column, Row, showToast } from '../../../design-system';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { toApiError } from '../../../shared/api/apiError';
 import {
   type Offer,
   useAcceptOfferMutation,
   useDeclineOfferMutation,
 } from '../../../shared/api/generatedApi';
+import { OfflineCaption } from '../../elements/OfflineCaption';
 
 interface OfferAnswerButtonsProps {
   offer: Offer;
@@ -17,6 +19,7 @@ export function OfferAnswerButtons({
   offer,
   onCounter,
 }: OfferAnswerButtonsProps): ReactElement {
+  const isOnline = useIsOnline();
   const [acceptOffer, acceptRequest] = useAcceptOfferMutation();
   const [declineOffer, declineRequest] = useDeclineOfferMutation();
 
@@ -30,11 +33,12 @@ export function OfferAnswerButtons({
 
   return (
     <Column gap="sm">
+      <OfflineCaption text="You need to be online to answer." />
       <Button
         label="Accept"
         size="small"
         isLoading={acceptRequest.isLoading}
-        isDisabled={declineRequest.isLoading}
+        isDisabled={!isOnline || declineRequest.isLoading}
         onPress={() => sendAnswer(acceptOffer)}
       />
       <Row gap="sm" isWrapping>
@@ -43,7 +47,7 @@ export function OfferAnswerButtons({
           variant="secondary"
           size="small"
           isLoading={declineRequest.isLoading}
-          isDisabled={acceptRequest.isLoading}
+          isDisabled={!isOnline || acceptRequest.isLoading}
           onPress={() => sendAnswer(declineOffer)}
           style={styles.answer}
         />
@@ -51,6 +55,7 @@ export function OfferAnswerButtons({
           label="Counter"
           variant="secondary"
           size="small"
+          isDisabled={!isOnline}
           onPress={onCounter}
           style={styles.answer}
         />

@@ -12,9 +12,11 @@ import {
   Skeleton,
   SkeletonBlock,
 } from '../../../design-system';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useServices } from '../../../services/ServicesContext';
 import { useGetOrderQuery } from '../../../shared/api/generatedApi';
+import { OfflineCaption } from '../../elements/OfflineCaption';
 import { QueryView } from '../../elements/QueryView';
 import { ScrollScreen } from '../../elements/Screen';
 import { LABEL_ASPECT_RATIO, LabelPreview } from './LabelPreview';
@@ -32,6 +34,7 @@ export function LabelScreen({
   route,
 }: ScreenProps<'Label'>): ReactElement {
   const { sharing } = useServices();
+  const isOnline = useIsOnline();
   const query = useGetOrderQuery({ id: route.params.orderId });
   const [runningAction, setRunningAction] = useState<FileAction>();
 
@@ -57,23 +60,28 @@ export function LabelScreen({
   }
 
   const footer = (
-    <Row gap="sm">
-      <Button
-        label="Share"
-        icon={Share}
-        variant="secondary"
-        isFlexible
-        isLoading={runningAction === 'shareFile'}
-        onPress={() => exportLabel('shareFile')}
-      />
-      <Button
-        label="Print"
-        icon={Printer}
-        isFlexible
-        isLoading={runningAction === 'printFile'}
-        onPress={() => exportLabel('printFile')}
-      />
-    </Row>
+    <>
+      <OfflineCaption text="You need to be online to print or share." />
+      <Row gap="sm">
+        <Button
+          label="Share"
+          icon={Share}
+          variant="secondary"
+          isFlexible
+          isLoading={runningAction === 'shareFile'}
+          isDisabled={!isOnline}
+          onPress={() => exportLabel('shareFile')}
+        />
+        <Button
+          label="Print"
+          icon={Printer}
+          isFlexible
+          isLoading={runningAction === 'printFile'}
+          isDisabled={!isOnline}
+          onPress={() => exportLabel('printFile')}
+        />
+      </Row>
+    </>
   );
 
   return (

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Button, Row, showToast, Text, useSheet } from '../../../design-system';
+import { Button, Row, showToast, useSheet } from '../../../design-system';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { toApiError } from '../../../shared/api/apiError';
 import {
@@ -9,6 +9,7 @@ import {
   useShipOrderMutation,
 } from '../../../shared/api/generatedApi';
 import { ConfirmRequestSheet } from '../../elements/ConfirmRequestSheet';
+import { OfflineCaption } from '../../elements/OfflineCaption';
 import { GetLabelButton } from './GetLabelButton';
 
 function ShipButton({ orderId }: { orderId: string }): ReactElement {
@@ -62,16 +63,11 @@ export function hasBarActions({ availableActions }: Order): boolean {
 
 export function OrderActions({ order }: { order: Order }): ReactElement {
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const { id: orderId, availableActions: actions } = order;
 
   return (
     <>
-      {!isOnline && (
-        <Text variant="caption" color="textSecondary" align="center">
-          You need to be online to update this order.
-        </Text>
-      )}
+      <OfflineCaption text="You need to be online to update this order." />
       <Row gap="sm" align="stretch">
         {actions.includes('get_label') && <GetLabelButton orderId={orderId} />}
         {actions.includes('open_label') && (

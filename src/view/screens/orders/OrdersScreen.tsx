@@ -39,7 +39,7 @@ function EmptyOrders({ tab }: { tab: OrdersTab }): ReactElement {
       <EmptyState
         icon={ShoppingBag}
         title="Nothing bought yet"
-        message="When you buy something, you can follow it here."
+        message="Follow your parcels here once you buy."
         action={{
           label: 'Start browsing',
           onPress: () =>
@@ -95,7 +95,7 @@ export function OrdersScreen({ route }: ScreenProps<'Orders'>): ReactElement {
         key={tab}
         query={query}
         renderItem={({ item }) => <OrderRow order={item} />}
-        skeleton={<SkeletonCards heights={[98, 98, 98, 98, 98]} />}
+        skeleton={<SkeletonCards heights={[112, 112, 112, 112, 112]} />}
         emptyState={<EmptyOrders tab={tab} />}
       />
     </Screen>

@@ -3,7 +3,7 @@ import { SkeletonCards } from '../../../design-system';
 import { useAccount } from '../../../hooks/useAccount';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useGetSharedShowQuery } from '../../../shared/api/generatedApi';
-import { QueryView } from '../../elements/QueryView';
+import { QueryFallback } from '../../elements/QueryView';
 import { ScrollScreen } from '../../elements/Screen';
 import { HostStage } from './host/HostStage';
 import { HostSummary } from './host/HostSummary';
@@ -12,15 +12,13 @@ import { ViewerShow } from './watch/ViewerShow';
 
 function PendingShow({
   query,
-}: Pick<ComponentProps<typeof QueryView>, 'query'>): ReactElement {
+}: Pick<ComponentProps<typeof QueryFallback>, 'query'>): ReactElement {
   return (
     <ScrollScreen variant="modal">
-      <QueryView
+      <QueryFallback
         query={query}
         skeleton={<SkeletonCards heights={[360, 64, 84]} />}
-      >
-        {() => null}
-      </QueryView>
+      />
     </ScrollScreen>
   );
 }

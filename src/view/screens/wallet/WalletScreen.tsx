@@ -88,7 +88,7 @@ export function WalletScreen({
               <EmptyState
                 icon={WalletIcon}
                 title="No sales yet"
-                message="When something sells, the money appears here."
+                message="Money from your sales appears here."
                 action={{
                   label: 'Sell an item',
                   onPress: () => navigation.navigate('Sell'),

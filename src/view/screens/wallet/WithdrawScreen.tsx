@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { SkeletonCards } from '../../../design-system';
 import { useAccount } from '../../../hooks/useAccount';
 import type { Withdrawal } from '../../../shared/api/generatedApi';
-import { ErrorState } from '../../elements/ErrorState';
+import { QueryFallback } from '../../elements/QueryView';
 import { ScrollScreen } from '../../elements/Screen';
 import { useWalletSummary } from './useWalletSummary';
 import { WithdrawalForm } from './WithdrawalForm';
@@ -11,22 +11,17 @@ import { WithdrawalSetup } from './WithdrawalSetup';
 
 export function WithdrawScreen(): ReactElement {
   const { emailVerified } = useAccount();
-  const {
-    currentData: summary,
-    error,
-    isFetching,
-    refetch,
-  } = useWalletSummary();
+  const query = useWalletSummary();
+  const summary = query.currentData;
   const [withdrawal, setWithdrawal] = useState<Withdrawal>();
 
   if (!summary) {
     return (
       <ScrollScreen title="Withdraw">
-        {error && !isFetching ? (
-          <ErrorState error={error} onRetry={refetch} />
-        ) : (
-          <SkeletonCards heights={[128, 58, 100]} />
-        )}
+        <QueryFallback
+          query={query}
+          skeleton={<SkeletonCards heights={[128, 58, 100]} />}
+        />
       </ScrollScreen>
     );
   }

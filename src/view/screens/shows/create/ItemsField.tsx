@@ -14,6 +14,7 @@ import { useAccount } from '../../../../hooks/useAccount';
 import type { Item } from '../../../../shared/api/generatedApi';
 import { useSellerItemsInfiniteQuery } from '../../../../shared/api/itemsApi';
 import { formatShortPrice } from '../../../../shared/utils/price';
+import { toggleValue } from '../../../../shared/utils/toggleValue';
 import { Thumbnail } from '../../../elements/PhotoView';
 import { QueryView } from '../../../elements/QueryView';
 
@@ -36,8 +37,6 @@ export function ItemsField({
     .filter(item => item.status === 'active' || itemIds.includes(item.id));
 
   function renderChoice(item: Item): ReactElement {
-    const isChecked = itemIds.includes(item.id);
-
     return (
       <ChoiceRow
         key={item.id}
@@ -49,14 +48,8 @@ export function ItemsField({
             : 'No longer on sale'
         }
         leading={<Thumbnail photo={item.photos[0]} size={48} />}
-        isChecked={isChecked}
-        onPress={() =>
-          onChange(
-            isChecked
-              ? itemIds.filter(id => id !== item.id)
-              : [...itemIds, item.id],
-          )
-        }
+        isChecked={itemIds.includes(item.id)}
+        onPress={() => onChange(toggleValue(itemIds, item.id))}
       />
     );
   }
