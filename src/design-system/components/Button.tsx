@@ -16,16 +16,25 @@ import { Touchable } from './Touchable';
 type ButtonVariant =
   'primary' | 'secondary' | 'accent' | 'hero' | 'danger' | 'plain';
 
-const VARIANTS: Record<
-  ButtonVariant,
-  { content: ColorRole; fill?: ColorRole; border?: ColorRole }
-> = {
+interface ButtonColors {
+  content: ColorRole;
+  fill?: ColorRole;
+  border?: ColorRole;
+}
+
+const VARIANTS: Record<ButtonVariant, ButtonColors> = {
   primary: { content: 'onPrimary', fill: 'primary' },
   secondary: { content: 'link', fill: 'card', border: 'borderStrong' },
   accent: { content: 'onAccent', fill: 'accent' },
   hero: { content: 'onHero', fill: 'heroFill' },
   danger: { content: 'onDanger', fill: 'danger' },
   plain: { content: 'link' },
+};
+
+/** Not dimmed like the other variants, because its label may say why it is disabled. */
+const DISABLED_PRIMARY: ButtonColors = {
+  content: 'textSecondary',
+  fill: 'skeleton',
 };
 
 export interface ButtonProps {
@@ -56,7 +65,10 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const colors = useColors();
-  const { content, fill, border } = VARIANTS[variant];
+  const isDisabledPrimary = isDisabled && variant === 'primary';
+  const { content, fill, border } = isDisabledPrimary
+    ? DISABLED_PRIMARY
+    : VARIANTS[variant];
   // Two regular labels side by side would wrap.
   const isCompact = useIsNarrowScreen() && isFlexible;
 
@@ -71,7 +83,7 @@ export function Button({
         styles[size],
         fill && { backgroundColor: colors[fill] },
         border && { borderWidth: 1, borderColor: colors[border] },
-        isDisabled && styles.disabled,
+        isDisabled && !isDisabledPrimary && styles.disabled,
         isFlexible && styles.flexible,
         isCompact && styles.compact,
         style,

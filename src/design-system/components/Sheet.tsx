@@ -64,7 +64,12 @@ function SheetContent({
           ]}
         >
           <Row justify="space-between" gap="sm">
-            <Text role="heading" variant="heading" numberOfLines={3}>
+            <Text
+              role="heading"
+              variant="heading"
+              numberOfLines={3}
+              style={styles.title}
+            >
               {title}
             </Text>
             <IconButton
@@ -156,5 +161,6 @@ const useStyles = createStylesHook(colors => ({
     borderTopWidth: 1,
     borderColor: colors.border,
   },
+  title: { marginVertical: SPACING.sm },
   content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN },
 }));

@@ -55,6 +55,10 @@ export function TextField({
           placeholderTextColor={colors.textTertiary}
           selectionColor={colors.link}
           maxFontSizeMultiplier={2}
+          // Otherwise the keyboard closes and reopens between fields.
+          submitBehavior={
+            inputProps.returnKeyType === 'next' ? 'submit' : undefined
+          }
           {...inputProps}
           style={[
             styles.input,

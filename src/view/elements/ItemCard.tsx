@@ -10,6 +10,7 @@ import {
   Touchable,
   type TouchableProps,
   useIsLargeText,
+  useIsNarrowScreen,
 } from '../../design-system';
 import { useAccount } from '../../hooks/useAccount';
 import type { Item } from '../../shared/api/generatedApi';
@@ -35,6 +36,7 @@ export function ItemCardFrame({
   ...touchableProps
 }: ItemCardFrameProps): ReactElement {
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   const lineCount = useIsLargeText() ? 2 : 1;
 
   return (
@@ -51,7 +53,7 @@ export function ItemCardFrame({
         >
           {formatItemDetails(item)}
         </Text>
-        <PriceLine item={item} />
+        <PriceLine item={item} isStacked={isNarrowScreen} />
       </View>
       {children}
     </Touchable>

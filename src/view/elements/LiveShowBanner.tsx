@@ -47,12 +47,7 @@ export function LiveShowBanner(): ReactElement | null {
       contentContainerStyle={styles.content}
     >
       {shows.slice(0, MAX_CARD_COUNT).map(show => (
-        <ShowCard
-          key={show.id}
-          show={show}
-          titleLineCount={1}
-          style={{ width: cardWidth }}
-        />
+        <ShowCard key={show.id} show={show} style={{ width: cardWidth }} />
       ))}
       <Touchable
         onPress={() => navigation.navigate('Shows')}

@@ -23,15 +23,10 @@ export const SHOW_CARD_MIN_HEIGHT = 86;
 
 interface ShowCardProps {
   show: ShowPreview;
-  titleLineCount: number;
   style?: StyleProp<ViewStyle>;
 }
 
-export function ShowCard({
-  show,
-  titleLineCount,
-  style,
-}: ShowCardProps): ReactElement {
+export function ShowCard({ show, style }: ShowCardProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const isHost = useAccount().id === show.hostId;
@@ -63,7 +58,7 @@ export function ShowCard({
           <Text
             weight="bold"
             color={isLive ? 'onHero' : 'text'}
-            numberOfLines={titleLineCount}
+            numberOfLines={1}
           >
             {show.title}
           </Text>

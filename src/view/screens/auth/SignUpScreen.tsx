@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { Button, Row, Text } from '../../../design-system';
 import { useSubmit } from '../../../hooks/useSubmit';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -35,8 +36,24 @@ export function SignUpScreen({
     dispatch(signedIn(await signUp({ body }).unwrap()));
   });
 
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const { errors, submitCount } = form.formState;
+  const hasOnlyCheckboxErrors =
+    Boolean(errors.isAgeConfirmed ?? errors.hasAcceptedTerms) &&
+    !(errors.email ?? errors.username ?? errors.password);
+
+  // A checkbox takes no focus, so on a small screen its error would stay out of view.
+  const revealCheckboxErrors = useEffectEvent(() => {
+    if (hasOnlyCheckboxErrors) {
+      scrollRef.current?.scrollToEnd();
+    }
+  });
+
+  useEffect(() => revealCheckboxErrors(), [submitCount]);
+
   return (
     <ScrollScreen
+      scrollRef={scrollRef}
       footer={<SubmitButton label="Create account" submission={submission} />}
     >
       <Text role="heading" variant="display">

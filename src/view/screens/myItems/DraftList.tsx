@@ -28,7 +28,7 @@ export function DraftList({ drafts }: { drafts: Draft[] }): ReactElement {
         <EmptyState
           icon={FilePen}
           title="No drafts"
-          message="Unfinished listings wait for you here."
+          message="Unfinished listings are kept here."
           action={{
             label: 'List an item',
             onPress: () => navigation.navigate('Sell'),

@@ -77,7 +77,7 @@ export function SearchResults({
       )}
       {isRanked && sort === 'relevance' && (
         <Text role="status" variant="detail" color="textSecondary">
-          Closest ideas first. Tap a type to narrow it down.
+          Closest ideas first, then everything else.
         </Text>
       )}
       {!isSaveable && (

@@ -56,7 +56,8 @@ function SheetActions({
         variant="secondary"
         isDisabled={!isClearable}
         onPress={onClear}
-        style={{ minWidth: 96 }}
+        isFlexible
+        style={{ flex: 0.45 }}
       />
       <Button
         label={`Show ${resultCount ? formatResultCount(resultCount) : 'items'}`}

@@ -85,7 +85,7 @@ export function CreateShowScreen({
       {nextShow ? (
         <>
           <Section title="Your next show">
-            <ShowCard show={nextShow} titleLineCount={1} />
+            <ShowCard show={nextShow} />
           </Section>
           <Text role="heading" variant="heading">
             Start another
