@@ -67,19 +67,25 @@ export function selectPersonalizedPage(
   return queryRows(
     database,
     sql`
-      SELECT *
-      FROM (
-        SELECT ${ITEM_COLUMNS},
-          id + ${buildBoost(preferences.brandQuery)} + ${buildBoost(preferences.itemTypeQuery)} AS rank
-        FROM items
+      WITH candidates AS (
+        SELECT id, search_terms FROM items
         WHERE ${buildFeedCondition(query)}
           ${after ? sql`AND id <= ${after.rank}` : empty}
         ORDER BY id DESC
         LIMIT ${rowLimit + 2 * MAX_RANK_BOOST + 1}
-      ) AS candidates
-      ${after ? sql`WHERE (rank, id) < (${after.rank}, ${after.id})` : empty}
+      ), ranked AS (
+        SELECT id,
+          id + ${buildBoost(preferences.brandQuery)} + ${buildBoost(preferences.itemTypeQuery)} AS rank
+        FROM candidates
+      ), page AS (
+        SELECT * FROM ranked
+        ${after ? sql`WHERE (rank, id) < (${after.rank}, ${after.id})` : empty}
+        ORDER BY rank DESC, id DESC
+        LIMIT ${rowLimit}
+      )
+      SELECT ${ITEM_COLUMNS}, rank
+      FROM page JOIN items USING (id)
       ORDER BY rank DESC, id DESC
-      LIMIT ${rowLimit}
     `,
   );
 }
