@@ -1,13 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  Column,
-  IconTile,
-  SPACING,
-  Text,
-  Touchable,
-} from '../../../design-system';
+import { IconTile, SPACING, Text, Touchable } from '../../../design-system';
+import { SplitRow } from '../SplitRow';
 
 interface DetailRowProps {
   icon: LucideIcon;
@@ -29,7 +24,15 @@ export function DetailRow({
   const content = (
     <>
       <IconTile icon={icon} />
-      <Column isFlexible>
+      <SplitRow
+        trailing={
+          action && (
+            <Text variant="label" color="link">
+              {action.label}
+            </Text>
+          )
+        }
+      >
         <Text variant="caption" color="textSecondary">
           {label}
         </Text>
@@ -41,7 +44,7 @@ export function DetailRow({
             {description}
           </Text>
         )}
-      </Column>
+      </SplitRow>
     </>
   );
 
@@ -52,9 +55,6 @@ export function DetailRow({
   return (
     <Touchable onPress={() => action.onPress()} style={styles.row}>
       {content}
-      <Text variant="label" color="link">
-        {action.label}
-      </Text>
     </Touchable>
   );
 }

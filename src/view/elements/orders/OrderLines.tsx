@@ -14,6 +14,7 @@ import { formatSize } from '../../../shared/utils/itemLabels';
 import { formatPrice } from '../../../shared/utils/price';
 import { joinDetails } from '../../../shared/utils/text';
 import { PhotoView } from '../PhotoView';
+import { SplitRow } from '../SplitRow';
 
 /** A line of a quote or of an order. */
 type Line = Omit<OrderLine, 'description' | 'condition'> & {
@@ -30,27 +31,30 @@ function LineRow({ line, partyText }: LineRowProps): ReactElement {
   const styles = useStyles();
   const { priceMinor, listedPriceMinor = priceMinor } = line;
 
+  const price = (
+    <Column align="flex-end">
+      <Text variant="label" weight="bold">
+        {formatPrice(priceMinor)}
+      </Text>
+      {priceMinor < listedPriceMinor && (
+        <Text variant="footnote" color="success">
+          Agreed price
+        </Text>
+      )}
+    </Column>
+  );
+
   return (
     <Row gap="md">
       <PhotoView photo={line.photos[0]} size="card" style={styles.photo} />
-      <Column isFlexible>
+      <SplitRow trailing={price}>
         <Text weight="bold" numberOfLines={3}>
           {line.title}
         </Text>
         <Text variant="caption" color="textSecondary">
           {joinDetails([line.brand, formatSize(line.size), partyText])}
         </Text>
-      </Column>
-      <Column align="flex-end">
-        <Text variant="label" weight="bold">
-          {formatPrice(priceMinor)}
-        </Text>
-        {priceMinor < listedPriceMinor && (
-          <Text variant="footnote" color="success">
-            Agreed price
-          </Text>
-        )}
-      </Column>
+      </SplitRow>
     </Row>
   );
 }

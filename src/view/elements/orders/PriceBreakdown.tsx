@@ -114,7 +114,7 @@ export function PriceBreakdown({
       <Divider />
       <Row justify="space-between" gap="md">
         <Text variant="heading">{totalLabel}</Text>
-        <Text variant="heading">
+        <Text variant="heading" style={styles.total}>
           {formatPrice(isBuyer ? totalMinor : itemMinor)}
         </Text>
       </Row>
@@ -124,6 +124,7 @@ export function PriceBreakdown({
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm + 2 },
+  total: { flexShrink: 0 },
   // The 44-point target must not make its row taller than the others.
   infoButton: { marginVertical: -SPACING.md, marginLeft: -SPACING.xs },
 });

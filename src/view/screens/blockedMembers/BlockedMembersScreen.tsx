@@ -5,8 +5,9 @@ import {
   Button,
   Divider,
   EmptyState,
-  ListRow,
+  Row,
   showToast,
+  SPACING,
 } from '../../../design-system';
 import { getErrorMessage } from '../../../shared/api/apiError';
 import { useBlockedUsersInfiniteQuery } from '../../../shared/api/chatApi';
@@ -16,6 +17,7 @@ import {
 } from '../../../shared/api/generatedApi';
 import { PagedList } from '../../elements/PagedList';
 import { Screen } from '../../elements/Screen';
+import { Username } from '../../elements/Username';
 
 export function BlockedMembersScreen(): ReactElement {
   const query = useBlockedUsersInfiniteQuery(undefined);
@@ -32,22 +34,22 @@ export function BlockedMembersScreen(): ReactElement {
         query={query}
         ItemSeparatorComponent={Divider}
         renderItem={({ item: user }) => (
-          <ListRow
-            title={user.username}
-            leading={<Avatar name={user.username} imageUrl={user.avatarUrl} />}
-            trailing={
-              <Button
-                label="Unblock"
-                accessibilityLabel={`Unblock ${user.username}`}
-                variant="secondary"
-                size="small"
-                isLoading={
-                  request.isLoading && request.originalArgs?.id === user.id
-                }
-                onPress={() => submitUnblock(user)}
-              />
-            }
-          />
+          <Row gap="md" style={{ paddingVertical: SPACING.md }}>
+            <Avatar name={user.username} imageUrl={user.avatarUrl} />
+            <Row isFlexible>
+              <Username user={user} />
+            </Row>
+            <Button
+              label="Unblock"
+              accessibilityLabel={`Unblock ${user.username}`}
+              variant="secondary"
+              size="small"
+              isLoading={
+                request.isLoading && request.originalArgs?.id === user.id
+              }
+              onPress={() => submitUnblock(user)}
+            />
+          </Row>
         )}
         emptyState={
           <EmptyState

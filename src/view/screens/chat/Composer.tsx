@@ -14,6 +14,7 @@ import {
   Text,
   TYPOGRAPHY,
   useColors,
+  useIsLargeText,
 } from '../../../design-system';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import {
@@ -38,6 +39,7 @@ export function Composer({
 }: ComposerProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const dispatch = useAppDispatch();
   const text = useAppSelector(state => state.outbox.drafts[threadId] ?? '');
   const [isFocused, setIsFocused] = useState(false);
@@ -87,7 +89,7 @@ export function Composer({
         />
         <TextInput
           aria-label="Message"
-          placeholder="Write a message"
+          placeholder={isLargeText ? 'Message' : 'Write a message'}
           placeholderTextColor={colors.textTertiary}
           selectionColor={colors.link}
           maxFontSizeMultiplier={2}

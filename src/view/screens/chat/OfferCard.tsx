@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
   Button,
   Card,
@@ -17,6 +17,8 @@ import { formatPrice } from '../../../shared/utils/price';
 import { formatCount, joinDetails } from '../../../shared/utils/text';
 import { isOfferOpen } from './isOfferOpen';
 import { OfferAnswerButtons } from './OfferAnswerButtons';
+
+const CARD_WIDTH = 260;
 
 const STATUS_TAGS: Record<OfferStatus, { label: string; tone: Tone }> = {
   pending: { label: 'Pending', tone: 'warning' },
@@ -48,12 +50,17 @@ export function OfferCard({
   onCounter,
 }: OfferCardProps): ReactElement {
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const amount = formatPrice(offer.amountMinor);
   const listPrice = formatPrice(offer.listPriceMinor);
   const isOpen = isOfferOpen(offer);
 
   return (
-    <Card role="group" aria-label={`Offer of ${amount}`} style={styles.card}>
+    <Card
+      role="group"
+      aria-label={`Offer of ${amount}`}
+      style={[styles.card, { width: CARD_WIDTH * fontScale }]}
+    >
       <Column>
         <Row justify="space-between" gap="sm">
           <Text variant="caption" color="textSecondary">
@@ -100,7 +107,7 @@ export function OfferCard({
 }
 
 const styles = StyleSheet.create({
-  card: { width: 260, maxWidth: '90%', padding: 14 },
+  card: { maxWidth: '90%', padding: 14 },
   prices: { columnGap: SPACING.sm },
   listPrice: { textDecorationLine: 'line-through' },
 });

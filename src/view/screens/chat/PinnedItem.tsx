@@ -5,10 +5,12 @@ import {
   Button,
   Card,
   Column,
+  MIN_TARGET_SIZE,
   SCREEN_MARGIN,
   SPACING,
   Text,
   Touchable,
+  useIsLargeText,
 } from '../../../design-system';
 import type { ThreadDetail } from '../../../shared/api/generatedApi';
 import { formatPrice, formatShortPrice } from '../../../shared/utils/price';
@@ -76,6 +78,10 @@ export function PinnedItem({ thread }: { thread: ThreadDetail }): ReactElement {
   const navigation = useNavigation();
   const { item } = thread;
   const statusLabel = getStatusLabel(thread);
+  // The card does not scroll, so with large text it must leave room for the messages.
+  const isCompact = useIsLargeText();
+  const isOnSale =
+    item.displayStatus !== 'sold' && item.displayStatus !== 'removed';
 
   return (
     <Card style={styles.card}>
@@ -86,20 +92,24 @@ export function PinnedItem({ thread }: { thread: ThreadDetail }): ReactElement {
         }
         style={styles.item}
       >
-        <Thumbnail photo={item.photos[0]} size={52} />
+        {!isCompact && <Thumbnail photo={item.photos[0]} size={52} />}
         <Column isFlexible>
           <Text variant="label" weight="bold" numberOfLines={1}>
             {item.title}
           </Text>
-          {item.displayStatus !== 'sold' &&
-            item.displayStatus !== 'removed' && (
-              <Text variant="caption" color="textSecondary">
-                {formatShortPrice(item.priceMinor)} ·{' '}
-                {formatPrice(item.totalMinor)} delivered
-              </Text>
-            )}
+          {isOnSale && !isCompact && (
+            <Text variant="caption" color="textSecondary">
+              {formatShortPrice(item.priceMinor)} ·{' '}
+              {formatPrice(item.totalMinor)} delivered
+            </Text>
+          )}
           {statusLabel !== undefined && (
-            <Text variant="caption" weight="semibold" color="link">
+            <Text
+              variant="caption"
+              weight="semibold"
+              color="link"
+              numberOfLines={2}
+            >
               {statusLabel}
             </Text>
           )}
@@ -122,6 +132,7 @@ const styles = StyleSheet.create({
   },
   item: {
     flex: 1,
+    minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

@@ -1,18 +1,11 @@
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
-import {
-  Card,
-  Column,
-  Notice,
-  Row,
-  Section,
-  Text,
-} from '../../../design-system';
+import { Card, Column, Notice, Section, Text } from '../../../design-system';
 import type { Claim, OrderLine } from '../../../shared/api/generatedApi';
 import { formatDayAndTime } from '../../../shared/utils/dates';
 import { CONDITION_LABELS, formatSize } from '../../../shared/utils/itemLabels';
-import { formatPrice } from '../../../shared/utils/price';
 import { joinDetails } from '../../../shared/utils/text';
+import { ListingHeading } from '../../elements/ListingHeading';
 import { StatusCard } from '../../elements/orders/StatusCard';
 import { TrackingHistory } from '../../elements/orders/TrackingHistory';
 import { PhotoStrip } from '../../elements/PhotoStrip';
@@ -21,25 +14,18 @@ import { ReportCard, StatementCard } from './StatementCard';
 
 function ListingSnapshot({ line }: { line: OrderLine }): ReactElement {
   const { title, brand, size, condition, description } = line;
-  const details = joinDetails([
-    brand,
-    formatSize(size),
-    condition && CONDITION_LABELS[condition],
-  ]);
 
   return (
     <Card>
-      <Row gap="md" align="flex-start">
-        <Column isFlexible>
-          <Text weight="bold">{title}</Text>
-          {details !== '' && (
-            <Text variant="caption" color="textSecondary">
-              {details}
-            </Text>
-          )}
-        </Column>
-        <Text weight="bold">{formatPrice(line.priceMinor)}</Text>
-      </Row>
+      <ListingHeading
+        title={title}
+        priceMinor={line.priceMinor}
+        details={[
+          brand,
+          formatSize(size),
+          condition && CONDITION_LABELS[condition],
+        ]}
+      />
       <Text color="textSecondary">{description || 'No description.'}</Text>
       <PhotoStrip photos={line.photos} label={`${title}, photo`} />
     </Card>

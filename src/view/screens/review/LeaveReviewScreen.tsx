@@ -72,7 +72,12 @@ export function LeaveReviewScreen({
                   imageUrl={otherParty.avatarUrl}
                   size={64}
                 />
-                <Text role="heading" variant="heading" align="center">
+                <Text
+                  role="heading"
+                  variant="heading"
+                  align="center"
+                  style={{ alignSelf: 'stretch' }}
+                >
                   How was {role === 'buyer' ? 'buying from' : 'selling to'}{' '}
                   {otherParty.username}?
                 </Text>

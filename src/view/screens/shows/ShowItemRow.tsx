@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Column, Row, Tag, Text } from '../../../design-system';
+import { Column, Row, Tag, Text, useIsLargeText } from '../../../design-system';
 import type { Item } from '../../../shared/api/generatedApi';
 import {
   formatSize,
@@ -22,11 +22,12 @@ export function ShowItemRow({
   caption,
   action,
 }: ShowItemRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const details = joinDetails([caption, formatSize(item.size)]);
 
   return (
     <Row gap="md">
-      <Thumbnail photo={item.photos[0]} size={64} />
+      {!isLargeText && <Thumbnail photo={item.photos[0]} size={64} />}
       <Column isFlexible>
         {details !== '' && (
           <Text variant="footnote" color="textSecondary" numberOfLines={1}>

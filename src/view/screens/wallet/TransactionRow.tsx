@@ -6,7 +6,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   type ColorRole,
-  Column,
   IconTile,
   SPACING,
   Text,
@@ -16,6 +15,7 @@ import type { WalletTransaction } from '../../../shared/api/generatedApi';
 import { formatDay } from '../../../shared/utils/dates';
 import { formatPrice } from '../../../shared/utils/price';
 import { Thumbnail } from '../../elements/PhotoView';
+import { SplitRow } from '../../elements/SplitRow';
 
 const THUMBNAIL_SIZE = 44;
 
@@ -44,6 +44,18 @@ export function TransactionRow({
     ? formatDay(createdAt)
     : format(createdAt, 'd MMM');
 
+  const amount = (
+    <Text
+      variant="label"
+      weight="bold"
+      color={color}
+      style={!sign && styles.undone}
+    >
+      {sign}
+      {formatPrice(amountMinor)}
+    </Text>
+  );
+
   const content = (
     <>
       {orderId ? (
@@ -55,23 +67,14 @@ export function TransactionRow({
           tone={status === 'withdrawal_failed' ? 'warning' : 'info'}
         />
       )}
-      <Column isFlexible>
+      <SplitRow trailing={amount}>
         <Text variant="label" numberOfLines={1}>
           {title}
         </Text>
         <Text variant="caption" color="textSecondary">
           {label} · {day}
         </Text>
-      </Column>
-      <Text
-        variant="label"
-        weight="bold"
-        color={color}
-        style={!sign && styles.undone}
-      >
-        {sign}
-        {formatPrice(amountMinor)}
-      </Text>
+      </SplitRow>
     </>
   );
 

@@ -3,12 +3,11 @@ import {
   Column,
   createStylesHook,
   RADIUS,
-  Row,
   SPACING,
   Text,
 } from '../../../../design-system';
 import type { Evidence } from '../../../../shared/api/generatedApi';
-import { formatPrice } from '../../../../shared/utils/price';
+import { ListingHeading } from '../../../elements/ListingHeading';
 import { PhotoStrip } from '../../../elements/PhotoStrip';
 import { StarRating } from '../../../elements/StarRating';
 
@@ -40,21 +39,11 @@ export function EvidenceView({
       ))}
       <PhotoStrip photos={photos} label="Reported photo" />
       {title !== undefined && (
-        <Row align="flex-start" justify="space-between" gap="md">
-          <Column isFlexible>
-            <Text weight="bold">{title}</Text>
-            {brand !== undefined && (
-              <Text variant="detail" color="textSecondary">
-                {brand}
-              </Text>
-            )}
-          </Column>
-          {priceMinor !== undefined && (
-            <Text weight="bold" style={styles.price}>
-              {formatPrice(priceMinor)}
-            </Text>
-          )}
-        </Row>
+        <ListingHeading
+          title={title}
+          priceMinor={priceMinor}
+          details={[brand]}
+        />
       )}
       {stars !== undefined && <StarRating value={stars} />}
       {Boolean(text) && (
@@ -75,7 +64,6 @@ export function EvidenceView({
 }
 
 const useStyles = createStylesHook(colors => ({
-  price: { flexShrink: 0 },
   quote: {
     padding: SPACING.md,
     borderRadius: RADIUS.thumbnail,

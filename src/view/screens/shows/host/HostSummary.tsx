@@ -36,7 +36,12 @@ function SummaryFigures({ summary }: { summary: ShowSummary }): ReactElement {
         <Text variant="detail" color="onHeroSecondary">
           Sales in this show
         </Text>
-        <Text variant="display" color="onHero">
+        <Text
+          variant="display"
+          color="onHero"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {formatPrice(summary.salesMinor)}
         </Text>
         <Text variant="detail" color="onHeroSecondary">

@@ -8,6 +8,7 @@ import {
   Row,
   SPACING,
   Touchable,
+  useIsLargeText,
 } from '../../../../design-system';
 import type { User } from '../../../../shared/api/generatedApi';
 import { FollowButton } from '../../../elements/FollowButton';
@@ -22,6 +23,7 @@ export function HostIdentity({
   surface: 'canvas' | 'media';
 }): ReactElement {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
 
   return (
     <Row
@@ -33,10 +35,12 @@ export function HostIdentity({
         onPress={() => navigation.navigate('Profile', { userId: host.id })}
         style={styles.profileLink}
       >
-        <Avatar name={host.username} imageUrl={host.avatarUrl} size={40} />
+        {!isLargeText && (
+          <Avatar name={host.username} imageUrl={host.avatarUrl} size={40} />
+        )}
         <Column style={styles.texts}>
           <Username user={host} variant="label" />
-          <RatingSummary user={host} />
+          {!isLargeText && <RatingSummary user={host} />}
         </Column>
       </Touchable>
       <FollowButton user={host} size="small" surface={surface} />
