@@ -1,11 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { RailIllustration } from '../illustrations/RailIllustration';
 import { SPACING } from '../tokens';
 import { Button, type ButtonProps } from './Button';
 import { Column } from './Stack';
 import { Text } from './Text';
+
+/** Below this window height, the full size would push the action out of view. */
+const MIN_REGULAR_HEIGHT = 700;
 
 interface EmptyStateProps {
   /** Drawn on a swing tag. Without one, a T-shirt hangs on the rail. */
@@ -21,10 +24,22 @@ export function EmptyState({
   message,
   action,
 }: EmptyStateProps): ReactElement {
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+
   return (
-    <Column align="center" justify="center" gap="sm" style={styles.container}>
-      <RailIllustration icon={icon} />
-      <Text role="heading" variant="title" align="center" style={styles.title}>
+    <Column
+      align="center"
+      justify="center"
+      gap="sm"
+      style={[styles.container, isCompact && styles.compact]}
+    >
+      <RailIllustration icon={icon} scale={isCompact ? 0.55 : 1} />
+      <Text
+        role="heading"
+        variant={isCompact ? 'heading' : 'title'}
+        align="center"
+        style={!isCompact && styles.title}
+      >
         {title}
       </Text>
       {message !== undefined && (
@@ -46,6 +61,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xxl,
   },
+  compact: { paddingVertical: SPACING.xs },
   title: { marginTop: SPACING.sm },
   action: { alignSelf: 'stretch', marginTop: SPACING.sm },
 });

@@ -10,11 +10,15 @@ const T_SHIRT_PATH =
   'M87 56q13 8 26 0l20 9q3 1.5 4 4.5l6 17.5-16 7-4-9v47q0 3-3 3H80q-3 0-3-3V85l-4 9-16-7 6-17.5q1-3 4-4.5z';
 const SWING_TAG_PATH = 'M90 50h20l20 20v56q0 10-10 10H80q-10 0-10-10V70z';
 
+interface RailIllustrationProps {
+  icon?: LucideIcon;
+  scale: number;
+}
+
 export function RailIllustration({
   icon,
-}: {
-  icon?: LucideIcon;
-}): ReactElement {
+  scale,
+}: RailIllustrationProps): ReactElement {
   const colors = useColors();
 
   function renderHanger(x: number, color: string): ReactElement {
@@ -30,7 +34,7 @@ export function RailIllustration({
 
   return (
     <View aria-hidden>
-      <Svg width={200} height={160} viewBox="0 0 200 160">
+      <Svg width={200 * scale} height={160 * scale} viewBox="0 0 200 160">
         <Circle cx={100} cy={80} r={78} fill={colors.tint} />
         <G fill="none" strokeLinecap="round" strokeLinejoin="round">
           <Path d="M10 33h180" stroke={colors.borderStrong} strokeWidth={5} />
@@ -49,8 +53,8 @@ export function RailIllustration({
         </G>
       </Svg>
       {icon && (
-        <View style={styles.icon}>
-          <Icon icon={icon} size={32} color="heroStart" />
+        <View style={[styles.icon, { left: 84 * scale, top: 84 * scale }]}>
+          <Icon icon={icon} size={32 * scale} color="heroStart" />
         </View>
       )}
     </View>
@@ -58,5 +62,5 @@ export function RailIllustration({
 }
 
 const styles = StyleSheet.create({
-  icon: { position: 'absolute', left: 84, top: 84 },
+  icon: { position: 'absolute' },
 });

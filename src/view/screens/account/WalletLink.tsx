@@ -16,7 +16,9 @@ import { formatPrice } from '../../../shared/utils/price';
 
 export function WalletLink(): ReactElement {
   const navigation = useNavigation();
-  const { data: wallet } = useGetWalletQuery();
+  const { data: wallet, isError } = useGetWalletQuery();
+
+  const placeholder = isError ? 'See your balance' : '£–.––';
 
   return (
     <Touchable
@@ -36,7 +38,7 @@ export function WalletLink(): ReactElement {
                 Wallet
               </Text>
               <Text variant="title" color="onHero">
-                {wallet ? formatPrice(wallet.availableMinor) : '£–.––'}
+                {wallet ? formatPrice(wallet.availableMinor) : placeholder}
               </Text>
             </Column>
             {wallet && wallet.pendingMinor > 0 && (

@@ -17,6 +17,7 @@ export function BundleScreen({
   const query = useSearchResultsInfiniteQuery({ sellerId });
   const bundle = useBundle(itemId);
   const { itemIds } = bundle;
+  const hasListings = Boolean(query.currentData?.pages[0]?.items.length);
 
   return (
     <Screen title="Shop a bundle">
@@ -40,10 +41,12 @@ export function BundleScreen({
           />
         }
       />
-      <BundleBar
-        bundle={bundle}
-        onCheckout={() => navigation.navigate('Checkout', { itemIds })}
-      />
+      {(hasListings || itemIds.length > 0) && (
+        <BundleBar
+          bundle={bundle}
+          onCheckout={() => navigation.navigate('Checkout', { itemIds })}
+        />
+      )}
     </Screen>
   );
 }

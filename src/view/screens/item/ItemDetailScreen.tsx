@@ -26,6 +26,7 @@ import { FitComparison } from '../../elements/fit/FitComparison';
 import { ScrollScreen } from '../../elements/Screen';
 import { ItemActions } from './ItemActions';
 import { ItemFacts } from './ItemFacts';
+import { ItemSkeleton } from './ItemSkeleton';
 import { ItemSummary } from './ItemSummary';
 import { ItemToolbar } from './ItemToolbar';
 import { OfflineNote } from './OfflineNote';
@@ -53,16 +54,16 @@ export function ItemDetailScreen({
   const item = detail ?? preview;
   const failure = error && !isFetching ? toApiError(error) : undefined;
 
-  if (!item || failure?.status === 404) {
+  if (failure && (!item || failure.status === 404)) {
     return (
       <ScrollScreen>
-        {failure ? (
-          <ErrorState error={failure} onRetry={refetch} />
-        ) : (
-          <SkeletonCards heights={[400, 64, 48, 72]} />
-        )}
+        <ErrorState error={failure} onRetry={refetch} />
       </ScrollScreen>
     );
+  }
+
+  if (!item) {
+    return <ItemSkeleton />;
   }
 
   const pendingActions = failure ? (

@@ -2,7 +2,12 @@ import Flag from 'lucide-react-native/icons/flag';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, IconButton, SPACING } from '../../../design-system';
+import {
+  EmptyState,
+  IconButton,
+  SkeletonCards,
+  SPACING,
+} from '../../../design-system';
 import { useAccount } from '../../../hooks/useAccount';
 import { useUserReviewsInfiniteQuery } from '../../../shared/api/discoveryApi';
 import type { Review, User } from '../../../shared/api/generatedApi';
@@ -44,6 +49,7 @@ export function ProfileReviews({
           />
         </View>
       )}
+      skeleton={<SkeletonCards heights={[112, 112, 112]} />}
       emptyState={
         <EmptyState
           icon={Star}

@@ -50,7 +50,7 @@ export function SavedSearchScreen({
             <BrowseEmptyState
               icon={BellRing}
               title="No matches yet"
-              message="We'll tell you as soon as one is listed."
+              message="We'll tell you as soon as someone lists a match."
             />
           }
         />

@@ -1,6 +1,6 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { type ReactElement, useState } from 'react';
-import { EmptyState, useSheet } from '../../../design-system';
+import { EmptyState, SkeletonCards, useSheet } from '../../../design-system';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useSavedSearchesInfiniteQuery } from '../../../shared/api/discoveryApi';
 import {
@@ -38,6 +38,7 @@ export function SavedSearchesScreen({
             onRemove={() => confirmRemoval(search)}
           />
         )}
+        skeleton={<SkeletonCards heights={[68, 68, 68, 68]} />}
         emptyState={
           <EmptyState
             icon={Bookmark}
