@@ -36,5 +36,5 @@ function createProject(platform) {
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // With a cold cache, a file's first render transforms React Native's modules.
-  testTimeout: 60_000,
+  testTimeout: 180_000,
 };
