@@ -7,17 +7,17 @@ import {
   Switch,
   Text,
 } from '../../../design-system';
-import {
-  type NotificationChannel,
-  isTopicEnabled,
-  setNotificationPreference,
-} from '../../../shared/api/accountApi';
 import { toApiError } from '../../../shared/api/apiError';
 import {
   type NotificationPreferences,
   type NotificationTopic,
   useGetNotificationPreferencesQuery,
 } from '../../../shared/api/generatedApi';
+import {
+  type NotificationChannel,
+  isTopicEnabled,
+  setNotificationPreference,
+} from '../../../shared/api/notificationPreferencesApi';
 import { useAppDispatch } from '../../../shared/redux/hooks';
 import { QueryView } from '../../elements/QueryView';
 import { ScrollScreen } from '../../elements/Screen';
