@@ -4,6 +4,7 @@ import {
   mockApi,
   pressButton,
   renderApp,
+  setOnline,
   user,
 } from '../../../support/renderApp';
 
@@ -31,4 +32,15 @@ test('the button shows progress while the server is slow', async () => {
   await submitSignInForm();
 
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeBusy();
+});
+
+test('the button is disabled offline, with the reason as its label', async () => {
+  await renderApp({ account: null });
+  await pressButton('Sign in');
+
+  await setOnline(false);
+
+  expect(
+    screen.getByRole('button', { name: 'Reconnect to continue' }),
+  ).toBeDisabled();
 });

@@ -17,6 +17,7 @@ import {
 } from '../../../shared/api/generatedApi';
 import { PagedList } from '../../elements/PagedList';
 import { Screen } from '../../elements/Screen';
+import { SplitRow } from '../../elements/SplitRow';
 import { Username } from '../../elements/Username';
 
 export function BlockedMembersScreen(): ReactElement {
@@ -36,19 +37,22 @@ export function BlockedMembersScreen(): ReactElement {
         renderItem={({ item: user }) => (
           <Row gap="md" style={{ paddingVertical: SPACING.md }}>
             <Avatar name={user.username} imageUrl={user.avatarUrl} />
-            <Row isFlexible>
-              <Username user={user} />
-            </Row>
-            <Button
-              label="Unblock"
-              accessibilityLabel={`Unblock ${user.username}`}
-              variant="secondary"
-              size="small"
-              isLoading={
-                request.isLoading && request.originalArgs?.id === user.id
+            <SplitRow
+              trailing={
+                <Button
+                  label="Unblock"
+                  accessibilityLabel={`Unblock ${user.username}`}
+                  variant="secondary"
+                  size="small"
+                  isLoading={
+                    request.isLoading && request.originalArgs?.id === user.id
+                  }
+                  onPress={() => submitUnblock(user)}
+                />
               }
-              onPress={() => submitUnblock(user)}
-            />
+            >
+              <Username user={user} />
+            </SplitRow>
           </Row>
         )}
         emptyState={

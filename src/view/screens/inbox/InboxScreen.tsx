@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
-import { Divider, EmptyState } from '../../../design-system';
+import { Divider } from '../../../design-system';
+import { BrowseEmptyState } from '../../elements/BrowseEmptyState';
 import { PagedList } from '../../elements/PagedList';
 import { Screen } from '../../elements/Screen';
 import { ThreadRow } from './ThreadRow';
@@ -23,14 +24,10 @@ export function InboxScreen(): ReactElement {
           />
         )}
         emptyState={
-          <EmptyState
+          <BrowseEmptyState
             icon={MessageCircle}
             title="No messages yet"
             message="Ask a seller a question or make an offer, and your chat will be here."
-            action={{
-              label: 'Browse items',
-              onPress: () => navigation.navigate('Tabs', { screen: 'Home' }),
-            }}
           />
         }
       />

@@ -19,6 +19,7 @@ import {
   type OrderFilter,
   useOrdersInfiniteQuery,
 } from '../../../shared/api/ordersApi';
+import { BrowseEmptyState } from '../../elements/BrowseEmptyState';
 import { PagedList } from '../../elements/PagedList';
 import { Screen } from '../../elements/Screen';
 import { OrderRow } from './OrderRow';
@@ -36,15 +37,10 @@ function EmptyOrders({ tab }: { tab: OrdersTab }): ReactElement {
 
   if (tab === 'buyer') {
     return (
-      <EmptyState
+      <BrowseEmptyState
         icon={ShoppingBag}
         title="Nothing bought yet"
         message="Follow your parcels here once you buy."
-        action={{
-          label: 'Start browsing',
-          onPress: () =>
-            navigation.navigate('Tabs', { screen: 'Home' }, { pop: true }),
-        }}
       />
     );
   }

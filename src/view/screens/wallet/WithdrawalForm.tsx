@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Chip, EmptyState, Text, TYPOGRAPHY } from '../../../design-system';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { Withdrawal } from '../../../shared/api/generatedApi';
 import {
   formatPrice,
@@ -51,7 +50,6 @@ export function WithdrawalForm({
   summary: { availableMinor, pendingMinor, bankLast4 },
   onWithdrawn,
 }: WithdrawalFormProps): ReactElement {
-  const isOnline = useIsOnline();
   const { form, submission } = useWithdrawalForm(availableMinor, onWithdrawn);
   const { amountMinor } = parsePrice(
     useWatch({ control: form.control, name: 'amountMinor' }),
@@ -77,8 +75,8 @@ export function WithdrawalForm({
       title="Withdraw"
       footer={
         <SubmitButton
-          label={isOnline ? label : 'Reconnect to withdraw'}
-          isDisabled={!isOnline}
+          label={label}
+          offlineLabel="Reconnect to withdraw"
           submission={submission}
         />
       }

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { Section, showToast, Text } from '../../../../design-system';
 import { useAccount } from '../../../../hooks/useAccount';
-import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { useSubmit } from '../../../../hooks/useSubmit';
 import type { ScreenProps } from '../../../../navigation/routes';
 import {
@@ -28,7 +27,6 @@ interface ShowForm {
 export function CreateShowScreen({
   navigation,
 }: ScreenProps<'CreateShow'>): ReactElement {
-  const isOnline = useIsOnline();
   const [createShow] = useCreateShowMutation();
   const { currentData: ownShows } = useListShowsQuery({
     hostId: useAccount().id,
@@ -75,8 +73,8 @@ export function CreateShowScreen({
             label="I'm 18 or over"
           />
           <SubmitButton
-            label={isOnline ? submitLabel : 'Reconnect to go live'}
-            isDisabled={!isOnline}
+            label={submitLabel}
+            offlineLabel="Reconnect to go live"
             submission={submission}
           />
         </>

@@ -79,7 +79,6 @@ const useStyles = createStylesHook(colors => ({
   overlay: { flex: 1 },
   hidden: { display: 'none' },
   header: {
-    zIndex: 1,
     pointerEvents: 'box-none',
     gap: SPACING.sm,
     paddingHorizontal: SCREEN_MARGIN,
