@@ -97,8 +97,12 @@ export function PinnedItem({ thread }: { thread: ThreadDetail }): ReactElement {
           <Text variant="label" weight="bold" numberOfLines={1}>
             {item.title}
           </Text>
-          {isOnSale && !isCompact && (
-            <Text variant="caption" color="textSecondary">
+          {isOnSale && (
+            <Text
+              variant="caption"
+              color="textSecondary"
+              maxFontSizeMultiplier={1.3}
+            >
               {formatShortPrice(item.priceMinor)} ·{' '}
               {formatPrice(item.totalMinor)} delivered
             </Text>
