@@ -9,7 +9,7 @@ export interface ModeratorFlag {
   description: string;
 }
 
-/** Idempotent: a subject is flagged once for each `type`. */
+/** Idempotent: a subject has one flag of each `type`, which only a new `description` reopens. */
 export async function flagForModerators(
   database: Database,
   { type, subjectType, subjectId, description }: ModeratorFlag,
@@ -20,7 +20,9 @@ export async function flagForModerators(
     sql`
       INSERT INTO moderator_flags (type, subject_type, subject_id, description, created_at)
       VALUES (${type}, ${subjectType}, ${subjectId}, ${description}, ${now})
-      ON CONFLICT DO NOTHING
+      ON CONFLICT (type, subject_type, subject_id) DO UPDATE
+      SET description = excluded.description, resolved_at = NULL
+      WHERE moderator_flags.description <> excluded.description
     `,
   );
 }

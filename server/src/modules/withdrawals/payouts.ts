@@ -14,6 +14,7 @@ import { flagForModerators } from '../audit/moderatorFlags.ts';
 import { createNotification } from '../notifications/service.ts';
 import { selectAccount } from '../users/queries.ts';
 import { addWalletEntry } from '../wallet/entries.ts';
+import { selectBalances } from '../wallet/queries.ts';
 import { describeWithdrawal } from './notifications.ts';
 import { refreshPayoutAccount } from './payoutAccounts.ts';
 import {
@@ -70,13 +71,15 @@ async function restoreBalance(
   );
 
   if (!(await selectAccount(transaction, userId))) {
+    const { availableMinor } = await selectBalances(transaction, userId);
+
     await flagForModerators(
       transaction,
       {
         type: 'payout_failed_after_deletion',
         subjectType: 'user',
         subjectId: userId,
-        description: `A payout of ${formatPrice(amountMinor)} came back after this member deleted their account. It is still owed.`,
+        description: `A payout of ${formatPrice(amountMinor)} came back after this member deleted their account. Their wallet now holds ${formatPrice(availableMinor)}, which is still owed.`,
       },
       now,
     );

@@ -1,7 +1,9 @@
 import { expect, test, vi } from 'vitest';
 import { handlePayoutWebhook } from '../../../src/modules/withdrawals/payouts.ts';
+import { requestDeletion } from '../../support/accounts.ts';
 import { listModeratorFlags } from '../../support/orders.ts';
 import { useTestServer } from '../../support/testServer.ts';
+import { createModerator } from '../../support/users.ts';
 import {
   createFundedSeller,
   getWallet,
@@ -141,5 +143,23 @@ test('a payout returned after account deletion is flagged to moderators', async 
 
   expect(await listModeratorFlags(server)).toEqual([
     { type: 'payout_failed_after_deletion', subjectId: seller.id },
+  ]);
+});
+
+test('a second payout returned after account deletion reopens the resolved flag', async () => {
+  const seller = await createFundedSeller(server);
+  const moderator = await createModerator(server);
+  const first = await postWithdrawal(seller, { amountMinor: 600 });
+  const second = await postWithdrawal(seller, { amountMinor: 600 });
+  await requestDeletion(seller);
+  await postPayoutEvent(first.body.id, 'returned');
+  await server.context.pool.query(
+    'UPDATE moderator_flags SET resolved_at = now()',
+  );
+
+  await postPayoutEvent(second.body.id, 'returned');
+
+  expect((await moderator.get('/moderation/flags')).body.items).toMatchObject([
+    { description: expect.stringContaining('£12.00') },
   ]);
 });
