@@ -1,4 +1,4 @@
-import { createHmac, randomInt } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 import { addMinutes } from 'date-fns';
 import type { Context } from '../../context.ts';
 import { withTransaction } from '../../database/transaction.ts';
@@ -13,6 +13,7 @@ import {
   incrementCodeAttempts,
   upsertCode,
 } from './codeQueries.ts';
+import { createKeyedHash } from './keyedHash.ts';
 import { selectCredentialsByIdentifier } from './queries.ts';
 
 declare module '../../jobs/jobTypes.ts' {
@@ -30,14 +31,9 @@ const CODE_USES: Record<CodePurpose, string> = {
   password_reset: 'reset your password',
 };
 
-/**
- * Keyed, since a plain hash of six digits is reversed by trying them all.
- * `email` is part of it, so a code stops working when the address changes.
- */
+/** `email` is part of the hash, so a code stops working when the address changes. */
 function hashCode(context: Context, email: string, code: string): Buffer {
-  return createHmac('sha256', context.config.URL_SIGNING_SECRET)
-    .update(`code:${email}:${code}`)
-    .digest();
+  return createKeyedHash(context, `code:${email}:${code}`);
 }
 
 export function createInvalidCodeError(): ApiError {

@@ -1,4 +1,3 @@
-import { createHmac } from 'node:crypto';
 import type { Context } from '../../context.ts';
 import {
   executeStatement,
@@ -7,12 +6,10 @@ import {
 } from '../../database/query.ts';
 import type { Transaction } from '../../database/transaction.ts';
 import { createEmailTakenError } from './errors.ts';
+import { createKeyedHash } from './keyedHash.ts';
 
-/** Keyed, so that a copy of the database cannot confirm a guessed address. */
 function hashEmail(context: Context, email: string): Buffer {
-  return createHmac('sha256', context.config.URL_SIGNING_SECRET)
-    .update(`suspended:${email}`)
-    .digest();
+  return createKeyedHash(context, `suspended:${email}`);
 }
 
 /** Makes a suspension outlive the deletion of its account. */

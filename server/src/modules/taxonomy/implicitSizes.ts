@@ -3,7 +3,7 @@ import { getSizeKey } from './keys.ts';
 import type { Mention } from './mentions.ts';
 import { isProduct } from './products.ts';
 import { MIN_EU_SHOE_SIZE } from './sizeExpressions.ts';
-import { createWordSet, type Token } from './tokens.ts';
+import { createWordSet, findSpanAt, type Token } from './tokens.ts';
 import type { Category } from './vocabulary.ts';
 
 export interface ImplicitSize {
@@ -117,7 +117,7 @@ export function findImplicitSizes(
   const sizes: ImplicitSize[] = [];
 
   tokens.forEach(({ word, source, startsClause }, index) => {
-    if (mentions.some(({ start, end }) => index >= start && index < end)) {
+    if (findSpanAt(mentions, index)) {
       return;
     }
 

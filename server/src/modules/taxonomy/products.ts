@@ -1,5 +1,5 @@
 import type { Mention } from './mentions.ts';
-import type { Token } from './tokens.ts';
+import { createWordSet, type Token } from './tokens.ts';
 import {
   CATEGORIES,
   findItemType,
@@ -7,10 +7,9 @@ import {
   type Category,
 } from './vocabulary.ts';
 
-const NOUN_PHRASE_BOUNDARIES = new Set(
-  `with w without for in on to from by and or plus but that which like not no
-   as of includes including inc`.split(/\s+/),
-);
+const NOUN_PHRASE_BOUNDARIES =
+  createWordSet(`with w without for in on to from by and or plus but that which like not no
+   as of includes including inc`);
 
 /** True for a mention of an item type or a category. */
 export function isProduct(mention: Mention): boolean {

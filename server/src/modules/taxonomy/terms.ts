@@ -5,10 +5,11 @@ import {
   type PhraseMatch,
 } from './phrases.ts';
 import {
+  findSpanAt,
   getWords,
   removePluralEnding,
-  tokenizeText,
   type Token,
+  tokenizeText,
 } from './tokens.ts';
 import { findItemType, getItemTypeLineage } from './vocabulary.ts';
 
@@ -92,9 +93,7 @@ export function getDocumentTerms(text: string): string[] {
   );
 
   const literalTerms = tokens.flatMap((token, index) => {
-    if (
-      indivisibleMatches.some(({ start, end }) => index >= start && index < end)
-    ) {
+    if (findSpanAt(indivisibleMatches, index)) {
       return [];
     }
 

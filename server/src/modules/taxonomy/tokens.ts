@@ -26,14 +26,11 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 };
 
 // The singular of each of these words has another meaning.
-const PLURAL_ONLY_WORDS = new Set(
-  `shorts tights flats heels glasses cords slacks sweats trunks briefs shades
+const PLURAL_ONLY_WORDS =
+  createWordSet(`shorts tights flats heels glasses cords slacks sweats trunks briefs shades
    bottoms courts platforms flares cargos khakis oxfords frames hoops studs
    overalls thermals slides docs vans toms dms news churchs peacocks yours
-   runners boxers crocs skims whistles kickers brooks kicks pumps spurs rangers`.split(
-    /\s+/,
-  ),
-);
+   runners boxers crocs skims whistles kickers brooks kicks pumps spurs rangers`);
 
 const IRREGULAR_PLURALS = new Map([
   ['scarves', 'scarf'],
@@ -110,4 +107,12 @@ export function getStems(text: string): string[] {
 /** Builds a set from whitespace-separated `words`. */
 export function createWordSet(words: string): Set<string> {
   return new Set(words.split(/\s+/));
+}
+
+/** Returns the span that holds the token at `index`. A span excludes its `end`. */
+export function findSpanAt<Span extends { start: number; end: number }>(
+  spans: Span[],
+  index: number,
+): Span | undefined {
+  return spans.find(({ start, end }) => index >= start && index < end);
 }

@@ -5,6 +5,7 @@ import {
 import { isSubtype } from '../../modules/taxonomy/products.ts';
 import {
   createWordSet,
+  findSpanAt,
   getStems,
   type Token,
 } from '../../modules/taxonomy/tokens.ts';
@@ -14,20 +15,13 @@ import { isContentWord, isSpecificNoun, isUnknownWord } from './wordClasses.ts';
 const FUNCTION_WORDS = createWordSet('a and of over the');
 const LOCATION_PREPOSITIONS = createWordSet('to in at');
 
-function findMentionAt(
-  { mentions }: RequestAnalysis,
-  index: number,
-): Mention | undefined {
-  return mentions.find(({ start, end }) => index >= start && index < end);
-}
-
 /** True when only vocabulary stands between the token and a requested product. */
 function modifiesProduct(analysis: RequestAnalysis, index: number): boolean {
   if (analysis.tokens[index + 1]?.startsClause) {
     return false;
   }
 
-  const nextMention = findMentionAt(analysis, index + 1);
+  const nextMention = findSpanAt(analysis.mentions, index + 1);
   if (!nextMention) {
     return false;
   }
@@ -43,7 +37,7 @@ function isModelNumber(
   token: Token,
   index: number,
 ): boolean {
-  const previousMention = findMentionAt(analysis, index - 1);
+  const previousMention = findSpanAt(analysis.mentions, index - 1);
   return (
     /^\d{1,4}s?$/.test(token.word) &&
     !token.startsClause &&
@@ -68,7 +62,7 @@ function getMentionKeywords(
   }
   if (mention.kind === 'descriptor') {
     const isVocabularyOnly = tokens.every((_, index) =>
-      findMentionAt(analysis, index),
+      findSpanAt(analysis.mentions, index),
     );
     return products.length > 0 || isVocabularyOnly ? words : [];
   }
@@ -113,7 +107,8 @@ function isName(
     !LOCATION_PREPOSITIONS.has(previousWord);
   const isCapitalized =
     index > 0 && !token.startsClause && /^\p{Lu}\p{Ll}/u.test(token.source);
-  const followsBrand = findMentionAt(analysis, index - 1)?.kind === 'brand';
+  const followsBrand =
+    findSpanAt(analysis.mentions, index - 1)?.kind === 'brand';
 
   return (
     isWholeRequest ||
@@ -130,7 +125,7 @@ export function getKeywords(
   const { tokens, roles, products } = analysis;
 
   const keywords = tokens.flatMap((token, index) => {
-    const mention = findMentionAt(analysis, index);
+    const mention = findSpanAt(analysis.mentions, index);
     if (mention) {
       return mention.start === index
         ? getMentionKeywords(analysis, mention)
@@ -158,7 +153,7 @@ export function getVagueWords(
 ): string[] {
   return analysis.tokens
     .filter((token, index) => {
-      const mention = findMentionAt(analysis, index);
+      const mention = findSpanAt(analysis.mentions, index);
       const role = analysis.roles[index];
       const isFilter =
         mention !== undefined &&

@@ -10,6 +10,7 @@ import {
   qualifySizeKey,
 } from '../../modules/taxonomy/sizeExpressions.ts';
 import { correctSpelling } from '../../modules/taxonomy/spelling.ts';
+import { findSpanAt } from '../../modules/taxonomy/tokens.ts';
 import {
   getItemTypeLineage,
   type Category,
@@ -131,8 +132,7 @@ function getVagueText({ tokens, roles, mentions }: RequestAnalysis): string {
   return tokens
     .filter(
       (_, index) =>
-        roles[index] !== 'negated' &&
-        !filterMentions.some(({ start, end }) => index >= start && index < end),
+        roles[index] !== 'negated' && !findSpanAt(filterMentions, index),
     )
     .map(token => token.source)
     .join(' ')

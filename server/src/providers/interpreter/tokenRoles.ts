@@ -1,6 +1,10 @@
 import type { Mention } from '../../modules/taxonomy/mentions.ts';
 import { isProduct } from '../../modules/taxonomy/products.ts';
-import { createWordSet, type Token } from '../../modules/taxonomy/tokens.ts';
+import {
+  createWordSet,
+  findSpanAt,
+  type Token,
+} from '../../modules/taxonomy/tokens.ts';
 import { negateTerms } from './negation.ts';
 import type { TokenRole } from './TokenRole.ts';
 
@@ -98,10 +102,7 @@ export function assignTokenRoles(
       role = 'item';
     }
 
-    const isInsideMention = mentions.some(
-      ({ start, end }) => index >= start && index < end,
-    );
-    if (!isInsideMention) {
+    if (!findSpanAt(mentions, index)) {
       role = getClauseRole(tokens, index, mentions, role);
     }
     return role;
