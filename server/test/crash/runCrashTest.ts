@@ -28,7 +28,7 @@ import {
   buyAndCancel,
   createClient,
   createTraders,
-  withdraw,
+  withdrawFunds,
 } from './workload.ts';
 
 const STANDBY_COUNT = 2;
@@ -123,7 +123,7 @@ try {
   const acknowledged = { orderIds: [], withdrawalIds: [] };
   const clients = [];
 
-  for (const scenario of [buyAndCancel, buyAndCancel, withdraw]) {
+  for (const scenario of [buyAndCancel, buyAndCancel, withdrawFunds]) {
     const traders = await createTraders(server);
     clients.push(createClient(() => scenario(traders, acknowledged)));
   }

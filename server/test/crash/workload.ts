@@ -119,7 +119,7 @@ export function* buyAndCancel({ seller, buyer, photoUrls }, acknowledged) {
   }
 }
 
-export function* withdraw({ seller }, acknowledged) {
+export function* withdrawFunds({ seller }, acknowledged) {
   const { id } = yield {
     user: seller,
     path: '/withdrawals',

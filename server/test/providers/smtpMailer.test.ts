@@ -3,6 +3,7 @@ import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
 import { createSmtpMailer } from '../../src/providers/smtpMailer.ts';
+import { retryFailedJobs } from '../support/jobs.ts';
 import { createOrder } from '../support/orders.ts';
 import { startSecondServer, useTestServer } from '../support/testServer.ts';
 import { createFundedSeller, postWithdrawal } from '../support/wallets.ts';
@@ -93,11 +94,7 @@ test('an email that an outage delays is sent once afterwards', async () => {
   const countDuringOutage = smtp.messages.length;
 
   smtp.isDown = false;
-  // The queue's backoff follows the database's clock, not the application's.
-  await server.context.pool.query(
-    'SELECT graphile_worker.reschedule_jobs(array_agg(id), run_at => now()) FROM graphile_worker.jobs',
-  );
-  await mailingServer.runJobs();
+  await retryFailedJobs(mailingServer);
 
   expect(countDuringOutage).toBe(0);
   expect(smtp.messages).toMatchObject([{ to: seller.email }]);

@@ -5,11 +5,11 @@ import {
   ConnectionLostError,
   createTraders,
   postRequest,
-  withdraw,
+  withdrawFunds,
 } from '../crash/workload.ts';
 
 const RETRY_DELAY_MS = 100;
-const SCENARIOS = [buyAndCancel, buyAndCancel, buyAndCancel, withdraw];
+const SCENARIOS = [buyAndCancel, buyAndCancel, buyAndCancel, withdrawFunds];
 
 /** Creates the clients through `server`. They spread their requests over `processes`. */
 export async function createLoad(server) {

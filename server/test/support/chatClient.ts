@@ -22,7 +22,7 @@ export function startChatClient(
 
   const getLastId = () => messages.at(-1)?.id ?? null;
 
-  async function catchUp() {
+  async function fetchMissedMessages() {
     let page;
 
     do {
@@ -39,11 +39,11 @@ export function startChatClient(
     if (message.previousId === getLastId()) {
       messages.push(message);
     } else if (Number(message.id) > Number(getLastId())) {
-      await catchUp();
+      await fetchMissedMessages();
     }
   }
 
-  function sendNext() {
+  function sendNextMessage() {
     const [text] = outbox;
 
     if (text) {
@@ -58,19 +58,19 @@ export function startChatClient(
 
   function handleFrame({ type, data }) {
     if (type === 'ready') {
-      receiveQueue = receiveQueue.then(catchUp);
-      sendNext();
+      receiveQueue = receiveQueue.then(fetchMissedMessages);
+      sendNextMessage();
     } else if (type === 'message.new') {
       receiveQueue = receiveQueue.then(() => receiveMessage(data));
 
       if (data.clientMessageId === outbox[0]) {
         outbox.shift();
-        sendNext();
+        sendNextMessage();
       }
     }
   }
 
-  function connect() {
+  function connectSocket() {
     const { url } = servers[reconnectionCount % servers.length];
     webSocket = new WebSocket(`${url.replace('http', 'ws')}/ws`, {
       headers: { authorization: `Bearer ${user.token}` },
@@ -80,7 +80,7 @@ export function startChatClient(
       reconnectionCount += 1;
 
       if (!isStopped) {
-        connect();
+        connectSocket();
       }
     });
   }
@@ -91,7 +91,7 @@ export function startChatClient(
     }
   }
 
-  connect();
+  connectSocket();
   onTestFinished(async () => {
     isStopped = true;
     // Terminating a socket during its handshake reports an error.

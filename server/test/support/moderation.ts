@@ -77,13 +77,6 @@ export async function suspendUser(server: TestServer, user: Member) {
   };
 }
 
-export async function grantModeratorRole(server: TestServer, user: Member) {
-  await server.context.pool.query(
-    "UPDATE users SET role = 'moderator' WHERE id = $1",
-    [user.id],
-  );
-}
-
 export async function listAuditEntries(moderator: Member) {
   return (await unwrapResponse(moderator.get('/moderation/audit-log'))).items;
 }

@@ -10,12 +10,16 @@ export function createUser(
   return signUpMember(server.app, username, 'correct horse');
 }
 
-export async function createModerator(server: TestServer): Promise<Member> {
-  const moderator = await createUser(server);
+export async function grantModeratorRole(server: TestServer, user: Member) {
   await server.context.pool.query(
     "UPDATE users SET role = 'moderator' WHERE id = $1",
-    [moderator.id],
+    [user.id],
   );
+}
+
+export async function createModerator(server: TestServer): Promise<Member> {
+  const moderator = await createUser(server);
+  await grantModeratorRole(server, moderator);
 
   return moderator;
 }

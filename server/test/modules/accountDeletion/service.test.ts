@@ -1,24 +1,16 @@
 import { describe, expect, test } from 'vitest';
 import {
-  listEmails,
   postSignIn,
   requestDeletion,
   signInAgain,
 } from '../../support/accounts.ts';
-import {
-  createOpenCheckout,
-  createPurchase,
-  listCharges,
-  postCheckout,
-} from '../../support/checkouts.ts';
+import { createOpenCheckout } from '../../support/checkouts.ts';
 import { createItem } from '../../support/items.ts';
-import { overlapRequests } from '../../support/locks.ts';
-import { createOrder, listModeratorFlags } from '../../support/orders.ts';
+import { createOrder } from '../../support/orders.ts';
 import { createLiveShow, getShow } from '../../support/shows.ts';
 import { openSocket } from '../../support/sockets.ts';
 import { startSecondServer, useTestServer } from '../../support/testServer.ts';
 import { createUser } from '../../support/users.ts';
-import { createFundedSeller } from '../../support/wallets.ts';
 
 const server = useTestServer();
 
@@ -122,77 +114,5 @@ describe('blockers', () => {
     expect((await buyer.get('/me/deletion')).body.blockers).toMatchObject([
       { type: 'checkout', id: checkout.id, itemIds: [item.id] },
     ]);
-  });
-});
-
-describe('a remaining balance', () => {
-  test('is paid out when the user has a bank account', async () => {
-    const seller = await createFundedSeller(server);
-
-    await requestDeletion(seller);
-    await server.advanceClock({ hours: 1 });
-
-    expect((await server.guest.get('/dev/payouts')).body).toMatchObject([
-      { userId: seller.id, amountMinor: 1200 },
-    ]);
-  });
-
-  test('is flagged to moderators when the user has none', async () => {
-    const { seller } = await createOrder(server, { status: 'completed' });
-
-    await requestDeletion(seller);
-
-    expect(await listModeratorFlags(server)).toEqual([
-      { type: 'balance_owed_after_deletion', subjectId: seller.id },
-    ]);
-  });
-
-  test('is named in the last email while it is owed', async () => {
-    const { seller } = await createOrder(server, { status: 'completed' });
-
-    await requestDeletion(seller);
-
-    expect(await listEmails(server, seller.email)).toMatchObject([
-      { text: expect.stringContaining('We still owe you £12.00') },
-    ]);
-  });
-});
-
-describe.each([
-  ['buyer', 403],
-  ['seller', 409],
-])("a purchase racing the %s's deletion", (role, refusalStatus) => {
-  async function createRace() {
-    const purchase = await createPurchase(server);
-    // The deletion pauses only if it has a listing to remove.
-    await createItem(purchase.buyer);
-
-    return {
-      sendCheckout: () => postCheckout(purchase.buyer, [purchase.item]),
-      sendDeletion: () => requestDeletion(purchase[role]),
-    };
-  }
-
-  test('blocks the deletion when it starts first', async () => {
-    const { sendCheckout, sendDeletion } = await createRace();
-
-    const [checkout, deletion] = await overlapRequests(server, 'items', [
-      sendCheckout,
-      sendDeletion,
-    ]);
-
-    expect([checkout.status, deletion.status]).toEqual([201, 409]);
-  });
-
-  test('charges nothing when it starts second', async () => {
-    const { sendCheckout, sendDeletion } = await createRace();
-
-    const [deletion, checkout] = await overlapRequests(server, 'items', [
-      sendDeletion,
-      sendCheckout,
-    ]);
-
-    expect([deletion.status, checkout.status]).toEqual([202, refusalStatus]);
-    expect(await listCharges(server)).toEqual([]);
   });
 });

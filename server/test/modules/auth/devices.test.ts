@@ -42,7 +42,7 @@ test('signing out all other devices keeps the calling one', async () => {
 
 test("another user's device is not found", async () => {
   const [device] = await listDevices(await createUser(server));
-  const stranger = await createUser(server);
+  const otherUser = await createUser(server);
 
-  expect((await stranger.delete(`/me/devices/${device.id}`)).status).toBe(404);
+  expect((await otherUser.delete(`/me/devices/${device.id}`)).status).toBe(404);
 });

@@ -110,10 +110,10 @@ test('an eleventh card is refused before the hosted page opens', async () => {
 
 test('without a payment adapter, a set-up answers provider_not_configured', async () => {
   const { token } = await createUser(server);
-  const bareServer = await startSecondServer(server);
-  bareServer.context.providers.payments = undefined;
+  const serverWithoutPayments = await startSecondServer(server);
+  serverWithoutPayments.context.providers.payments = undefined;
 
-  const response = await createApiClient(bareServer.app, token).post(
+  const response = await createApiClient(serverWithoutPayments.app, token).post(
     '/card-setups',
   );
 

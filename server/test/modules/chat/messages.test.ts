@@ -144,19 +144,24 @@ test('a message with bank details carries a payment warning', async () => {
   expect(message.hasPaymentWarning).toBe(true);
 });
 
-test('afterId lists oldest first, and beforeId newest first', async () => {
+test.each([
+  ['afterId', ['4', '5']],
+  ['beforeId', ['2', '1']],
+])('%s of the third message lists %j', async (parameter, expectedTexts) => {
   const { buyer, thread } = await createChat(server);
   const messages = [];
+
   for (const text of ['1', '2', '3', '4', '5']) {
     messages.push(await createMessage(server, buyer, thread, { text }));
   }
 
-  expect(
-    await listMessages(buyer, thread, `afterId=${messages[2].id}`),
-  ).toMatchObject([{ text: '4' }, { text: '5' }]);
-  expect(
-    await listMessages(buyer, thread, `beforeId=${messages[2].id}`),
-  ).toMatchObject([{ text: '2' }, { text: '1' }]);
+  const page = await listMessages(
+    buyer,
+    thread,
+    `${parameter}=${messages[2].id}`,
+  );
+
+  expect(page.map(message => message.text)).toEqual(expectedTexts);
 });
 
 test('a removed message loses its content on the open sockets', async () => {

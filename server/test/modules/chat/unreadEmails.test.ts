@@ -1,6 +1,7 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { markThreadRead } from '../../../src/modules/chat/readReceipts.ts';
 import { createChat, createMessage } from '../../support/chats.ts';
+import { retryFailedJobs } from '../../support/jobs.ts';
 import { useTestServer } from '../../support/testServer.ts';
 
 const server = useTestServer();
@@ -84,11 +85,7 @@ test('an email that failed is sent by the retry', async () => {
   await server.advanceClock({ hours: 1 });
   sendEmail.mockRestore();
 
-  // The queue's backoff follows the database's clock, not the injected one.
-  await server.context.pool.query(
-    'SELECT graphile_worker.reschedule_jobs(array_agg(id), run_at := now()) FROM graphile_worker.jobs',
-  );
-  await server.runJobs();
+  await retryFailedJobs(server);
 
   expect(getUnreadEmails()).toHaveLength(1);
 });

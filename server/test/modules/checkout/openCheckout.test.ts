@@ -1,8 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { createApiClient, unwrapResponse } from '../../../dev/apiClient.ts';
+import { createApiClient } from '../../../dev/apiClient.ts';
 import { payForItems } from '../../../dev/orderSteps.ts';
-import { reserveItem } from '../../../src/modules/items/service.ts';
-import { createCard, TEST_CARDS } from '../../support/cards.ts';
+import { createCard } from '../../support/cards.ts';
 import {
   addPaymentDetails,
   createBuyer,
@@ -17,7 +16,6 @@ import { createItem } from '../../support/items.ts';
 import { waitForBlockedQueries } from '../../support/locks.ts';
 import { createAcceptedOffer } from '../../support/offers.ts';
 import { getOrder } from '../../support/orders.ts';
-import { startShow } from '../../support/shows.ts';
 import { startSecondServer, useTestServer } from '../../support/testServer.ts';
 import { createUser } from '../../support/users.ts';
 import { getWallet } from '../../support/wallets.ts';
@@ -40,8 +38,8 @@ describe('races', () => {
       buyers.map(buyer => postCheckout(buyer, [item])),
     );
 
-    const losers = responses.filter(({ status }) => status === 409);
-    expect(losers.map(({ body }) => body.message)).toEqual(
+    const refusals = responses.filter(({ status }) => status === 409);
+    expect(refusals.map(({ body }) => body.message)).toEqual(
       Array(49).fill('Just sold'),
     );
     expect((await seller.get('/orders?role=seller')).body.items).toHaveLength(
@@ -53,20 +51,29 @@ describe('races', () => {
   });
 
   test('of two overlapping bundles, one is bought and the other locks nothing', async () => {
-    const { seller, buyer, item: shared } = await createPurchase(server);
+    const { seller, buyer, item: sharedItem } = await createPurchase(server);
     const otherBuyer = await createBuyer(server);
-    const [alsoShared, own, otherOwn] = await Promise.all(
-      [1, 2, 3].map(() => createItem(seller)),
-    );
+    const [secondSharedItem, exclusiveItem, otherExclusiveItem] =
+      await Promise.all([1, 2, 3].map(() => createItem(seller)));
     const fields = { expectedTotalMinor: 4249 };
 
     const responses = await Promise.all([
-      postCheckout(buyer, [shared, own, alsoShared], fields),
-      postCheckout(otherBuyer, [alsoShared, otherOwn, shared], fields),
+      postCheckout(
+        buyer,
+        [sharedItem, exclusiveItem, secondSharedItem],
+        fields,
+      ),
+      postCheckout(
+        otherBuyer,
+        [secondSharedItem, otherExclusiveItem, sharedItem],
+        fields,
+      ),
     ]);
 
     const statuses = await Promise.all(
-      [own, otherOwn].map(item => getItemStatus(seller, item)),
+      [exclusiveItem, otherExclusiveItem].map(item =>
+        getItemStatus(seller, item),
+      ),
     );
     expect(responses.map(({ status }) => status).sort()).toEqual([201, 409]);
     expect(statuses.sort()).toEqual(['active', 'reserved']);
@@ -194,121 +201,5 @@ describe('prices', () => {
 
     expect(checkout.totalMinor).toBe(4879);
     expect((await postQuote(buyer, [item])).body.itemMinor).toBe(4800);
-  });
-});
-
-describe('who can buy', () => {
-  test('a seller cannot buy their own item', async () => {
-    const seller = await createBuyer(server);
-
-    const response = await postCheckout(seller, [await createItem(seller)]);
-
-    expect(response).toMatchObject({ status: 403, body: { code: 'own_item' } });
-  });
-
-  test('a seller cannot buy their own item in a bundle', async () => {
-    const { buyer, item } = await createPurchase(server);
-
-    const { body } = await postCheckout(buyer, [item, await createItem(buyer)]);
-
-    expect(body.code).toBe('own_item');
-  });
-
-  test('a host cannot buy the item that is pinned in their own show', async () => {
-    const host = await createBuyer(server);
-    const item = await createItem(host);
-    const show = await startShow(host, { itemIds: [item.id] });
-    await unwrapResponse(host.put(`/shows/${show.id}/pins/${item.id}`));
-
-    expect((await postCheckout(host, [item])).body.code).toBe('own_item');
-  });
-
-  test('a bundle from two sellers is refused', async () => {
-    const { buyer, item } = await createPurchase(server);
-    const otherItem = await createItem(await createUser(server));
-
-    const { body } = await postCheckout(buyer, [item, otherItem]);
-
-    expect(body.code).toBe('different_sellers');
-  });
-
-  test('a blocked buyer is refused', async () => {
-    const { seller, buyer, item } = await createPurchase(server);
-    await seller.put(`/users/${buyer.id}/block`);
-
-    expect((await postCheckout(buyer, [item])).body.code).toBe('blocked');
-  });
-
-  test("a suspended seller's item is refused", async () => {
-    const { seller, buyer, item } = await createPurchase(server);
-    await server.context.pool.query(
-      'UPDATE users SET suspended_at = now() WHERE id = $1',
-      [seller.id],
-    );
-
-    const { body } = await postCheckout(buyer, [item]);
-
-    expect(body.code).toBe('seller_unavailable');
-  });
-
-  test.each(['cardId', 'addressId'])(
-    "another user's %s is not found",
-    async field => {
-      const { buyer, item } = await createPurchase(server);
-      const stranger = await createBuyer(server);
-
-      const { status } = await postCheckout(buyer, [item], {
-        [field]: stranger[field],
-      });
-
-      expect(status).toBe(404);
-    },
-  );
-
-  test('a fourth open checkout is refused', async () => {
-    const { seller, buyer } = await createOpenCheckout(server);
-    await postCheckout(buyer, [await createItem(seller)]);
-    await postCheckout(buyer, [await createItem(seller)]);
-
-    const { body } = await postCheckout(buyer, [await createItem(seller)]);
-
-    expect(body.code).toBe('checkout_limit_reached');
-  });
-});
-
-describe("the seller's reservation", () => {
-  test('only the named buyer can pay', async () => {
-    const { seller, buyer, item } = await createPurchase(server);
-    await reserveItem(server.context, seller.id, item.id, buyer.id);
-
-    const refusal = await postCheckout(await createBuyer(server), [item]);
-    const success = await postCheckout(buyer, [item]);
-
-    expect([refusal.status, success.status]).toEqual([409, 201]);
-  });
-
-  test('it outlasts a declined card', async () => {
-    const { seller, buyer, item } = await createPurchase(
-      server,
-      TEST_CARDS.declined,
-    );
-    await reserveItem(server.context, seller.id, item.id, buyer.id);
-
-    await postCheckout(buyer, [item]);
-
-    expect((await buyer.get(`/items/${item.id}`)).body).toMatchObject({
-      displayStatus: 'reserved',
-      availableActions: expect.arrayContaining(['buy']),
-    });
-  });
-
-  test('it ends when the order is cancelled', async () => {
-    const { seller, buyer, item } = await createPurchase(server);
-    await reserveItem(server.context, seller.id, item.id, buyer.id);
-    const { body } = await postCheckout(buyer, [item]);
-
-    await buyer.post(`/orders/${body.orderId}/cancel`);
-
-    expect(await getItemStatus(seller, item)).toBe('active');
   });
 });

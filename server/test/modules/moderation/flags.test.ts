@@ -1,12 +1,9 @@
 import { expect, test } from 'vitest';
 import { flagForModerators } from '../../../src/modules/audit/moderatorFlags.ts';
-import {
-  grantModeratorRole,
-  listAuditEntries,
-} from '../../support/moderation.ts';
+import { listAuditEntries } from '../../support/moderation.ts';
 import { createOrder } from '../../support/orders.ts';
 import { useTestServer } from '../../support/testServer.ts';
-import { createModerator } from '../../support/users.ts';
+import { createModerator, grantModeratorRole } from '../../support/users.ts';
 
 const server = useTestServer();
 

@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
 import { completeIdentityCheck } from '../../../dev/identitySteps.ts';
-import { createCase, grantModeratorRole } from '../../support/moderation.ts';
+import { createCase } from '../../support/moderation.ts';
 import { createOrder } from '../../support/orders.ts';
 import { useTestServer } from '../../support/testServer.ts';
+import { grantModeratorRole } from '../../support/users.ts';
 
 const server = useTestServer();
 

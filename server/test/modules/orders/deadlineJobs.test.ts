@@ -16,7 +16,7 @@ import { getWallet } from '../../support/wallets.ts';
 const server = useTestServer();
 
 /** Lets time pass while no job runs, as during downtime. */
-function skipTime(duration) {
+function advanceClockWithoutJobs(duration) {
   server.context.clock.offsetMs += milliseconds(duration);
 }
 
@@ -95,7 +95,7 @@ describe('the shipping deadline', () => {
 
   test('the seller cancelling as the job runs, with replayed webhooks, refunds once', async () => {
     const { order, seller } = await createOrder(server);
-    skipTime({ days: 5 });
+    advanceClockWithoutJobs({ days: 5 });
 
     await Promise.all([
       seller.post(`/orders/${order.id}/cancel`),
@@ -132,7 +132,7 @@ describe('the confirmation deadline', () => {
   test('a claim as the job runs leaves the order disputed or completed, never both', async () => {
     const fixture = await createOrder(server, { status: 'delivered' });
     const { order, buyer, seller } = fixture;
-    skipTime({ days: 2 });
+    advanceClockWithoutJobs({ days: 2 });
 
     const [claim] = await Promise.all([
       buyer.post(`/orders/${order.id}/claims`, CLAIM),
@@ -155,7 +155,7 @@ test('after downtime, two workers apply each overdue deadline once', async () =>
     fixtures.push(await createOrder(server, { status }));
   }
 
-  skipTime({ days: 40 });
+  advanceClockWithoutJobs({ days: 40 });
   await Promise.all([server.runJobs(), secondServer.runJobs()]);
 
   for (const { buyer } of fixtures) {

@@ -14,7 +14,15 @@ function createLabelledOrder() {
   return createOrder(server, { status: 'label_created' });
 }
 
-test('a delivery needs no earlier scan, and a later scan does not undo it', async () => {
+test('a delivery needs no earlier scan', async () => {
+  const { order, seller } = await createLabelledOrder();
+
+  await addTrackingEvent(seller, order.id, 'delivered');
+
+  expect((await getOrder(seller, order)).status).toBe('delivered');
+});
+
+test('a scan after the delivery does not undo it', async () => {
   const { order, seller } = await createLabelledOrder();
 
   await addTrackingEvent(seller, order.id, 'delivered');

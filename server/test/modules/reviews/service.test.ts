@@ -97,16 +97,26 @@ test('another member cannot review the order', async () => {
   expect((await postReview(await createUser(server), order)).status).toBe(404);
 });
 
-test('a removed review leaves the profile and the rating, and cannot be rewritten', async () => {
-  const { order, buyer, seller } = await createCompletedOrder();
-  const { body: review } = await postReview(buyer, order, 1);
-
+async function createRemovedReview() {
+  const fixture = await createCompletedOrder();
+  const { body: review } = await postReview(fixture.buyer, fixture.order, 1);
   await withTransaction(server.context.pool, transaction =>
     removeReview(transaction, review.id, new Date()),
   );
 
+  return fixture;
+}
+
+test('a removed review leaves the profile and the rating', async () => {
+  const { seller } = await createRemovedReview();
+
   expect(await listReviews(seller)).toEqual([]);
   expect((await getProfile(seller)).ratingCount).toBe(0);
+});
+
+test('a removed review cannot be rewritten', async () => {
+  const { order, buyer } = await createRemovedReview();
+
   expect((await postReview(buyer, order)).body.code).toBe('already_reviewed');
 });
 

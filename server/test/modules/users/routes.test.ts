@@ -66,9 +66,9 @@ describe('the profile', () => {
 
   test("another user's photo is refused", async () => {
     const { avatarUrl } = await createUserWithAvatar();
-    const stranger = await createUser(server);
+    const otherUser = await createUser(server);
 
-    expect((await stranger.patch('/me', { avatarUrl })).body.code).toBe(
+    expect((await otherUser.patch('/me', { avatarUrl })).body.code).toBe(
       'photo_not_found',
     );
   });

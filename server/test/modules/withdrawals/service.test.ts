@@ -115,14 +115,14 @@ describe('POST /withdrawals', () => {
 });
 
 describe('withdrawRemainingBalance', () => {
-  function withdrawAll(user) {
+  function withdrawBalance(user) {
     return withTransaction(server.context.pool, transaction =>
       withdrawRemainingBalance(server.context, transaction, user.id),
     );
   }
 
   test('pays out the whole available balance', async () => {
-    const owedMinor = await withdrawAll(await createFundedSeller(server));
+    const owedMinor = await withdrawBalance(await createFundedSeller(server));
     await server.runJobs();
 
     expect(owedMinor).toBe(0);
@@ -132,6 +132,6 @@ describe('withdrawRemainingBalance', () => {
   test('returns the amount owed when there is no payout account', async () => {
     const { seller } = await createOrder(server, { status: 'completed' });
 
-    expect(await withdrawAll(seller)).toBe(1200);
+    expect(await withdrawBalance(seller)).toBe(1200);
   });
 });
