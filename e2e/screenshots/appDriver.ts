@@ -82,6 +82,13 @@ export function createAppDriver(page: Page, demoData: DemoData) {
           }),
       ),
 
+    waitUntilVideosPlay: () =>
+      page.waitForFunction(() =>
+        [...document.querySelectorAll('video')].every(
+          video => video.readyState >= video.HAVE_CURRENT_DATA,
+        ),
+      ),
+
     waitUntilRendered: () => waitUntilDocumentIdle(page),
 
     async waitUntilLoaded() {

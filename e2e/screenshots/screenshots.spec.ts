@@ -66,6 +66,7 @@ function defineTests(row: ScreenRow) {
     await expect(
       driver.page.getByRole('progressbar', { name: 'Loading', exact: true }),
     ).toHaveCount(0);
+    await driver.waitUntilVideosPlay();
     await captureState(driver, name, 'loaded');
 
     await driver.page.context().setOffline(true);

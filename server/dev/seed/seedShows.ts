@@ -1,4 +1,4 @@
-import { addDays, addYears, set } from 'date-fns';
+import { addDays, addMinutes, addYears, set } from 'date-fns';
 import type { Item } from '../../src/modules/items/schemas.ts';
 import { refreshViewerCounts } from '../../src/modules/shows/presence.ts';
 import type { LiveShow } from '../../src/modules/shows/schemas.ts';
@@ -34,6 +34,21 @@ async function createShow(
   );
 }
 
+/** The demo audience has no sockets, so its presence lasts until `presentUntil`. */
+async function addAudience(
+  { context, members }: SeedContext,
+  showId: string,
+  host: Member,
+  presentUntil: Date,
+): Promise<void> {
+  const viewerIds = Object.values(members)
+    .filter(member => member !== host && member !== members.sam_mod)
+    .map(member => member.id);
+
+  await renewPresence(context.pool, showId, viewerIds, presentUntil);
+  await refreshViewerCounts(context);
+}
+
 async function seedEndedShow(seed: SeedContext): Promise<void> {
   const { maya_k: host, hana_m: viewer } = seed.members;
 
@@ -43,6 +58,7 @@ async function seedEndedShow(seed: SeedContext): Promise<void> {
   await unwrapResponse(
     viewer.post(`/shows/${id}/messages`, { text: 'So pretty!' }),
   );
+  await addAudience(seed, id, host, addMinutes(seed.context.clock.now(), 1));
 
   setHoursAgo(seed, 0.25);
   await unwrapResponse(host.post(`/shows/${id}/end`));
@@ -69,13 +85,7 @@ async function seedLiveShow(seed: SeedContext): Promise<void> {
     await unwrapResponse(sender.post(`/shows/${id}/messages`, { text }));
   }
 
-  // The demo audience has no sockets to renew its presence.
-  const viewerIds = Object.values(members)
-    .filter(member => member !== host && member !== members.sam_mod)
-    .map(member => member.id);
-  const presentUntil = addYears(context.clock.now(), 100);
-  await renewPresence(context.pool, id, viewerIds, presentUntil);
-  await refreshViewerCounts(context);
+  await addAudience(seed, id, host, addYears(context.clock.now(), 100));
 }
 
 export async function seedShows(seed: SeedContext): Promise<void> {
