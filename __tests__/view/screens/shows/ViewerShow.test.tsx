@@ -173,3 +173,16 @@ test('a purchase is confirmed without leaving the show', async () => {
     screen.getByRole('button', { name: 'Keep watching' }),
   ).toBeOnTheScreen();
 });
+
+test('a second purchase starts a new checkout', async () => {
+  mockCheckoutData();
+  mockApi.onPost('/checkouts').reply(201, createCheckout());
+  await renderPlayingShow();
+  await pressButton('Buy Leaf print sundress');
+  await pressButton('Pay £16.29');
+  await pressButton('Keep watching');
+
+  await pressButton('Buy Leaf print sundress');
+
+  expect(screen.getByRole('button', { name: 'Pay £16.29' })).toBeOnTheScreen();
+});

@@ -1,53 +1,41 @@
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import type { ReactElement } from 'react';
-import { EmptyState, Sheet, type SheetState } from '../../../design-system';
+import {
+  Column,
+  EmptyState,
+  Sheet,
+  type SheetState,
+} from '../../../design-system';
 import { CheckoutSummary } from './CheckoutSummary';
 import { PaymentActions } from './PaymentActions';
 import { useCheckout } from './useCheckout';
 
-interface CheckoutSheetProps extends SheetState {
-  itemIds: string[];
-  /** Called once when the order exists. The sheet stays open with a confirmation. */
-  onSuccess?(orderId: string): void;
-}
-
-function SheetCheckout({
+/** The checkout over a live show. A new `key` starts a new checkout. */
+export function CheckoutSheet({
   itemIds,
-  onSuccess,
-  onClose,
-}: Omit<CheckoutSheetProps, 'isOpen'>): ReactElement {
-  const checkout = useCheckout(itemIds, onSuccess);
+  ...sheet
+}: SheetState & { itemIds: string[] }): ReactElement {
+  const checkout = useCheckout(itemIds);
   const quote = checkout.quoteQuery.currentData;
 
-  if (checkout.paidOrderId) {
-    return (
-      <EmptyState
-        icon={PackageCheck}
-        title="It's yours!"
-        message="Your payment went through. Follow the parcel in your orders."
-        action={{ label: 'Keep watching', onPress: onClose }}
-      />
-    );
-  }
-
-  return (
-    <>
-      <CheckoutSummary checkout={checkout} onLeave={onClose} />
-      {quote && !checkout.refusal && (
-        <PaymentActions checkout={checkout} totalMinor={quote.totalMinor} />
-      )}
-    </>
+  const footer = quote && !checkout.refusal && !checkout.paidOrderId && (
+    <Column gap="sm">
+      <PaymentActions checkout={checkout} totalMinor={quote.totalMinor} />
+    </Column>
   );
-}
 
-/** The checkout over a live show. Each opening starts afresh. */
-export function CheckoutSheet({
-  isOpen,
-  ...props
-}: CheckoutSheetProps): ReactElement {
   return (
-    <Sheet title="Checkout" isOpen={isOpen} onClose={props.onClose}>
-      <SheetCheckout {...props} />
+    <Sheet {...sheet} title="Checkout" isTall footer={footer}>
+      {checkout.paidOrderId ? (
+        <EmptyState
+          icon={PackageCheck}
+          title="It's yours!"
+          message="Your payment went through. Follow the parcel in your orders."
+          action={{ label: 'Keep watching', onPress: sheet.onClose }}
+        />
+      ) : (
+        <CheckoutSummary checkout={checkout} onLeave={sheet.onClose} />
+      )}
     </Sheet>
   );
 }

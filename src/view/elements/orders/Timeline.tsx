@@ -10,6 +10,7 @@ import {
   Row,
   SPACING,
   Text,
+  useIsNarrowScreen,
 } from '../../../design-system';
 import { formatDayAndTime } from '../../../shared/utils/dates';
 
@@ -41,6 +42,8 @@ function StepMarker({ step }: { step: TimelineStep }): ReactElement {
 export function Timeline({ steps }: { steps: TimelineStep[] }): ReactElement {
   const styles = useStyles();
 
+  const Texts = useIsNarrowScreen() ? Column : Row;
+
   return (
     <View role="list">
       {steps.map((step, index) => {
@@ -67,9 +70,8 @@ export function Timeline({ steps }: { steps: TimelineStep[] }): ReactElement {
                 />
               )}
             </Column>
-            <Row
+            <Texts
               isFlexible
-              isWrapping
               justify="space-between"
               style={nextStep && styles.spacedTexts}
             >
@@ -79,10 +81,12 @@ export function Timeline({ steps }: { steps: TimelineStep[] }): ReactElement {
               >
                 {step.label}
               </Text>
-              <Text variant="caption" color="textSecondary">
-                {time}
-              </Text>
-            </Row>
+              {time !== undefined && (
+                <Text variant="caption" color="textSecondary">
+                  {time}
+                </Text>
+              )}
+            </Texts>
           </Row>
         );
       })}

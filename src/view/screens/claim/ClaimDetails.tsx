@@ -41,7 +41,7 @@ export function ClaimDetails({ claim }: { claim: Claim }): ReactElement {
       {decision && decision.reason !== null && (
         <Notice
           icon={Scale}
-          title={`Moderator's reason · ${formatDayAndTime(decision.createdAt)}`}
+          title="The moderator's reason"
           message={decision.reason}
         />
       )}

@@ -33,15 +33,11 @@ export function PinSheet({
     const isPinned = position > 0;
 
     return (
-      <Row key={item.id} gap="xs">
+      <Row key={item.id}>
         <Column isFlexible>
           <ShowItemRow
             item={item}
-            caption={
-              isPinned
-                ? `Pinned · ${position} of ${show.pinnedItemIds.length}`
-                : 'Not pinned'
-            }
+            caption={isPinned ? `Pin ${position}` : 'Not pinned'}
             action={
               position !== 1 && (
                 <IconButton

@@ -56,7 +56,9 @@ export function ChatList({
 }: ChatListProps): ReactElement {
   const account = useAccount();
   const messages = useShowMessages(show.id);
-  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
+  const rowCount = Math.round(
+    (useWindowDimensions().height * MAX_HEIGHT_FRACTION) / MIN_TARGET_SIZE,
+  );
 
   function renderMessage({ item }: { item: ShowMessage }): ReactElement {
     const row = (
@@ -80,7 +82,7 @@ export function ChatList({
       showsVerticalScrollIndicator={false}
       data={messages}
       renderItem={renderMessage}
-      style={[styles.list, { maxHeight }]}
+      style={[styles.list, { maxHeight: rowCount * MIN_TARGET_SIZE }]}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { nanoid } from '@reduxjs/toolkit';
 import Flag from 'lucide-react-native/icons/flag';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
@@ -30,7 +31,7 @@ export function ViewerShow({ show }: { show: LiveShow }): ReactElement {
   const report = useReportSheet();
   const endShow = useEndShowAction(show);
   const isModerator = useAccount().role === 'moderator';
-  const [checkoutItemIds, setCheckoutItemIds] = useState<string[]>([]);
+  const [purchase, setPurchase] = useState<{ key: string; itemId: string }>();
   const [isMuted, setIsMuted] = useState(false);
   const [isInPictureInPicture, setIsInPictureInPicture] = useState(false);
   // A host cannot hide the video from a moderator by blocking them.
@@ -38,7 +39,7 @@ export function ViewerShow({ show }: { show: LiveShow }): ReactElement {
     show.status === 'live' && (isModerator || !show.isViewerExcluded);
 
   function openCheckout(item: Item): void {
-    setCheckoutItemIds([item.id]);
+    setPurchase({ key: nanoid(), itemId: item.id });
     itemsSheet.onClose();
     checkoutSheet.open();
   }
@@ -113,7 +114,13 @@ export function ViewerShow({ show }: { show: LiveShow }): ReactElement {
         ]}
       />
       <ShowShareSheet {...shareSheet} show={show} />
-      <CheckoutSheet {...checkoutSheet} itemIds={checkoutItemIds} />
+      {purchase && (
+        <CheckoutSheet
+          {...checkoutSheet}
+          key={purchase.key}
+          itemIds={[purchase.itemId]}
+        />
+      )}
       {report.sheet}
       {endShow.sheet}
     </>
