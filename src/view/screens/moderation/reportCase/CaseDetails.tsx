@@ -10,7 +10,6 @@ import {
 } from '../../../../design-system';
 import type {
   CaseAction,
-  Report,
   ReportCase,
 } from '../../../../shared/api/generatedApi';
 import { formatCount } from '../../../../shared/utils/text';
