@@ -1,7 +1,12 @@
 import { expect, jest, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
+import { Provider } from 'react-redux';
+import { favouriteChanged } from '../../../src/shared/redux/feedCacheSlice';
+import { createStore } from '../../../src/shared/redux/store';
 import * as itemLabels from '../../../src/shared/utils/itemLabels';
+import { FavouriteButton } from '../../../src/view/elements/FavouriteButton';
 import { pressControl, SERVER_ERROR } from '../../support/discoveryFixtures';
+import { createFakeServices } from '../../support/fakeServices';
 import { createItem, createPage } from '../../support/fixtures';
 import { advanceTime, mockApi, renderApp } from '../../support/renderApp';
 
@@ -55,4 +60,20 @@ test('a tap re-renders no other card', async () => {
   await pressControl('checkbox', NAME);
 
   expect(formatItemDetails).not.toHaveBeenCalled();
+});
+
+test("a recycled button drops the previous item's favourite", () => {
+  const item = createItem();
+  const store = createStore({
+    services: createFakeServices('token'),
+    apiUrl: 'https://api.test',
+  });
+  store.dispatch(favouriteChanged({ item, isFavourite: true }));
+  render(<FavouriteButton item={item} />, {
+    wrapper: ({ children }) => <Provider store={store}>{children}</Provider>,
+  });
+
+  screen.rerender(<FavouriteButton item={createItem({ id: '11' })} />);
+
+  expect(getButton()).not.toBeChecked();
 });
