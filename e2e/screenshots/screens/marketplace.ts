@@ -18,8 +18,8 @@ export const MARKETPLACE_SCREENS: ScreenRow[] = [
   ['filter-brand',          'static', 'buyer',     '/', /^Search$/, /^Brand$/],
   ['filter-size',           'static', 'buyer',     '/', /^Search$/, /^Size$/],
   ['filter-price',          'static', 'buyer',     '/', /^Search$/, /^Price$/],
-  ['describe-it',           'static', 'buyer',     '/', 'Describe what you want'],
-  ['describe-it-results',   'record', 'buyer',     '/', 'Describe what you want', /winter hike/],
+  ['describe-it',           'static', 'buyer',     '/', /^Describe what/],
+  ['describe-it-results',   'record', 'buyer',     '/', /^Describe what/, /winter hike/],
 
   ['item',                  'record', 'buyer',     '/items/:item'],
   ['item-photos',           'static', 'buyer',     '/items/:item', /^Zoom photo 1/],

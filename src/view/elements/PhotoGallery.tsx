@@ -83,6 +83,7 @@ export function PhotoGallery(props: PhotoGalleryProps): ReactElement | null {
 
   return (
     <Modal
+      aria-label="Photos"
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent

@@ -68,7 +68,11 @@ export function ListingFormScreen({
 
   const footer = (
     <>
-      {!isOnline && <Notice tone="warning" message={offlineMessage} />}
+      {!isOnline && (
+        <Text variant="caption" color="warning">
+          {offlineMessage}
+        </Text>
+      )}
       {submission.error && (
         <Notice tone="danger" message={submission.error.message} />
       )}
