@@ -96,6 +96,7 @@ export function Button({
         weight="semibold"
         color={content}
         align="center"
+        maxFontSizeMultiplier={isCompact ? 1.8 : 2}
       >
         {label}
       </Text>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createStylesHook } from '../theme';
 import { type ColorRole, MIN_TARGET_SIZE, RADIUS, SPACING } from '../tokens';
+import { useIsLargeText } from '../useIsLargeText';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -35,6 +36,7 @@ export function Chip({
   accessibilityLabel = label,
 }: ChipProps): ReactElement {
   const styles = useStyles();
+  const lineCount = useIsLargeText() ? 2 : 1;
   const appearance = isSelected ? 'selected' : variant;
   const color = CONTENT_COLORS[appearance];
 
@@ -52,7 +54,7 @@ export function Chip({
           variant="caption"
           weight="semibold"
           color={color}
-          numberOfLines={1}
+          numberOfLines={lineCount}
         >
           {label}
         </Text>

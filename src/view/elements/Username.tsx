@@ -1,6 +1,6 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Icon,
   Row,
@@ -18,8 +18,13 @@ export function Username({ user, ...textProps }: UsernameProps): ReactElement {
   const lineCount = useIsLargeText() ? 2 : 1;
 
   return (
-    <Row gap="xs" style={{ flexShrink: 1 }}>
-      <Text weight="bold" numberOfLines={lineCount} {...textProps}>
+    <Row gap="xs" style={styles.row}>
+      <Text
+        weight="bold"
+        numberOfLines={lineCount}
+        style={styles.name}
+        {...textProps}
+      >
         {user.username}
       </Text>
       {user.verified && (
@@ -34,3 +39,8 @@ export function Username({ user, ...textProps }: UsernameProps): ReactElement {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexShrink: 1 },
+  name: { minWidth: 0 },
+});

@@ -1,5 +1,12 @@
 import type { ReactElement } from 'react';
-import { Column, Row, Text, TextField } from '../../../design-system';
+import { StyleSheet } from 'react-native';
+import {
+  Column,
+  Row,
+  Text,
+  TextField,
+  useIsLargeText,
+} from '../../../design-system';
 import {
   type Garment,
   GARMENT_MEASUREMENTS,
@@ -28,10 +35,12 @@ export function GarmentFields({
   form,
   unit,
 }: GarmentFieldsProps): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
-    <Row gap="lg">
+    <Row gap="lg" justify="center" isWrapping>
       <GarmentDiagram garment={garment} />
-      <Column isFlexible gap="sm">
+      <Column isFlexible gap="sm" style={isLargeText && styles.fullWidth}>
         {GARMENT_MEASUREMENTS[garment].map(name => {
           const text = form.getText(name);
           const hasTypedUnit = /[^\d\s.,/¼½¾]/.test(text);
@@ -59,3 +68,5 @@ export function GarmentFields({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ fullWidth: { minWidth: '100%' } });

@@ -22,7 +22,7 @@ export function FollowedUserRow({
   onPress,
 }: FollowedUserRowProps): ReactElement {
   return (
-    <Row gap="md">
+    <Row gap="md" isWrapping style={styles.row}>
       <Touchable role="link" onPress={onPress} style={styles.link}>
         <Avatar name={user.username} imageUrl={user.avatarUrl} size={48} />
         <Column isFlexible>
@@ -36,11 +36,13 @@ export function FollowedUserRow({
 }
 
 const styles = StyleSheet.create({
+  row: { paddingVertical: SPACING.md },
+  // With large text, the minimum width wraps the button onto the next line.
   link: {
     flex: 1,
+    minWidth: '55%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    paddingVertical: SPACING.md,
   },
 });

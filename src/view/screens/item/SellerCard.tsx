@@ -22,8 +22,8 @@ export function SellerCard({ item }: { item: ItemDetail }): ReactElement {
   const { seller } = item;
 
   return (
-    <Column gap="xs" style={styles.card}>
-      <Row gap="sm">
+    <Column gap="xs" style={styles.section}>
+      <Row gap="sm" isWrapping>
         <Touchable
           role="link"
           onPress={() =>
@@ -55,14 +55,16 @@ export function SellerCard({ item }: { item: ItemDetail }): ReactElement {
 }
 
 const useStyles = createStylesHook(colors => ({
-  card: {
+  section: {
     paddingVertical: SPACING.md,
     borderTopWidth: 1,
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
+  // With large text, the minimum width wraps the button onto the next line.
   link: {
     flex: 1,
+    minWidth: '60%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

@@ -45,7 +45,12 @@ export function SearchHeader({
             onSubmit({ text, mode: isOn ? 'interpretation' : 'keywords' })
           }
         />
-        <Text aria-hidden variant="label" style={styles.switchLabel}>
+        <Text
+          aria-hidden
+          variant="label"
+          maxFontSizeMultiplier={1.5}
+          style={styles.switchLabel}
+        >
           Describe it
         </Text>
         <Chip
