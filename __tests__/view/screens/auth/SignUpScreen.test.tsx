@@ -1,5 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { createAccount } from '../../../support/fixtures';
 import {
   mockApi,
@@ -42,6 +43,15 @@ test('the age confirmation is required', async () => {
   expect(
     screen.getByText('You need to be 13 or over to join.'),
   ).toBeOnTheScreen();
+});
+
+test("a checkbox's error is scrolled into view", async () => {
+  await fillSignUpForm();
+  await user.press(screen.getByRole('checkbox', { name: "I'm 13 or over" }));
+
+  await pressButton('Create account');
+
+  expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalled();
 });
 
 test("the server's refusal appears under its field", async () => {
