@@ -21,6 +21,16 @@ test('a 3-second stall shows Reconnecting… and reloads the player', async () =
   expect(reload).toHaveBeenCalledTimes(1);
 });
 
+test('the player still reloads after a 60-second stall', async () => {
+  const { reload } = await renderPlayingShow();
+  await advanceTime(60_000);
+  reload.mockClear();
+
+  await advanceTime(10_000);
+
+  expect(reload).toHaveBeenCalled();
+});
+
 test('the player reloads as soon as the network returns', async () => {
   const { reload } = await renderPlayingShow();
   await setOnline(false);
