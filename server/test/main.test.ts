@@ -1,39 +1,23 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { userInfo } from 'node:os';
-import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import {
+  PRODUCTION_ENVIRONMENT,
+  startSmtpServer,
+} from './support/productionServer.ts';
 import { useTestServer } from './support/testServer.ts';
 
 // The test server provides a migrated database, and the list of dev routes.
 const server = useTestServer();
 
-async function startSmtpServer() {
-  const smtpServer = new SMTPServer({ disabledCommands: ['AUTH', 'STARTTLS'] });
-  await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => smtpServer.close());
-
-  return `smtp://127.0.0.1:${smtpServer.server.address().port}`;
-}
-
 /** Runs the production entry point with complete settings, apart from `overrides`. */
 async function spawnMain(overrides = {}) {
-  const { DATABASE_URL, MEDIA_DIRECTORY, MAIL_FROM } = server.context.config;
+  const { DATABASE_URL, MEDIA_DIRECTORY } = server.context.config;
   const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
     env: {
-      PGUSER: userInfo().username,
-      ...process.env,
+      ...PRODUCTION_ENVIRONMENT,
       DATABASE_URL,
       MEDIA_DIRECTORY,
-      MAIL_FROM,
-      HOST: '127.0.0.1',
-      PORT: '0',
-      METRICS_PORT: '0',
-      SHUTDOWN_DELAY_MS: '0',
-      MAX_EVENT_LOOP_DELAY_MS: '0',
-      LOG_LEVEL: 'info',
-      PUBLIC_URL: 'https://rehang.example',
-      URL_SIGNING_SECRET: 'a'.repeat(32),
       SMTP_URL: await startSmtpServer(),
       ...overrides,
     },
