@@ -9,7 +9,7 @@ import { getRowLimit } from '../../http/pagination.ts';
 import { ITEM_COLUMNS, type ItemRow } from '../items/queries.ts';
 import { buildFeedCondition, type FeedSelection } from './conditions.ts';
 import { selectScannedItems } from './queries.ts';
-import { isCommonSearch } from './sampling.ts';
+import { estimateScanSize } from './sampling.ts';
 import { buildTermIndexScan } from './scans.ts';
 import { createScan } from './selection.ts';
 
@@ -115,7 +115,7 @@ export async function selectFollowingPage(
     },
   );
 
-  if (await isCommonSearch(database, scan, RARE_SIZE_WINDOW_SIZE)) {
+  if ((await estimateScanSize(database, scan)) <= RARE_SIZE_WINDOW_SIZE) {
     return selectRecentFollowedItems(database, followerId, query);
   }
 

@@ -7,7 +7,7 @@ import {
 import { querySharedRows } from '../../database/sharedQuery.ts';
 import { ITEM_COLUMNS, type ItemRow } from '../items/queries.ts';
 import { buildTermCondition } from './conditions.ts';
-import { countScannedItems, isCommonSearch } from './sampling.ts';
+import { countScannedItems, estimateScanSize } from './sampling.ts';
 import {
   buildPriceBandScan,
   buildTermIndexScan,
@@ -67,23 +67,28 @@ export async function selectMatchingItems(
     return selectPage(database, scan);
   }
 
-  if (!(await isCommonSearch(database, scan, SCAN_WINDOW_SIZE))) {
-    return selectScannedItems(database, scan, buildTermIndexScan(scan));
+  const scanSize = await estimateScanSize(database, scan);
+  const isPriceOrder = scan.sort !== 'newest';
+  const windowSize = isPriceOrder ? PRICE_WINDOW_SIZE : SCAN_WINDOW_SIZE;
+
+  if (scanSize <= windowSize) {
+    const rows = await selectScannedItems(
+      database,
+      scan,
+      buildWindowScan(scan, windowSize),
+    );
+
+    if (rows.length === scan.rowLimit) {
+      return rows;
+    }
   }
 
-  const [windowSize, indexScan] =
-    scan.sort === 'newest'
-      ? [SCAN_WINDOW_SIZE, buildTermIndexScan(scan)]
-      : [PRICE_WINDOW_SIZE, buildPriceBandScan(scan, selection)];
-  const rows = await selectScannedItems(
-    database,
-    scan,
-    buildWindowScan(scan, windowSize),
-  );
+  const indexScan =
+    isPriceOrder && scanSize <= SCAN_WINDOW_SIZE
+      ? buildPriceBandScan(scan, selection)
+      : buildTermIndexScan(scan);
 
-  return rows.length === scan.rowLimit
-    ? rows
-    : selectScannedItems(database, scan, indexScan);
+  return selectScannedItems(database, scan, indexScan);
 }
 
 /** Stops counting at `maxCount`, which is at most COUNT_WINDOW_SIZE. */
@@ -94,7 +99,7 @@ export async function countMatchingItems(
 ): Promise<number> {
   const scan = createScan(selection, { sort: 'newest', rowLimit: maxCount });
 
-  if (await isCommonSearch(database, scan, COUNT_WINDOW_SIZE)) {
+  if ((await estimateScanSize(database, scan)) <= COUNT_WINDOW_SIZE) {
     const windowScan = buildWindowScan(scan, COUNT_WINDOW_SIZE);
     const count = await countScannedItems(database, windowScan, maxCount);
 

@@ -2,7 +2,7 @@ import { type Database, empty, queryRows, sql } from '../../database/query.ts';
 import { ITEM_COLUMNS, type ItemRow } from '../items/queries.ts';
 import type { RelevanceTiers } from './criteria.ts';
 import { SCAN_WINDOW_SIZE, selectMatchingItems } from './queries.ts';
-import { isCommonSearch } from './sampling.ts';
+import { estimateScanSize } from './sampling.ts';
 import { buildTermIndexScan, type Scan } from './scans.ts';
 import {
   createScan,
@@ -79,7 +79,7 @@ export async function selectItemsByRelevance(
     rowLimit: range.rowLimit,
   });
 
-  return (await isCommonSearch(database, scan, SCAN_WINDOW_SIZE))
+  return (await estimateScanSize(database, scan)) <= SCAN_WINDOW_SIZE
     ? selectEachTier(database, selection, tiers, range)
     : selectBothTiers(database, scan, tiers, range.after);
 }

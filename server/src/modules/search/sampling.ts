@@ -28,20 +28,19 @@ export async function countScannedItems(
 }
 
 /**
- * Whether `windowSize` rows should hold `scan.rowLimit` matches. It samples the newest
- * items in any order, since a common term can be absent at one end of the price range.
+ * Returns how many items should hold `scan.rowLimit` matches, or Infinity. It samples the
+ * newest items for any order, since a common term can be absent at one end of the price range.
  */
-export async function isCommonSearch(
+export async function estimateScanSize(
   database: Database,
   scan: Scan,
-  windowSize: number,
-): Promise<boolean> {
+): Promise<number> {
   if (scan.termQuery === null) {
-    return true;
+    return scan.rowLimit;
   }
 
-  const minCount = Math.ceil((scan.rowLimit * SAMPLE_SIZE) / windowSize);
   const sample = buildWindowScan({ ...scan, sort: 'newest' }, SAMPLE_SIZE);
+  const matchCount = await countScannedItems(database, sample, scan.rowLimit);
 
-  return (await countScannedItems(database, sample, minCount)) === minCount;
+  return (scan.rowLimit * SAMPLE_SIZE) / matchCount;
 }
