@@ -18,9 +18,11 @@ export function buildPriceCondition(
   minPriceMinor: Sql | number | undefined,
   maxPriceMinor: Sql | number | undefined,
 ): Sql {
+  // Without the last clause, the planner reads a whole index to find an inverted range empty.
   return sql`
     (${minPriceMinor}::integer IS NULL OR items.price_minor >= ${minPriceMinor})
     AND (${maxPriceMinor}::integer IS NULL OR items.price_minor <= ${maxPriceMinor})
+    AND (${minPriceMinor}::integer > ${maxPriceMinor}::integer) IS NOT TRUE
   `;
 }
 

@@ -9,6 +9,10 @@ import {
 import { getRowLimit } from '../../http/pagination.ts';
 import { ITEM_COLUMNS, type ItemRow } from '../items/queries.ts';
 import { buildFeedCondition, type FeedSelection } from './conditions.ts';
+import { SCAN_WINDOW_SIZE } from './queries.ts';
+import { estimateScanSize } from './sampling.ts';
+import { buildTermIndexScan } from './scans.ts';
+import { createScan } from './selection.ts';
 
 const PREFERENCE_FAVOURITE_COUNT = 30;
 
@@ -52,28 +56,47 @@ function buildBoost(termQuery: string | null): Sql {
   return sql`CASE WHEN search_terms @@ ${termQuery}::tsquery THEN ${RANK_BOOST}::integer ELSE 0 END`;
 }
 
+/** A rare size comes from the term index, where the planner would walk every item. */
+async function buildCandidateQuery(
+  database: Database,
+  query: FeedSelection,
+  after: RankKeyset | undefined,
+): Promise<Sql> {
+  const rowLimit = getRowLimit(query) + 2 * MAX_RANK_BOOST + 1;
+  const scan = createScan(
+    { termQuery: query.termQuery },
+    { sort: 'newest', rowLimit },
+  );
+  const isRareSize =
+    (await estimateScanSize(database, scan)) > SCAN_WINDOW_SIZE;
+  const matches = isRareSize
+    ? buildTermIndexScan(scan)
+    : sql`SELECT id, search_terms FROM items WHERE ${buildFeedCondition(query)}`;
+
+  return sql`
+    SELECT id, search_terms FROM (${matches}) AS items
+    ${after ? sql`WHERE id <= ${after.rank}` : empty}
+    ORDER BY id DESC
+    LIMIT ${rowLimit}
+  `;
+}
+
 /**
  * The rank is the id plus a bounded boost. So a page lies within MAX_RANK_BOOST
  * rows on either side of the same page in id order, and only those are ranked.
  */
-export function selectPersonalizedPage(
+export async function selectPersonalizedPage(
   database: Database,
   preferences: { brandQuery: string | null; itemTypeQuery: string | null },
   query: FeedSelection,
   after: RankKeyset | undefined,
 ): Promise<(ItemRow & RankKeyset)[]> {
-  const rowLimit = getRowLimit(query);
+  const candidateQuery = await buildCandidateQuery(database, query, after);
 
   return queryRows(
     database,
     sql`
-      WITH candidates AS (
-        SELECT id, search_terms FROM items
-        WHERE ${buildFeedCondition(query)}
-          ${after ? sql`AND id <= ${after.rank}` : empty}
-        ORDER BY id DESC
-        LIMIT ${rowLimit + 2 * MAX_RANK_BOOST + 1}
-      ), ranked AS (
+      WITH candidates AS (${candidateQuery}), ranked AS (
         SELECT id,
           id + ${buildBoost(preferences.brandQuery)} + ${buildBoost(preferences.itemTypeQuery)} AS rank
         FROM candidates
@@ -81,7 +104,7 @@ export function selectPersonalizedPage(
         SELECT * FROM ranked
         ${after ? sql`WHERE (rank, id) < (${after.rank}, ${after.id})` : empty}
         ORDER BY rank DESC, id DESC
-        LIMIT ${rowLimit}
+        LIMIT ${getRowLimit(query)}
       )
       SELECT ${ITEM_COLUMNS}, rank
       FROM page JOIN items USING (id)

@@ -48,7 +48,7 @@ function selectPage(database: Database, scan: Scan): Promise<ItemRow[]> {
     sql`
       SELECT ${ITEM_COLUMNS}
       FROM items
-      WHERE ${scan.condition}
+      WHERE ${scan.condition} AND ${scan.priceCondition}
       ORDER BY ${ORDERS[scan.sort]}
       LIMIT ${scan.rowLimit}
     `,
@@ -85,7 +85,7 @@ export async function selectMatchingItems(
 
   const indexScan =
     isPriceOrder && scanSize <= SCAN_WINDOW_SIZE
-      ? buildPriceBandScan(scan, selection)
+      ? buildPriceBandScan(scan)
       : buildTermIndexScan(scan);
 
   return selectScannedItems(database, scan, indexScan);

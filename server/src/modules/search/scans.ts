@@ -1,12 +1,13 @@
-import { type Sql, sql } from '../../database/query.ts';
-import { MAX_PRICE_MINOR, MIN_PRICE_MINOR } from '../items/pricing.ts';
-import {
-  createPriceBandTerm,
-  getPriceBand,
-  quoteTerm,
-} from '../items/searchTerms.ts';
+import { empty, type Sql, sql } from '../../database/query.ts';
+import { quoteTerm } from '../items/searchTerms.ts';
 import type { Category } from '../taxonomy/vocabulary.ts';
 import { buildTermCondition } from './conditions.ts';
+import { formatAnyTerm } from './criteria.ts';
+import {
+  createPriceBandTerms,
+  isRarePriceRange,
+  type PriceRange,
+} from './priceRange.ts';
 import type { SearchSort } from './schemas.ts';
 
 // The planner misjudges correlated terms, and may then walk a whole index in
@@ -15,8 +16,11 @@ import type { SearchSort } from './schemas.ts';
 export type ItemOrder = Exclude<SearchSort, 'relevance'>;
 
 export interface Scan {
-  /** The conditions that B-tree indexes serve. */
+  /** The conditions that B-tree indexes serve, other than the price. */
   condition: Sql;
+  priceCondition: Sql;
+  /** Contains every price that passes `priceCondition`. */
+  priceRange: PriceRange;
   termQuery: string | null;
   /** Checked on each row read, and never looked up in an index. */
   category?: Category[];
@@ -36,17 +40,22 @@ function buildCategoryFilter({ category }: Scan): Sql {
 
 /** Filters the first `windowSize` rows in sort order, until the page is full. */
 export function buildWindowScan(scan: Scan, windowSize: number): Sql {
-  const { condition, termQuery, sort, rowLimit } = scan;
+  const { condition, priceCondition, termQuery, sort, rowLimit } = scan;
+  // Filling a window of the newest rows with rare prices would read much of the table.
+  const isWindowOfAllPrices =
+    sort === 'newest' &&
+    termQuery !== null &&
+    isRarePriceRange(scan.priceRange);
 
   return sql`
     SELECT id, price_minor
     FROM (
       SELECT id, price_minor, category, search_terms FROM items
-      WHERE ${condition}
+      WHERE ${condition} ${isWindowOfAllPrices ? empty : sql`AND ${priceCondition}`}
       ORDER BY ${ORDERS[sort]}
       LIMIT ${windowSize}
     ) AS items
-    WHERE ${buildTermCondition(termQuery)} AND ${buildCategoryFilter(scan)}
+    WHERE ${priceCondition} AND ${buildTermCondition(termQuery)} AND ${buildCategoryFilter(scan)}
     ORDER BY ${ORDERS[sort]}
     LIMIT ${rowLimit}
   `;
@@ -58,7 +67,7 @@ function buildMatches(scan: Scan, termQuery: Sql): Sql {
     SELECT *
     FROM (
       SELECT id, seller_id, price_minor, category, search_terms FROM items
-      WHERE ${scan.condition} AND search_terms @@ ${termQuery}
+      WHERE ${scan.condition} AND ${scan.priceCondition} AND search_terms @@ ${termQuery}
       OFFSET 0
     ) AS items
     WHERE ${buildCategoryFilter(scan)}
@@ -67,22 +76,20 @@ function buildMatches(scan: Scan, termQuery: Sql): Sql {
 
 /** Reads every match from the term index, in no order. */
 export function buildTermIndexScan(scan: Scan): Sql {
+  // A common range's posting lists take longer to read than the rows that they exclude.
+  const termQuery = isRarePriceRange(scan.priceRange)
+    ? `${scan.termQuery} & ${formatAnyTerm(createPriceBandTerms(scan.priceRange))}`
+    : scan.termQuery;
+
   // The subquery hides the terms, whose frequency could suggest a table scan.
-  return buildMatches(scan, sql`(SELECT ${scan.termQuery}::tsquery)`);
+  return buildMatches(scan, sql`(SELECT ${termQuery}::tsquery)`);
 }
 
 /** Reads the term index one price band at a time, until the page is full. */
-export function buildPriceBandScan(
-  scan: Scan,
-  { minPriceMinor = 0, maxPriceMinor = Infinity },
-): Sql {
-  const { termQuery, sort, rowLimit } = scan;
-  const firstBand = getPriceBand(Math.max(minPriceMinor, MIN_PRICE_MINOR));
-  const lastBand = getPriceBand(Math.min(maxPriceMinor, MAX_PRICE_MINOR));
-  const termQueries = Array.from(
-    { length: lastBand - firstBand + 1 },
-    (_, index) =>
-      `${termQuery} & ${quoteTerm(createPriceBandTerm(firstBand + index))}`,
+export function buildPriceBandScan(scan: Scan): Sql {
+  const { termQuery, priceRange, sort, rowLimit } = scan;
+  const termQueries = createPriceBandTerms(priceRange).map(
+    bandTerm => `${termQuery} & ${quoteTerm(bandTerm)}`,
   );
 
   // The join keeps each band's own order. Sorting again would read one band too many.

@@ -6,13 +6,12 @@ import {
 } from '../../database/query.ts';
 import type { Category } from '../taxonomy/vocabulary.ts';
 import { buildPriceCondition, IS_LISTED } from './conditions.ts';
+import type { PriceRange } from './priceRange.ts';
 import type { ItemOrder, Scan } from './scans.ts';
 
-export interface ItemSelection {
+export interface ItemSelection extends PriceRange {
   termQuery: string | null;
   category?: Category[];
-  minPriceMinor?: number;
-  maxPriceMinor?: number;
   sellerId?: string;
 }
 
@@ -28,35 +27,47 @@ export interface ItemRange {
   rowLimit: number;
 }
 
-function buildKeysetClause({ sort, after }: ItemRange): Sql {
-  if (!after) {
+function buildPriceKeysetClause({ sort, after }: ItemRange): Sql {
+  if (!after || sort === 'newest') {
     return empty;
   }
 
-  switch (sort) {
-    case 'price_asc':
-      return sql`AND (items.price_minor, items.id) > (${after.sortKey}, ${after.id})`;
-    case 'price_desc':
-      return sql`AND (items.price_minor, items.id) < (${after.sortKey}, ${after.id})`;
-    default:
-      return sql`AND items.id < ${after.id}`;
-  }
+  return sort === 'price_asc'
+    ? sql`AND (items.price_minor, items.id) > (${after.sortKey}, ${after.id})`
+    : sql`AND (items.price_minor, items.id) < (${after.sortKey}, ${after.id})`;
+}
+
+/** In a price order, the cursor's price replaces the bound that the list starts from. */
+function getRemainingPriceRange(
+  { minPriceMinor, maxPriceMinor }: PriceRange,
+  { sort, after }: ItemRange,
+): PriceRange {
+  return {
+    minPriceMinor:
+      after && sort === 'price_asc' ? after.sortKey : minPriceMinor,
+    maxPriceMinor:
+      after && sort === 'price_desc' ? after.sortKey : maxPriceMinor,
+  };
 }
 
 export function createScan(selection: ItemSelection, range: ItemRange): Scan {
   const { termQuery, category, minPriceMinor, maxPriceMinor, sellerId } =
     selection;
-  const condition = sql`
-    ${IS_LISTED} AND ${buildPriceCondition(minPriceMinor, maxPriceMinor)}
-    ${sellerId ? sql`AND items.seller_id = ${hideIdFromPlanner(sellerId)}` : empty}
-    ${buildKeysetClause(range)}
-  `;
+  const { sort, after, rowLimit } = range;
 
   return {
-    condition,
+    condition: sql`
+      ${IS_LISTED}
+      ${sellerId ? sql`AND items.seller_id = ${hideIdFromPlanner(sellerId)}` : empty}
+      ${after && sort === 'newest' ? sql`AND items.id < ${after.id}` : empty}
+    `,
+    priceCondition: sql`
+      ${buildPriceCondition(minPriceMinor, maxPriceMinor)} ${buildPriceKeysetClause(range)}
+    `,
+    priceRange: getRemainingPriceRange(selection, range),
     termQuery,
     category,
-    sort: range.sort,
-    rowLimit: range.rowLimit,
+    sort,
+    rowLimit,
   };
 }

@@ -76,6 +76,26 @@ describe('the personalized feed', () => {
       'Loafers',
     ]);
   });
+
+  test('ranks and pages through the items in a rare size', async () => {
+    const user = await createUserWithFavourite('Zara skirt');
+    const rareShoes = { ...SHOES, size: 'UK 3' };
+    const { items } = await createListings(server, [
+      { ...rareShoes, title: 'Old' },
+      { ...rareShoes, title: 'Zara loafers' },
+      { ...rareShoes, title: 'New' },
+      SHOES,
+    ]);
+    await copyItem(server, items[3], SAMPLE_SIZE);
+
+    expect(
+      await getTitles(user, PATH, {
+        category: 'shoes',
+        shoeSize: '3',
+        limit: 1,
+      }),
+    ).toEqual(['Zara loafers', 'New', 'Old']);
+  });
 });
 
 describe('the following feed', () => {
