@@ -2,6 +2,7 @@ import closeWithGrace from 'close-with-grace';
 import { Registry } from 'prom-client';
 import { buildApp } from './app.ts';
 import { loadConfig } from './config.ts';
+import { assertMigrated } from './database/migrateDatabase.ts';
 import { createPool } from './database/pool.ts';
 import { isUnavailabilityError } from './database/unavailability.ts';
 import {
@@ -26,6 +27,8 @@ const STOP_TIMEOUT_MS = 20_000;
 const config = loadConfig(process.env);
 const logger = createLogger(config.LOG_LEVEL);
 const pool = createPool(config, logger);
+await assertMigrated(pool);
+
 const registry = new Registry();
 const dependencies = {
   config,
@@ -55,17 +58,17 @@ process.on('unhandledRejection', reason => {
   logger.error(reason, 'a background statement failed');
 });
 
-closeWithGrace(
+const shutdown = closeWithGrace(
   {
     logger,
     delay: config.SHUTDOWN_DELAY_MS + STOP_TIMEOUT_MS,
-    skip: ['unhandledRejection'],
+    skip: ['unhandledRejection', 'SIGTERM'],
   },
-  async ({ err: error, signal }) => {
+  async ({ err: error }) => {
     if (error) {
       logger.fatal(error);
     } else {
-      logger.info({ signal }, 'draining');
+      logger.info('draining');
       await drainServer(app, config.SHUTDOWN_DELAY_MS);
     }
 
@@ -73,6 +76,11 @@ closeWithGrace(
     metricsServer.close();
   },
 );
+
+// A supervisor that signals the process group delivers SIGTERM twice, once through npm,
+// and closeWithGrace would exit at the second.
+process.on('SIGTERM', () => logger.info('received SIGTERM'));
+process.once('SIGTERM', shutdown.close);
 
 // Compiling the route schemas blocks the event loop, which would shed the first requests.
 await app.ready();

@@ -2,6 +2,11 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import {
+  createDatabaseIfMissing,
+  createTestDatabaseUrl,
+  dropDatabase,
+} from '../dev/databaseSetup.ts';
+import {
   PRODUCTION_ENVIRONMENT,
   startSmtpServer,
 } from './support/productionServer.ts';
@@ -23,6 +28,7 @@ async function spawnMain(overrides = {}) {
     },
   });
   const main = {
+    child,
     output: '',
     exitCode: once(child, 'close').then(([code]) => code),
   };
@@ -37,13 +43,17 @@ async function spawnMain(overrides = {}) {
   return main;
 }
 
+function waitForOutput(main, pattern) {
+  return vi.waitUntil(() => pattern.exec(main.output), { timeout: 50_000 });
+}
+
 /** Resolves with the URL that the production server listens on. */
 async function startMain() {
-  const main = await spawnMain();
-  return vi.waitUntil(
-    () => /listening at (http:[^"]+)/.exec(main.output)?.[1],
-    { timeout: 50_000 },
+  const [, url] = await waitForOutput(
+    await spawnMain(),
+    /listening at (http:[^"]+)/,
   );
+  return url;
 }
 
 function listDevRoutes() {
@@ -74,6 +84,28 @@ test('the production server creates no user', async () => {
   expect((await server.context.pool.query('SELECT FROM users')).rowCount).toBe(
     0,
   );
+});
+
+test('a repeated SIGTERM does not cut the shutdown short', async () => {
+  const main = await spawnMain({ SHUTDOWN_DELAY_MS: '3000' });
+  await waitForOutput(main, /listening at/);
+  main.child.kill('SIGTERM');
+  await waitForOutput(main, /draining/);
+
+  main.child.kill('SIGTERM');
+
+  expect(await main.exitCode).toBe(0);
+});
+
+test('the production server refuses to start on an unmigrated database', async () => {
+  const DATABASE_URL = createTestDatabaseUrl();
+  await createDatabaseIfMissing(DATABASE_URL);
+  onTestFinished(() => dropDatabase(DATABASE_URL));
+
+  const main = await spawnMain({ DATABASE_URL });
+
+  expect(await main.exitCode).toBe(1);
+  expect(main.output).toContain('run npm run migrate');
 });
 
 test.for([
