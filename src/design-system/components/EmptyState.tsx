@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, useContext } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { RailIllustration } from '../illustrations/RailIllustration';
 import { SPACING } from '../tokens';
@@ -9,6 +9,9 @@ import { Text } from './Text';
 
 /** Below this window height, the full size would push the action out of view. */
 const MIN_REGULAR_HEIGHT = 700;
+
+/** True below a header that leaves a short screen no room for the illustration. */
+export const TallHeaderContext = createContext(false);
 
 interface EmptyStateProps {
   /** Drawn on a swing tag. Without one, a T-shirt hangs on the rail. */
@@ -25,6 +28,7 @@ export function EmptyState({
   action,
 }: EmptyStateProps): ReactElement {
   const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const hasTallHeader = useContext(TallHeaderContext);
 
   return (
     <Column
@@ -33,7 +37,9 @@ export function EmptyState({
       gap="sm"
       style={[styles.container, isCompact && styles.compact]}
     >
-      <RailIllustration icon={icon} scale={isCompact ? 0.55 : 1} />
+      {!(isCompact && hasTallHeader) && (
+        <RailIllustration icon={icon} scale={isCompact ? 0.55 : 1} />
+      )}
       <Text
         role="heading"
         variant={isCompact ? 'heading' : 'title'}

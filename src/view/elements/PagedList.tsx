@@ -15,6 +15,7 @@ import {
   SCREEN_MARGIN,
   SkeletonRows,
   SPACING,
+  TallHeaderContext,
   useColors,
 } from '../../design-system';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -22,6 +23,7 @@ import { useRefreshControl } from '../../hooks/useRefreshControl';
 import type { Page } from '../../shared/api/pagedQuery';
 import { ListCell } from './ListCell';
 import { QueryView } from './QueryView';
+import { useEndReachedHandler } from './useEndReachedHandler';
 
 /** The result of an infinite query hook. */
 export interface PagedQuery<Item> {
@@ -41,6 +43,8 @@ export interface PagedListProps<Item> extends Omit<
   emptyState: ReactElement;
   /** By default, when the list has no header. */
   isEmptyStateCentered?: boolean;
+  /** On a short screen, the empty and error states then omit their illustration. */
+  hasTallHeader?: boolean;
   skeleton?: ReactElement;
   /** Shown after the last page. */
   endNotice?: ReactElement;
@@ -87,6 +91,7 @@ export function PagedList<Item extends { id: string }>({
   contentContainerStyle,
   ListHeaderComponent,
   isEmptyStateCentered = !ListHeaderComponent,
+  hasTallHeader = false,
   ...listProps
 }: PagedListProps<Item>): ReactElement {
   const bottomInset = useBottomInset();
@@ -101,17 +106,12 @@ export function PagedList<Item extends { id: string }>({
     () => pages?.flatMap(page => page.items) ?? [],
     [pages],
   );
+  const handleEndReached = useEndReachedHandler(query, items);
   const footer = query.hasNextPage ? (
     <NextPageStatus query={query} />
   ) : (
     endNotice
   );
-
-  function handleEndReached(): void {
-    if (query.hasNextPage && !query.isFetching && !query.error) {
-      query.fetchNextPage();
-    }
-  }
 
   return (
     <FlashList
@@ -128,9 +128,11 @@ export function PagedList<Item extends { id: string }>({
       ListHeaderComponent={ListHeaderComponent}
       ListEmptyComponent={
         <View style={{ paddingTop: isLoading ? 0 : emptyStateOffset }}>
-          <QueryView query={query} skeleton={skeleton}>
-            {() => emptyState}
-          </QueryView>
+          <TallHeaderContext value={hasTallHeader}>
+            <QueryView query={query} skeleton={skeleton}>
+              {() => emptyState}
+            </QueryView>
+          </TallHeaderContext>
         </View>
       }
       ListFooterComponent={items.length > 0 ? footer : null}

@@ -66,6 +66,7 @@ export function HomeScreen(): ReactElement {
           </Column>
         }
         isEmptyStateCentered={isMarketplaceEmpty}
+        hasTallHeader={!isMarketplaceEmpty}
         emptyState={<EmptyFeed filter={filter} onChange={setFilter} />}
       />
     </Screen>

@@ -23,6 +23,7 @@ export function ProfileListings({
     <ItemGrid
       query={query}
       ListHeaderComponent={header}
+      hasTallHeader
       emptyState={
         isOwnProfile ? (
           <EmptyState

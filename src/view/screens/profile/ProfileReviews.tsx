@@ -32,6 +32,7 @@ export function ProfileReviews({
     <PagedList
       query={query}
       ListHeaderComponent={header}
+      hasTallHeader
       renderItem={({ item: review }) => (
         <View style={styles.cell}>
           <ReviewCard
