@@ -4,7 +4,14 @@ import type { DemoData, DemoUser } from './demoData';
 import type { Step } from './screenRow';
 
 const IDLE_DURATION_MS = 200;
-const CONTROL_ROLES = ['button', 'tab', 'link', 'radio', 'checkbox'] as const;
+const CONTROL_ROLES = [
+  'button',
+  'tab',
+  'link',
+  'radio',
+  'checkbox',
+  'switch',
+] as const;
 
 function waitUntilDocumentIdle(page: Page) {
   return page.evaluate(

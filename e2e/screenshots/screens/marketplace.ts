@@ -51,6 +51,7 @@ export const MARKETPLACE_SCREENS: ScreenRow[] = [
   ['delete-item',           'static', 'seller',    '/items/:item', /^Delete$/],
   ['edit-listing',          'static', 'seller',    '/items/:item', /^Edit$/],
   ['profile',               'record', 'seller',    '/', /^Profile/],
+  ['holiday-mode',          'static', 'seller',    '/', /^Profile/, 'Holiday mode'],
   ['my-items',              'list',   'seller',    '/my-items'],
   ['my-items-menu',         'static', 'seller',    '/my-items', /^Options for/],
   ['my-items-reprice',      'static', 'seller',    '/my-items', /^Select$/, /£/, 'Change price'],
