@@ -65,14 +65,16 @@ export function SkeletonBlock({
 
 export function SkeletonRows({
   rowCount = 6,
+  imageRadius = 'thumbnail',
 }: {
   rowCount?: number;
+  imageRadius?: SkeletonBlockProps['radius'];
 }): ReactElement {
   return (
     <Skeleton>
       {Array.from({ length: rowCount }, (_, index) => (
         <Row key={index} gap="md" style={{ paddingVertical: SPACING.xs }}>
-          <SkeletonBlock width={56} height={56} radius="thumbnail" />
+          <SkeletonBlock width={56} height={56} radius={imageRadius} />
           <Column isFlexible gap="sm">
             <SkeletonBlock width="65%" height={14} />
             <SkeletonBlock width="40%" height={12} />

@@ -41,7 +41,7 @@ export function BadgeChips({
 
   return (
     <>
-      <ChipRow isWrapping>
+      <ChipRow>
         {badges.map(badge => (
           <Chip
             key={badge}

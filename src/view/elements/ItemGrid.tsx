@@ -40,6 +40,7 @@ export function ItemGridSkeleton(): ReactElement {
     <Skeleton>
       {row}
       {row}
+      {row}
     </Skeleton>
   );
 }

@@ -36,7 +36,7 @@ export function BundleScreen({
         emptyState={
           <EmptyState
             title="Nothing for sale"
-            message="This seller has no items on the rail right now."
+            message="This seller's rail is empty right now."
             action={{ label: 'Go back', onPress: navigation.goBack }}
           />
         }

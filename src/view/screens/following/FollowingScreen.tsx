@@ -1,6 +1,6 @@
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
-import { Divider } from '../../../design-system';
+import { Divider, SkeletonRows } from '../../../design-system';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useFollowedUsersInfiniteQuery } from '../../../shared/api/discoveryApi';
 import { BrowseEmptyState } from '../../elements/BrowseEmptyState';
@@ -24,6 +24,7 @@ export function FollowingScreen({
           />
         )}
         ItemSeparatorComponent={Divider}
+        skeleton={<SkeletonRows imageRadius="pill" />}
         emptyState={
           <BrowseEmptyState
             icon={Users}

@@ -26,6 +26,7 @@ export function ProfileSkeleton(): ReactElement {
           </Column>
         </Row>
         <SkeletonBlock height={46} />
+        <SkeletonBlock width="75%" height={44} radius="pill" />
         <SkeletonBlock height={52} radius="control" />
         <SkeletonBlock width="60%" height={32} />
       </Skeleton>

@@ -40,17 +40,19 @@ export function SavedSearchScreen({
         <ItemGrid
           query={search ? query : { ...query, refetch: () => markSeen({ id }) }}
           ListHeaderComponent={
-            <Row isWrapping gap="sm" style={styles.filters}>
-              {filterLabels.map(label => (
-                <Tag key={label} label={label} />
-              ))}
-            </Row>
+            filterLabels.length > 0 ? (
+              <Row isWrapping gap="sm" style={styles.filters}>
+                {filterLabels.map(label => (
+                  <Tag key={label} label={label} />
+                ))}
+              </Row>
+            ) : null
           }
           emptyState={
             <BrowseEmptyState
               icon={BellRing}
               title="No matches yet"
-              message="We'll tell you as soon as someone lists a match."
+              message="We'll tell you when one is listed."
             />
           }
         />

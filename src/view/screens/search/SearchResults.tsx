@@ -2,7 +2,13 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { FlashListRef } from '@shopify/flash-list';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Search from 'lucide-react-native/icons/search';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useRef,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
@@ -38,6 +44,19 @@ interface SearchResultsProps {
   onSortChange(sort: SearchSort): void;
 }
 
+function ResultsNote({ children }: PropsWithChildren): ReactElement {
+  return (
+    <Text
+      role="status"
+      variant="detail"
+      color="textSecondary"
+      style={styles.note}
+    >
+      {children}
+    </Text>
+  );
+}
+
 export function SearchResults({
   state,
   filterChips,
@@ -70,20 +89,18 @@ export function SearchResults({
     <View style={styles.header}>
       {filterChips}
       {firstPage?.correctedQuery && (
-        <Text role="status" variant="detail" color="textSecondary">
+        <ResultsNote>
           Showing results for{' '}
           <Text variant="label">{firstPage.correctedQuery}</Text>
-        </Text>
+        </ResultsNote>
       )}
       {isRanked && sort === 'relevance' && (
-        <Text role="status" variant="detail" color="textSecondary">
-          Closest ideas first, then everything else.
-        </Text>
+        <ResultsNote>Closest ideas first, then everything else.</ResultsNote>
       )}
       {!isSaveable && (
-        <Text role="status" variant="detail" color="textSecondary">
+        <ResultsNote>
           Here's everything. Add a type, colour or brand to narrow it down.
-        </Text>
+        </ResultsNote>
       )}
       {firstPage?.items.length !== 0 && (
         <Row isWrapping justify="space-between" style={styles.toolbar}>
@@ -139,5 +156,6 @@ export function SearchResults({
 
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACING.sm },
+  note: { paddingTop: SPACING.sm },
   toolbar: { paddingTop: SPACING.xs },
 });

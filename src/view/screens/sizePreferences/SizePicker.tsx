@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { SkeletonRows, Text } from '../../../design-system';
+import { Text } from '../../../design-system';
 import { useListingOptions } from '../../../hooks/useListingOptions';
 import type { FitProfile } from '../../../shared/api/generatedApi';
 import { SIZE_GROUPS } from '../../../shared/utils/searchFilters';
 import { toggleValue } from '../../../shared/utils/toggleValue';
-import { SizeChips } from '../../elements/fit/SizeChips';
+import { SizeChips, SizeChipsSkeleton } from '../../elements/fit/SizeChips';
 import { QueryView } from '../../elements/QueryView';
 
 type SizePreferences = FitProfile['sizePreferences'];
@@ -27,7 +27,7 @@ export function SizePicker({ value, onChange }: SizePickerProps): ReactElement {
         Choose the sizes you wear, then tap My sizes in Home, Search or a show.
         They stay private.
       </Text>
-      <QueryView query={optionsQuery} skeleton={<SkeletonRows />}>
+      <QueryView query={optionsQuery} skeleton={<SizeChipsSkeleton />}>
         {({ sizes }) =>
           SIZE_GROUPS.map(group => (
             <SizeChips

@@ -1,10 +1,23 @@
 import type { ReactElement } from 'react';
-import { SkeletonCards } from '../../../design-system';
+import { Column, Skeleton, SkeletonBlock } from '../../../design-system';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useGetFitProfileQuery } from '../../../shared/api/generatedApi';
+import { SizeChipsSkeleton } from '../../elements/fit/SizeChips';
 import { QueryFallback } from '../../elements/QueryView';
 import { ScrollScreen } from '../../elements/Screen';
 import { FitProfileForm } from './FitProfileForm';
+
+function SizePreferencesSkeleton(): ReactElement {
+  return (
+    <Column gap="xl">
+      <Skeleton>
+        <SkeletonBlock width="50%" height={40} />
+        <SkeletonBlock height={40} />
+      </Skeleton>
+      <SizeChipsSkeleton />
+    </Column>
+  );
+}
 
 export function SizePreferencesScreen({
   route,
@@ -18,10 +31,7 @@ export function SizePreferencesScreen({
     />
   ) : (
     <ScrollScreen title="My sizes">
-      <QueryFallback
-        query={query}
-        skeleton={<SkeletonCards heights={[40, 56, 300, 160]} />}
-      />
+      <QueryFallback query={query} skeleton={<SizePreferencesSkeleton />} />
     </ScrollScreen>
   );
 }
