@@ -1,3 +1,4 @@
+import type { Page } from '../../src/http/pagination.ts';
 import type { Address } from '../../src/modules/addresses/schemas.ts';
 import { TEST_CARDS } from '../../test/fakes/testCards.ts';
 import { type Member, unwrapResponse } from '../apiClient.ts';
@@ -43,4 +44,21 @@ export async function createTraders({
   }
 
   return traders as Record<DemoUsername, Trader>;
+}
+
+/** Returns the address and card that `createTraders` gave `member`. */
+export async function getPaymentDetails(
+  member: Member,
+): Promise<PaymentDetails> {
+  async function getFirstId(path: string): Promise<string> {
+    const { items } = await unwrapResponse(
+      member.get<Page<{ id: string }>>(path),
+    );
+    return String(items[0]?.id);
+  }
+
+  return {
+    addressId: await getFirstId('/addresses'),
+    cardId: await getFirstId('/cards'),
+  };
 }

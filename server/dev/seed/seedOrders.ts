@@ -41,7 +41,7 @@ function createListingPicker(items: Item[]): (seller: Member) => Item {
 }
 
 /** Selling a copy leaves the original in the feed. */
-function publishCopy(seller: Member, item: Item): Promise<Item> {
+export function publishCopy(seller: Member, item: Item): Promise<Item> {
   return unwrapResponse(seller.post<Item>('/items', item));
 }
 

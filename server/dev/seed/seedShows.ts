@@ -1,33 +1,42 @@
 import { addDays, addMinutes, addYears, set } from 'date-fns';
+import type { Page } from '../../src/http/pagination.ts';
 import type { Item } from '../../src/modules/items/schemas.ts';
 import { refreshViewerCounts } from '../../src/modules/shows/presence.ts';
 import type { LiveShow } from '../../src/modules/shows/schemas.ts';
 import { renewPresence } from '../../src/modules/shows/viewerQueries.ts';
 import { type Member, unwrapResponse } from '../apiClient.ts';
+import { payForItems } from '../orderSteps.ts';
+import { getPaymentDetails } from './demoTraders.ts';
 import { type SeedContext, setHoursAgo } from './seedContext.ts';
+import { publishCopy } from './seedOrders.ts';
 
 /** The listing that the sample stream shows. Its seller hosts the live show. */
 export const FEATURED_ITEM_INDEX = 4;
 
 const SHOW_ITEM_COUNT = 6;
+const SOLD_ITEM_COUNT = 1;
+
+async function listShowItems(host: Member): Promise<Item[]> {
+  const { items } = await unwrapResponse(
+    host.get<Page<Item>>(`/users/${host.id}/items`),
+  );
+
+  return items
+    .filter(item => item.status === 'active')
+    .slice(0, SHOW_ITEM_COUNT);
+}
 
 async function createShow(
   host: Member,
   title: string,
-  scheduledAt?: Date,
+  { items, scheduledAt }: { items?: Item[]; scheduledAt?: Date } = {},
 ): Promise<LiveShow> {
-  const { items } = await unwrapResponse(
-    host.get<{ items: Item[] }>(`/users/${host.id}/items`),
-  );
-  const itemIds = items
-    .filter(item => item.status === 'active')
-    .slice(0, SHOW_ITEM_COUNT)
-    .map(item => item.id);
+  const showItems = items ?? (await listShowItems(host));
 
   return unwrapResponse(
     host.post<LiveShow>('/shows', {
       title,
-      itemIds,
+      itemIds: showItems.map(item => item.id),
       scheduledAt,
       isAdultConfirmed: true,
     }),
@@ -53,12 +62,25 @@ async function seedEndedShow(seed: SeedContext): Promise<void> {
   const { maya_k: host, hana_m: viewer } = seed.members;
 
   setHoursAgo(seed, 0.7);
-  const { id } = await createShow(host, 'Summer dresses, one by one');
+  const listings = await listShowItems(host);
+  const soldItems = await Promise.all(
+    listings.slice(0, SOLD_ITEM_COUNT).map(item => publishCopy(host, item)),
+  );
+  const { id } = await createShow(host, 'Summer favourites, one by one', {
+    items: [...soldItems, ...listings.slice(SOLD_ITEM_COUNT)],
+  });
   await unwrapResponse(host.post(`/shows/${id}/start`));
   await unwrapResponse(
     viewer.post(`/shows/${id}/messages`, { text: 'So pretty!' }),
   );
   await addAudience(seed, id, host, addMinutes(seed.context.clock.now(), 1));
+
+  setHoursAgo(seed, 0.5);
+  await payForItems(
+    viewer,
+    soldItems.map(item => item.id),
+    await getPaymentDetails(viewer),
+  );
 
   setHoursAgo(seed, 0.25);
   await unwrapResponse(host.post(`/shows/${id}/end`));
@@ -95,10 +117,10 @@ export async function seedShows(seed: SeedContext): Promise<void> {
 
   await seedEndedShow(seed);
   await seedLiveShow(seed);
-  await createShow(members.maya_k, 'Ten years of dresses', addDays(evening, 1));
-  await createShow(
-    members.vintage_nell,
-    'Market finds: coats and knits',
-    addDays(evening, 4),
-  );
+  await createShow(members.maya_k, 'Ten years of dresses', {
+    scheduledAt: addDays(evening, 1),
+  });
+  await createShow(members.vintage_nell, 'Market finds: coats and knits', {
+    scheduledAt: addDays(evening, 4),
+  });
 }
