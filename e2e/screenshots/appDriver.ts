@@ -74,20 +74,28 @@ export function createAppDriver(page: Page, demoData: DemoData) {
         .click();
     },
 
-    /** Resolves with whether anything on screen had more content below. */
+    /** Resolves with whether the view had more content below. A view behind a sheet does not count. */
     scrollToEnd: () =>
-      page.evaluate(() =>
-        document
-          .elementsFromPoint(innerWidth / 2, innerHeight * 0.6)
-          .filter(element => getComputedStyle(element).overflowY === 'auto')
-          .slice(0, 1)
-          .some(scrollView => {
-            const initialOffset = scrollView.scrollTop;
-            scrollView.scrollTop = scrollView.scrollHeight;
+      page.evaluate(() => {
+        const elements = document.elementsFromPoint(
+          innerWidth / 2,
+          innerHeight * 0.6,
+        );
+        const scrollView = elements.find(
+          element =>
+            element.contains(elements[0]) &&
+            getComputedStyle(element).overflowY === 'auto',
+        );
 
-            return scrollView.scrollTop > initialOffset;
-          }),
-      ),
+        if (!scrollView) {
+          return false;
+        }
+
+        const initialOffset = scrollView.scrollTop;
+        scrollView.scrollTop = scrollView.scrollHeight;
+
+        return scrollView.scrollTop > initialOffset;
+      }),
 
     waitUntilVideosPlay: () =>
       page.waitForFunction(() =>
