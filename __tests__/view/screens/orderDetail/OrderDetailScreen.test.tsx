@@ -77,6 +77,22 @@ test('a refused cancellation shows the reason', async () => {
   expect(screen.getByText(message)).toBeOnTheScreen();
 });
 
+test('offline, a caption explains the disabled action', async () => {
+  await renderOrder({ availableActions: ['confirm'] });
+
+  await setOnline(false);
+
+  expect(screen.getByText(/online to update this order/)).toBeOnTheScreen();
+});
+
+test('offline, an order with no disabled action has no caption', async () => {
+  await renderOrder({ availableActions: ['view_claim'] });
+
+  await setOnline(false);
+
+  expect(screen.queryByText(/online to update this order/)).toBeNull();
+});
+
 test('offline, Confirm received is disabled', async () => {
   await renderOrder({ availableActions: ['confirm'] });
 

@@ -12,6 +12,9 @@ import { ConfirmRequestSheet } from '../../elements/ConfirmRequestSheet';
 import { OfflineCaption } from '../../elements/OfflineCaption';
 import { GetLabelButton } from './GetLabelButton';
 
+/** These send a request and are disabled offline. The other actions only open a screen. */
+const UPDATE_ACTIONS = ['get_label', 'ship', 'confirm'] as const;
+
 function ShipButton({ orderId }: { orderId: string }): ReactElement {
   const isOnline = useIsOnline();
   const [shipOrder, request] = useShipOrderMutation();
@@ -64,10 +67,15 @@ export function hasBarActions({ availableActions }: Order): boolean {
 export function OrderActions({ order }: { order: Order }): ReactElement {
   const navigation = useNavigation();
   const { id: orderId, availableActions: actions } = order;
+  const hasUpdateAction = UPDATE_ACTIONS.some(action =>
+    actions.includes(action),
+  );
 
   return (
     <>
-      <OfflineCaption text="You need to be online to update this order." />
+      {hasUpdateAction && (
+        <OfflineCaption text="You need to be online to update this order." />
+      )}
       <Row gap="sm" align="stretch">
         {actions.includes('get_label') && <GetLabelButton orderId={orderId} />}
         {actions.includes('open_label') && (
