@@ -31,8 +31,8 @@ const VARIANTS: Record<ButtonVariant, ButtonColors> = {
   plain: { content: 'link' },
 };
 
-/** Not dimmed like the other variants, because its label may say why it is disabled. */
-const DISABLED_PRIMARY: ButtonColors = {
+/** For `primary` and `danger`, which are not dimmed because their label may give the reason. */
+const DISABLED_COLORS: ButtonColors = {
   content: 'textSecondary',
   fill: 'skeleton',
 };
@@ -65,9 +65,10 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const colors = useColors();
-  const isDisabledPrimary = isDisabled && variant === 'primary';
-  const { content, fill, border } = isDisabledPrimary
-    ? DISABLED_PRIMARY
+  const hasDisabledColors =
+    isDisabled && (variant === 'primary' || variant === 'danger');
+  const { content, fill, border } = hasDisabledColors
+    ? DISABLED_COLORS
     : VARIANTS[variant];
   // Two regular labels side by side would wrap.
   const isCompact = useIsNarrowScreen() && isFlexible;
@@ -83,7 +84,7 @@ export function Button({
         styles[size],
         fill && { backgroundColor: colors[fill] },
         border && { borderWidth: 1, borderColor: colors[border] },
-        isDisabled && !isDisabledPrimary && styles.disabled,
+        isDisabled && !hasDisabledColors && styles.disabled,
         isFlexible && styles.flexible,
         isCompact && styles.compact,
         style,

@@ -14,6 +14,8 @@ interface ConfirmSheetProps extends SheetState {
   onConfirm(): void;
   isDestructive?: boolean;
   isLoading?: boolean;
+  /** Disables the confirm button, whose label then gives the reason. */
+  isOffline?: boolean;
   error?: string;
   children?: ReactNode;
 }
@@ -25,6 +27,7 @@ export function ConfirmSheet({
   onConfirm,
   isDestructive,
   isLoading,
+  isOffline,
   error,
   children,
   ...sheet
@@ -35,9 +38,10 @@ export function ConfirmSheet({
       {children}
       {error !== undefined && <Notice tone="danger" message={error} />}
       <Button
-        label={confirmLabel}
+        label={isOffline ? 'Reconnect to continue' : confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}
         isLoading={isLoading}
+        isDisabled={isOffline}
         onPress={onConfirm}
       />
       <Button label={cancelLabel} variant="secondary" onPress={sheet.onClose} />

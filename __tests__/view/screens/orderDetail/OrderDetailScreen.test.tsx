@@ -93,6 +93,17 @@ test('offline, an order with no disabled action has no caption', async () => {
   expect(screen.queryByText(/online to update this order/)).toBeNull();
 });
 
+test('offline, an open confirmation asks the user to reconnect', async () => {
+  await renderOrder({ availableActions: ['confirm'] });
+  await pressButton('Confirm received');
+
+  await setOnline(false);
+
+  expect(
+    screen.getByRole('button', { name: 'Reconnect to continue' }),
+  ).toBeDisabled();
+});
+
 test('offline, Confirm received is disabled', async () => {
   await renderOrder({ availableActions: ['confirm'] });
 

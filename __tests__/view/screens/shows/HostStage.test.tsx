@@ -7,6 +7,7 @@ import {
   mockApi,
   navigationRef,
   pressButton,
+  setOnline,
   renderScreen,
 } from '../../../support/renderApp';
 import {
@@ -132,6 +133,17 @@ test('going back during a broadcast asks before ending it', async () => {
 test('ending stops the video even when the request fails', async () => {
   const Broadcaster = await renderBroadcast();
   mockApi.onPost('/shows/7/end').networkError();
+
+  await pressButton('End');
+  await pressButton('End show');
+
+  expect(getLastProps(Broadcaster).target).toBeUndefined();
+});
+
+test('offline, the host can still stop the video', async () => {
+  const Broadcaster = await renderBroadcast();
+  mockApi.onPost('/shows/7/end').networkError();
+  await setOnline(false);
 
   await pressButton('End');
   await pressButton('End show');

@@ -8,6 +8,7 @@ import {
   useSheet,
 } from '../../../design-system';
 import { useAccount } from '../../../hooks/useAccount';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { deleteAccount } from '../../../shared/api/accountApi';
 import { toApiError } from '../../../shared/api/apiError';
@@ -22,6 +23,7 @@ import { DeletionConsequences } from './DeletionConsequences';
 export function DeleteAccountScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const account = useAccount();
+  const isOnline = useIsOnline();
   const query = useGetDeletionPreviewQuery();
   const sheet = useSheet();
   const form = useForm({ defaultValues: { password: '' } });
@@ -76,6 +78,7 @@ export function DeleteAccountScreen(): ReactElement {
         cancelLabel="Keep my account"
         isDestructive
         isLoading={submission.isSubmitting}
+        isOffline={!isOnline}
         error={submission.error?.message}
         onConfirm={submission.submit}
       >

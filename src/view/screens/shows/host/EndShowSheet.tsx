@@ -38,6 +38,7 @@ export function EndShowSheet({
       {...sheet}
       {...(show.status === 'live' ? END_TEXTS : CANCEL_TEXTS)}
       isDestructive
+      isEnabledOffline={show.status === 'live'}
       sendRequest={() => {
         onConfirm();
         return endShow({ id: show.id }).unwrap();
