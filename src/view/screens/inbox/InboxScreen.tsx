@@ -5,6 +5,7 @@ import { Divider } from '../../../design-system';
 import { BrowseEmptyState } from '../../elements/BrowseEmptyState';
 import { PagedList } from '../../elements/PagedList';
 import { Screen } from '../../elements/Screen';
+import { InboxSkeleton } from './InboxSkeleton';
 import { ThreadRow } from './ThreadRow';
 import { useInbox } from './useInbox';
 
@@ -16,6 +17,7 @@ export function InboxScreen(): ReactElement {
     <Screen variant="tab" title="Inbox">
       <PagedList
         query={query}
+        skeleton={<InboxSkeleton />}
         ItemSeparatorComponent={Divider}
         renderItem={({ item: thread }) => (
           <ThreadRow

@@ -16,6 +16,7 @@ import { useAppSelector } from '../../../shared/redux/hooks';
 import { formatRecentTime } from '../../../shared/utils/dates';
 import { Thumbnail } from '../../elements/PhotoView';
 import { Username } from '../../elements/Username';
+import { useThreadImageSizes } from './useThreadImageSizes';
 
 interface ThreadRowProps {
   thread: ChatThread;
@@ -35,6 +36,7 @@ function getPreview({ lastMessage, otherUser }: ChatThread): string {
 
 export function ThreadRow({ thread, onPress }: ThreadRowProps): ReactElement {
   const { otherUser, item, unreadCount, lastMessageAt } = thread;
+  const { avatarSize, thumbnailSize } = useThreadImageSizes();
   const hasRefusedMessage = useAppSelector(state =>
     state.outbox.entries.some(
       entry => entry.threadId === thread.id && entry.errorMessage,
@@ -61,7 +63,7 @@ export function ThreadRow({ thread, onPress }: ThreadRowProps): ReactElement {
       <Avatar
         name={otherUser.username}
         imageUrl={otherUser.avatarUrl}
-        size={48}
+        size={avatarSize}
       />
       <Column isFlexible>
         <Row justify="space-between" gap="sm">
@@ -88,7 +90,7 @@ export function ThreadRow({ thread, onPress }: ThreadRowProps): ReactElement {
           <CountBadge count={unreadCount} />
         </Row>
       </Column>
-      <Thumbnail photo={item.photos[0]} />
+      <Thumbnail photo={item.photos[0]} size={thumbnailSize} />
     </Touchable>
   );
 }

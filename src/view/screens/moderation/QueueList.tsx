@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { EmptyState, SkeletonCards } from '../../../design-system';
+import { EmptyState } from '../../../design-system';
+import { ItemCardsSkeleton } from '../../elements/orders/ItemCardsSkeleton';
 import { PagedList, type PagedQuery } from '../../elements/PagedList';
 import { CardSeparator } from './CardSeparator';
 import { type QueueName, QUEUES } from './queues';
@@ -22,7 +23,7 @@ export function QueueList<Item extends { id: string }>({
       query={query}
       renderItem={({ item }) => renderCard(item)}
       ItemSeparatorComponent={CardSeparator}
-      skeleton={<SkeletonCards heights={[112, 112, 112]} />}
+      skeleton={<ItemCardsSkeleton cardCount={3} />}
       emptyState={
         <EmptyState icon={icon} title="All clear" message={emptyMessage} />
       }

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import {
   EmptyState,
   SCREEN_MARGIN,
-  SkeletonCards,
   SPACING,
   TabSwitcher,
 } from '../../../design-system';
@@ -20,6 +19,7 @@ import {
   useOrdersInfiniteQuery,
 } from '../../../shared/api/ordersApi';
 import { BrowseEmptyState } from '../../elements/BrowseEmptyState';
+import { ItemCardsSkeleton } from '../../elements/orders/ItemCardsSkeleton';
 import { PagedList } from '../../elements/PagedList';
 import { Screen } from '../../elements/Screen';
 import { OrderRow } from './OrderRow';
@@ -40,7 +40,7 @@ function EmptyOrders({ tab }: { tab: OrdersTab }): ReactElement {
       <BrowseEmptyState
         icon={ShoppingBag}
         title="Nothing bought yet"
-        message="Follow your parcels here once you buy."
+        message="When you buy something, you can track it here."
       />
     );
   }
@@ -91,7 +91,7 @@ export function OrdersScreen({ route }: ScreenProps<'Orders'>): ReactElement {
         key={tab}
         query={query}
         renderItem={({ item }) => <OrderRow order={item} />}
-        skeleton={<SkeletonCards heights={[112, 112, 112, 112, 112]} />}
+        skeleton={<ItemCardsSkeleton cardCount={6} />}
         emptyState={<EmptyOrders tab={tab} />}
       />
     </Screen>
