@@ -13,6 +13,7 @@ import {
   ListGroup,
   ListRow,
   Notice,
+  Section,
   SkeletonCards,
   Text,
 } from '../../../../design-system';
@@ -132,11 +133,13 @@ export function HostSummary({ show }: { show: LiveShow }): ReactElement {
         {summary => <SummaryFigures summary={summary} />}
       </QueryView>
       {show.items.length > 0 && (
-        <Card>
-          {show.items.map(item => (
-            <ShowItemRow key={item.id} item={item} />
-          ))}
-        </Card>
+        <Section title="In this show">
+          <Card>
+            {show.items.map(item => (
+              <ShowItemRow key={item.id} item={item} />
+            ))}
+          </Card>
+        </Section>
       )}
     </ScrollScreen>
   );

@@ -64,8 +64,7 @@ export function PinSheet({
   return (
     <Sheet {...sheet} title="Your items">
       <Text variant="detail" color="textSecondary">
-        Viewers swipe through your pinned items. Move one to the top to put it
-        in front of them.
+        Viewers swipe through your pinned items. They see the top one first.
       </Text>
       {errorMessage !== undefined && (
         <Notice tone="danger" message={errorMessage} />

@@ -41,6 +41,7 @@ export function PinnedItems({
               item={item}
               caption={`Pinned · ${index + 1} of ${items.length}`}
               action={renderAction?.(item)}
+              titleLineCount={1}
             />
           </Card>
         </View>
@@ -53,5 +54,6 @@ export function PinnedItems({
 const styles = StyleSheet.create({
   list: { flexGrow: 0, marginHorizontal: -SCREEN_MARGIN },
   page: { paddingHorizontal: SCREEN_MARGIN },
-  card: { padding: SPACING.sm + 2 },
+  // The list is as tall as its tallest page, so every card fills it.
+  card: { flexGrow: 1, justifyContent: 'center', padding: SPACING.sm + 2 },
 });

@@ -13,6 +13,7 @@ import {
   Notice,
   RADIUS,
   Row,
+  Section,
   Tag,
   Text,
 } from '../../../../design-system';
@@ -110,7 +111,11 @@ export function ShowOverview({
         <HostIdentity host={show.host} surface="canvas" />
       </Row>
       <Notice {...notice} icon={isEnded ? Radio : Bell} />
-      {show.items.length > 0 && <Card>{itemRows}</Card>}
+      {show.items.length > 0 && (
+        <Section title="In this show">
+          <Card>{itemRows}</Card>
+        </Section>
+      )}
     </ScrollScreen>
   );
 }

@@ -4,7 +4,12 @@ import Share from 'lucide-react-native/icons/share';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Column, IconButton, Row } from '../../../../design-system';
+import {
+  Column,
+  IconButton,
+  Row,
+  useIsLargeText,
+} from '../../../../design-system';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { useServices } from '../../../../services/ServicesContext';
 import type {
@@ -42,6 +47,7 @@ export function ViewerStage({
   const { VideoPlayer } = useServices();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
   const { playerRef, status, handleProgress, handleError } =
     usePlayback(isInPictureInPicture);
 
@@ -92,7 +98,7 @@ export function ViewerStage({
     >
       <Row align="flex-end" gap="md">
         <ChatList show={show} onPressMessage={props.onReportMessage} />
-        <Column gap="md">
+        <Column gap={isLargeText ? 'xs' : 'md'}>
           <IconButton
             icon={Share}
             variant="scrim"
