@@ -41,8 +41,7 @@ function StepMarker({ step }: { step: TimelineStep }): ReactElement {
 
 export function Timeline({ steps }: { steps: TimelineStep[] }): ReactElement {
   const styles = useStyles();
-
-  const Texts = useIsNarrowScreen() ? Column : Row;
+  const isNarrowScreen = useIsNarrowScreen();
 
   return (
     <View role="list">
@@ -70,14 +69,16 @@ export function Timeline({ steps }: { steps: TimelineStep[] }): ReactElement {
                 />
               )}
             </Column>
-            <Texts
+            <Row
               isFlexible
+              isWrapping
               justify="space-between"
-              style={nextStep && styles.spacedTexts}
+              style={[styles.texts, nextStep && styles.spacedTexts]}
             >
               <Text
                 color={time ? 'text' : 'textTertiary'}
                 weight={time && !nextStep?.occurredAt ? 'bold' : 'medium'}
+                style={isNarrowScreen && styles.fullWidth}
               >
                 {step.label}
               </Text>
@@ -86,7 +87,7 @@ export function Timeline({ steps }: { steps: TimelineStep[] }): ReactElement {
                   {time}
                 </Text>
               )}
-            </Texts>
+            </Row>
           </Row>
         );
       })}
@@ -106,5 +107,7 @@ const useStyles = createStylesHook(colors => ({
   done: { backgroundColor: colors.primary },
   failed: { backgroundColor: colors.danger },
   line: { flex: 1, width: 2, backgroundColor: colors.border },
+  texts: { columnGap: SPACING.sm },
+  fullWidth: { width: '100%' },
   spacedTexts: { paddingBottom: SPACING.lg + 2 },
 }));

@@ -4,7 +4,7 @@ import type { TrackingEvent } from '../../../shared/api/generatedApi';
 import { Timeline } from './Timeline';
 
 const EVENT_LABELS: Record<TrackingEvent['type'], string> = {
-  scanned: 'Scanned by the courier',
+  scanned: 'Scanned by courier',
   delivered: 'Delivered',
 };
 

@@ -51,8 +51,8 @@ export function DeletionConsequences({
       <ListGroup title="What happens">
         <ListRow
           icon={Shirt}
-          title="Your listings go at once"
-          subtitle="You're signed out on every device."
+          title="Your account closes"
+          subtitle="Your listings come down, and you're signed out everywhere."
         />
         <ListRow
           icon={Eraser}
@@ -62,7 +62,7 @@ export function DeletionConsequences({
         <ListRow
           icon={MessageCircle}
           title="Chats and reviews lose your name"
-          subtitle={'Others see them as from "Deleted member".'}
+          subtitle={'Others see "Deleted member" instead.'}
         />
         <ListRow
           icon={ReceiptPoundSterling}

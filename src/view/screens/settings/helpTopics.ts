@@ -10,7 +10,7 @@ export const HELP_TOPICS: { title: string; entries: HelpEntry[] }[] = [
       {
         question: 'What do I pay?',
         answer:
-          'The item price, postage of £2.99, £3.99 or £5.49 by parcel size, and buyer protection of £0.70 plus 5% of the item price. The delivered total stands beside every price.',
+          'The item price, postage of £2.99, £3.99 or £5.49 by parcel size, and buyer protection of £0.70 plus 5% of the item price. You see the delivered total next to every price.',
       },
       {
         question: "My order hasn't arrived",

@@ -26,7 +26,7 @@ import { useWalletSummary } from './useWalletSummary';
 
 function TransactionsSkeleton(): ReactElement {
   return (
-    <View style={styles.transactionsSkeleton}>
+    <View style={styles.transactionsPlaceholder}>
       <SkeletonRows />
     </View>
   );
@@ -85,15 +85,17 @@ export function WalletScreen({
               </Column>
             }
             emptyState={
-              <EmptyState
-                icon={WalletIcon}
-                title="No sales yet"
-                message="Money from your sales appears here."
-                action={{
-                  label: 'Sell an item',
-                  onPress: () => navigation.navigate('Sell'),
-                }}
-              />
+              <View style={styles.transactionsPlaceholder}>
+                <EmptyState
+                  icon={WalletIcon}
+                  title="No sales yet"
+                  message="Money from your sales appears here."
+                  action={{
+                    label: 'Sell an item',
+                    onPress: () => navigation.navigate('Sell'),
+                  }}
+                />
+              </View>
             }
             renderItem={({ item, index }) => (
               <MonthSegment
@@ -114,5 +116,5 @@ export function WalletScreen({
 
 const styles = StyleSheet.create({
   walletSkeleton: { paddingHorizontal: SCREEN_MARGIN },
-  transactionsSkeleton: { paddingTop: SPACING.xl },
+  transactionsPlaceholder: { paddingTop: SPACING.xl },
 });
