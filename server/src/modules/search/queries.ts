@@ -7,6 +7,7 @@ import {
 import { querySharedRows } from '../../database/sharedQuery.ts';
 import { ITEM_COLUMNS, type ItemRow } from '../items/queries.ts';
 import { buildTermCondition } from './conditions.ts';
+import { isRarePriceRange } from './priceRange.ts';
 import { countScannedItems, estimateScanSize } from './sampling.ts';
 import {
   buildPriceBandScan,
@@ -70,8 +71,12 @@ export async function selectMatchingItems(
   const scanSize = await estimateScanSize(database, scan);
   const isPriceOrder = scan.sort !== 'newest';
   const windowSize = isPriceOrder ? PRICE_WINDOW_SIZE : SCAN_WINDOW_SIZE;
+  // For a rare price range the sample holds every price, so it overstates the scan.
+  const maxScanSize = isRarePriceRange(scan.priceRange)
+    ? SCAN_WINDOW_SIZE
+    : windowSize;
 
-  if (scanSize <= windowSize) {
+  if (scanSize <= maxScanSize) {
     const rows = await selectScannedItems(
       database,
       scan,
