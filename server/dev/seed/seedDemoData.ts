@@ -13,7 +13,7 @@ import { seedMembers } from './seedMembers.ts';
 import { seedModeration } from './seedModeration.ts';
 import { seedOrders } from './seedOrders.ts';
 import { seedSelling } from './seedSelling.ts';
-import { seedShows } from './seedShows.ts';
+import { seedEndedShow, seedShows } from './seedShows.ts';
 import { seedWallets } from './seedWallets.ts';
 
 const SEED_STEPS = [
@@ -21,6 +21,8 @@ const SEED_STEPS = [
   seedDiscovery,
   seedOrders,
   seedWallets,
+  // Its sale is older than the chats, and the inbox is ordered by message id.
+  seedEndedShow,
   seedChats,
   seedShows,
   seedModeration,

@@ -58,7 +58,7 @@ async function addAudience(
   await refreshViewerCounts(context);
 }
 
-async function seedEndedShow(seed: SeedContext): Promise<void> {
+export async function seedEndedShow(seed: SeedContext): Promise<void> {
   const { maya_k: host, hana_m: viewer } = seed.members;
 
   setHoursAgo(seed, 0.7);
@@ -84,7 +84,6 @@ async function seedEndedShow(seed: SeedContext): Promise<void> {
 
   setHoursAgo(seed, 0.25);
   await unwrapResponse(host.post(`/shows/${id}/end`));
-  setHoursAgo(seed, 0);
 }
 
 async function seedLiveShow(seed: SeedContext): Promise<void> {
@@ -115,7 +114,6 @@ export async function seedShows(seed: SeedContext): Promise<void> {
   const now = context.clock.now();
   const evening = set(now, { hours: 19, minutes: 30, seconds: 0 });
 
-  await seedEndedShow(seed);
   await seedLiveShow(seed);
   await createShow(members.maya_k, 'Ten years of dresses', {
     scheduledAt: addDays(evening, 1),
