@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createPage } from '../../../support/fixtures';
 import {
   CARD,
@@ -176,6 +176,27 @@ test('a missing payment provider is explained', async () => {
   await pressButton(PAY_LABEL);
 
   expect(screen.getByText(message)).toBeOnTheScreen();
+});
+
+test('Keep browsing skips the page of the item that was just sold', async () => {
+  mockCheckoutData();
+  mockApi
+    .onPost('/checkouts')
+    .reply(409, {
+      code: 'item_unavailable',
+      message: 'Just sold',
+      itemIds: ['10'],
+    });
+  await renderScreen('ItemDetail', { itemId: '10' });
+  await act(async () =>
+    navigationRef.navigate('Checkout', { itemIds: ['10'] }),
+  );
+  await advanceTime();
+  await pressButton(PAY_LABEL);
+
+  await pressButton('Keep browsing');
+
+  expect(navigationRef.getCurrentRoute().name).toBe('Home');
 });
 
 test('a partly sold bundle can continue with its other items', async () => {

@@ -24,7 +24,10 @@ export function CheckoutScreen({
         )
       }
     >
-      <CheckoutSummary checkout={checkout} onLeave={navigation.goBack} />
+      <CheckoutSummary
+        checkout={checkout}
+        onLeave={() => navigation.popToTop()}
+      />
     </ScrollScreen>
   );
 }
