@@ -39,6 +39,34 @@ test('To send asks for the unshipped orders', async () => {
   });
 });
 
+test.each([
+  ['Bought', 0, 0, 0],
+  ['Bought', 1, 1, 1],
+  ['To send (1)', 0, 1, 1],
+  ['Sold', 0, 1, 0],
+])(
+  '%s opens first with %i purchases and %i sales that need action, and %i to send',
+  async (
+    expectedTab,
+    buyerActionNeededCount,
+    sellerActionNeededCount,
+    toSendCount,
+  ) => {
+    mockApi.onGet('/orders').reply(200, createPage([]));
+    mockApi
+      .onGet('/orders/counts')
+      .reply(200, {
+        buyerActionNeededCount,
+        sellerActionNeededCount,
+        toSendCount,
+      });
+
+    await renderScreen('Orders');
+
+    expect(screen.getByRole('tab', { name: expectedTab })).toBeSelected();
+  },
+);
+
 test('a seller without sales is invited to list an item', async () => {
   await renderOrders([], { tab: 'seller' });
 

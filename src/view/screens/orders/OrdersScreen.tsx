@@ -11,6 +11,7 @@ import {
 } from '../../../design-system';
 import type { ScreenProps } from '../../../navigation/routes';
 import {
+  type OrderCounts,
   type OrderRole,
   useGetOrderCountsQuery,
 } from '../../../shared/api/generatedApi';
@@ -31,6 +32,15 @@ const FILTERS: Record<OrdersTab, OrderFilter> = {
   seller: { role: 'seller' },
   to_send: { role: 'seller', filter: 'to_send' },
 };
+
+/** Returns the first tab with an order that needs action, which the badge on Profile counts. */
+function getDefaultTab(counts: OrderCounts | undefined): OrdersTab {
+  if (!counts?.sellerActionNeededCount || counts.buyerActionNeededCount > 0) {
+    return 'buyer';
+  }
+
+  return counts.toSendCount > 0 ? 'to_send' : 'seller';
+}
 
 function EmptyOrders({ tab }: { tab: OrdersTab }): ReactElement {
   const navigation = useNavigation();
@@ -67,9 +77,10 @@ function EmptyOrders({ tab }: { tab: OrdersTab }): ReactElement {
 }
 
 export function OrdersScreen({ route }: ScreenProps<'Orders'>): ReactElement {
-  const [tab, setTab] = useState<OrdersTab>(route.params?.tab ?? 'buyer');
+  const counts = useGetOrderCountsQuery().data;
+  const [tab, setTab] = useState(route.params?.tab ?? getDefaultTab(counts));
   const query = useOrdersInfiniteQuery(FILTERS[tab]);
-  const toSendCount = useGetOrderCountsQuery().data?.toSendCount;
+  const toSendCount = counts?.toSendCount;
 
   return (
     <Screen title="Orders">

@@ -102,7 +102,7 @@ export function HostSummary({ show }: { show: LiveShow }): ReactElement {
           {hasSales && (
             <Button
               label="See orders to post"
-              onPress={() => navigation.navigate('Orders', { tab: 'seller' })}
+              onPress={() => navigation.navigate('Orders', { tab: 'to_send' })}
             />
           )}
           <Button
