@@ -75,6 +75,7 @@ export function WalletScreen({
           <PagedList
             query={{ ...transactionsQuery, refetch: refetchAll }}
             skeleton={<TransactionsSkeleton />}
+            hasTallHeader
             ListHeaderComponent={
               <Column gap="md">
                 <BalanceCard

@@ -7,7 +7,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Button,
-  Card,
+  Column,
   EmptyState,
   IconButton,
   Notice,
@@ -113,7 +113,7 @@ export function ShowOverview({
       <Notice {...notice} icon={isEnded ? Radio : Bell} />
       {show.items.length > 0 && (
         <Section title="In this show">
-          <Card>{itemRows}</Card>
+          <Column gap="md">{itemRows}</Column>
         </Section>
       )}
     </ScrollScreen>
