@@ -6,6 +6,7 @@ import {
   mockApi,
   pressButton,
   renderScreen,
+  setOnline,
   user,
 } from '../../support/renderApp';
 
@@ -40,4 +41,14 @@ test('the item can be reserved for a buyer from a chat', async () => {
   expect(mockApi.history.put).toMatchObject([
     { url: '/threads/7/reservation' },
   ]);
+});
+
+test('reserving is disabled while offline', async () => {
+  await openReserveSheet();
+
+  await setOnline(false);
+
+  expect(
+    screen.getByRole('button', { name: 'Reconnect to continue' }),
+  ).toBeDisabled();
 });

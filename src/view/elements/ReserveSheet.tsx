@@ -4,7 +4,6 @@ import {
   Avatar,
   Button,
   ChoiceRow,
-  Notice,
   Sheet,
   type SheetState,
   showToast,
@@ -18,6 +17,7 @@ import {
   useReserveForBuyerMutation,
   useReserveItemMutation,
 } from '../../shared/api/generatedApi';
+import { SubmitButton } from './form/SubmitButton';
 
 interface ReserveFormProps {
   itemId: string;
@@ -96,13 +96,13 @@ function ReserveForm({ itemId, onClose }: ReserveFormProps): ReactElement {
           onPress={threadsQuery.fetchNextPage}
         />
       )}
-      {request.isError && (
-        <Notice tone="danger" message={toApiError(request.error).message} />
-      )}
-      <Button
+      <SubmitButton
         label="Reserve item"
-        isLoading={request.isLoading}
-        onPress={submitReservation}
+        submission={{
+          submit: submitReservation,
+          isSubmitting: request.isLoading,
+          error: request.isError ? toApiError(request.error) : undefined,
+        }}
       />
     </>
   );

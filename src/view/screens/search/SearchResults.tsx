@@ -130,6 +130,7 @@ export function SearchResults({
       ref={listRef}
       query={query}
       ListHeaderComponent={header}
+      hasTallHeader
       emptyState={
         <EmptyState
           icon={Search}

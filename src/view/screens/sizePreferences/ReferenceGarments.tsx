@@ -41,8 +41,8 @@ export function ReferenceGarments({
           <GarmentDiagram garment="trousers" />
         </Row>
         <Text variant="caption" color="textSecondary" align="center">
-          In Search, Fits like mine finds tops within 2 cm of A, and trousers
-          within 2 cm of C and D.
+          In Search, Fits like mine finds tops within 2&nbsp;cm of A, and
+          trousers within 2&nbsp;cm of C and D.
         </Text>
       </Card>
     </>
