@@ -67,6 +67,18 @@ test('a sheet that is closed before it has opened unmounts at once', () => {
   expect(querySheet()).toBeNull();
 });
 
+test('a sheet whose closing animation is cancelled unmounts after a timeout', () => {
+  jest.useFakeTimers();
+  const { closeSheet } = renderSheet();
+  finishOpeningAnimation();
+  closeSheet();
+
+  act(() => jest.runOnlyPendingTimers());
+
+  expect(querySheet()).toBeNull();
+  jest.useRealTimers();
+});
+
 test('a swipe calls onClose', () => {
   const { onClose } = renderSheet();
   finishOpeningAnimation();

@@ -14,6 +14,9 @@ import type { SheetState } from './useSheet';
 
 type Phase = 'closed' | 'opening' | 'open' | 'closing';
 
+/** A drag cancels the library's closing animation, which then never reports its end. */
+const CLOSE_TIMEOUT_MS = 1000;
+
 interface SheetLifecycle {
   isMounted: boolean;
   /** Unique among the portal host's children, and new for each opening. */
@@ -72,6 +75,11 @@ export function useSheetLifecycle(sheet: SheetState): SheetLifecycle {
     setPhase(nextPhase);
   }
 
+  function unmountSheet(): void {
+    setPhase('closed');
+    setCloseCount(count => count + 1);
+  }
+
   useCloseOnNavigation(sheet);
 
   useEffect(() => {
@@ -79,9 +87,16 @@ export function useSheetLifecycle(sheet: SheetState): SheetLifecycle {
 
     if (phase === 'opening') {
       Keyboard.dismiss();
-    } else if (phase === 'closing') {
-      sheetRef.current?.forceClose();
     }
+
+    if (phase !== 'closing') {
+      return undefined;
+    }
+
+    sheetRef.current?.forceClose();
+    const timer = setTimeout(unmountSheet, CLOSE_TIMEOUT_MS);
+
+    return () => clearTimeout(timer);
   }, [phase]);
 
   return {
@@ -99,8 +114,7 @@ export function useSheetLifecycle(sheet: SheetState): SheetLifecycle {
         sheet.onClose();
       }
 
-      setPhase('closed');
-      setCloseCount(count => count + 1);
+      unmountSheet();
     },
   };
 }
