@@ -1,3 +1,4 @@
+import { SEARCH_RESULTS_TAG } from '../shared/api/discoveryApi';
 import {
   api,
   useListFavouriteIdsQuery,
@@ -6,7 +7,7 @@ import {
 import { useFrame } from '../shared/realtime/RealtimeProvider';
 import { useAppDispatch } from '../shared/redux/hooks';
 
-/** Keeps the user's favourites, follows and saved-search counts current. */
+/** Keeps the user's favourites, follows, saved-search counts and search results current. */
 export function useDiscoverySync(): void {
   const dispatch = useAppDispatch();
 
@@ -15,7 +16,7 @@ export function useDiscoverySync(): void {
 
   useFrame('notification.new', notification => {
     if (notification.type === 'saved_search_match') {
-      dispatch(api.util.invalidateTags(['SavedSearches']));
+      dispatch(api.util.invalidateTags(['SavedSearches', SEARCH_RESULTS_TAG]));
     }
   });
 }
