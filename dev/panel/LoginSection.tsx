@@ -11,6 +11,16 @@ interface Login {
   role: string;
 }
 
+function getLoginHint(logins: Login[] | undefined): string {
+  if (!logins) {
+    return 'The API is not answering.';
+  }
+
+  return logins[0]
+    ? `Each has the password ${logins[0].password}.`
+    : 'This database has no demo data. Create an account in the app.';
+}
+
 export function LoginSection({ onSwitch }: { onSwitch(): void }): ReactElement {
   const logins = usePolledRoute<Login[]>('/dev/logins');
 
@@ -41,11 +51,7 @@ export function LoginSection({ onSwitch }: { onSwitch(): void }): ReactElement {
           </button>
         ))}
       </div>
-      <p>
-        {logins
-          ? `Each has the password ${logins[0]?.password}.`
-          : 'The API is not answering.'}
-      </p>
+      <p>{getLoginHint(logins)}</p>
     </section>
   );
 }

@@ -1,4 +1,5 @@
 import { Type } from 'typebox';
+import { queryRows, sql } from '../../src/database/query.ts';
 import { runDueJobs } from '../../src/jobs/jobRunner.ts';
 import type { App } from '../../src/module.ts';
 import { MODULES } from '../../src/modules/index.ts';
@@ -9,13 +10,15 @@ import { DEMO_MEMBERS, DEMO_PASSWORD } from '../seed/members.ts';
 const config = { access: 'public' } as const;
 
 export function registerControlRoutes(app: App, context: DevContext): void {
-  app.get('/dev/logins', { config }, () =>
-    DEMO_MEMBERS.map(({ username, role }) => ({
-      username,
-      role,
-      password: DEMO_PASSWORD,
-    })),
-  );
+  app.get('/dev/logins', { config }, async () => {
+    const usernames = DEMO_MEMBERS.map(({ username }) => username);
+    const members = await queryRows<{ username: string; role: string }>(
+      context.pool,
+      sql`SELECT username, role FROM users WHERE username = ANY(${usernames}) ORDER BY id`,
+    );
+
+    return members.map(member => ({ ...member, password: DEMO_PASSWORD }));
+  });
 
   app.get('/dev/emails', { config }, () => context.mailer.outbox);
 
