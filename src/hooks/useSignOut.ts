@@ -1,7 +1,7 @@
+import { useState } from 'react';
 import { api } from '../shared/api/generatedApi';
 import { useAppDispatch } from '../shared/redux/hooks';
 import { signedOut } from '../shared/redux/sessionSlice';
-import { useState } from 'react';
 
 /** Signs out on this device even when the server cannot be told. */
 export function useSignOut(): {
