@@ -91,6 +91,17 @@ describe('keywords', () => {
     ).toBeOnTheScreen();
   });
 
+  test('a search that was saved earlier shows Saved', async () => {
+    mockApi
+      .onGet('/saved-searches')
+      .reply(200, createPage([createSavedSearch({ query: 'denim' })]));
+    await renderSearch();
+
+    await submitText('denim');
+
+    expect(screen.getByRole('button', { name: 'Saved' })).toBeOnTheScreen();
+  });
+
   test('Save search sends the filters', async () => {
     mockApi.onPost('/saved-searches').reply(201, createSavedSearch());
     await renderSearch({ items: [] });

@@ -14,21 +14,33 @@ interface SaveSearch {
   button: ButtonProps;
 }
 
+/** Equal for filters that differ only in the order of their names, or in undefined values. */
+function createFilterKey(filters: SearchFilters): string {
+  return JSON.stringify(filters, Object.keys(filters).sort());
+}
+
 export function useSaveSearch(filters: SearchFilters): SaveSearch {
   const navigation = useNavigation();
   const [saveSearch, request] = useSaveSearchMutation();
-  const list = useSavedSearchesInfiniteQuery(undefined, {
-    skip: !request.isSuccess,
-  });
-  // The user can remove the search on another screen and then come back.
-  const isListed = list.data?.pages.some(page =>
-    page.items.some(search => search.id === request.data?.id),
-  );
-  const isSaved =
+  const list = useSavedSearchesInfiniteQuery(undefined);
+  const searches = list.data?.pages.flatMap(page => page.items);
+  const filterKey = createFilterKey(filters);
+  // The server may store other filters than those sent, such as a corrected query.
+  const isJustSaved =
     request.isSuccess &&
-    (list.isFetching || isListed !== false) &&
-    JSON.stringify(request.originalArgs?.body.filters) ===
-      JSON.stringify(filters);
+    createFilterKey(request.originalArgs?.body.filters ?? {}) === filterKey &&
+    (list.isFetching ||
+      !searches ||
+      searches.some(search => search.id === request.data.id));
+  const isSaved =
+    isJustSaved ||
+    (searches ?? []).some(
+      search =>
+        createFilterKey({
+          ...search.filters,
+          query: search.query ?? undefined,
+        }) === filterKey,
+    );
 
   async function handleSave(): Promise<void> {
     const { error } = await saveSearch({ body: { filters } });
