@@ -180,13 +180,11 @@ test('a missing payment provider is explained', async () => {
 
 test('Keep browsing skips the page of the item that was just sold', async () => {
   mockCheckoutData();
-  mockApi
-    .onPost('/checkouts')
-    .reply(409, {
-      code: 'item_unavailable',
-      message: 'Just sold',
-      itemIds: ['10'],
-    });
+  mockApi.onPost('/checkouts').reply(409, {
+    code: 'item_unavailable',
+    message: 'Just sold',
+    itemIds: ['10'],
+  });
   await renderScreen('ItemDetail', { itemId: '10' });
   await act(async () =>
     navigationRef.navigate('Checkout', { itemIds: ['10'] }),

@@ -53,13 +53,11 @@ test.each([
     toSendCount,
   ) => {
     mockApi.onGet('/orders').reply(200, createPage([]));
-    mockApi
-      .onGet('/orders/counts')
-      .reply(200, {
-        buyerActionNeededCount,
-        sellerActionNeededCount,
-        toSendCount,
-      });
+    mockApi.onGet('/orders/counts').reply(200, {
+      buyerActionNeededCount,
+      sellerActionNeededCount,
+      toSendCount,
+    });
 
     await renderScreen('Orders');
 
